@@ -1,0 +1,94 @@
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+  /** Runs one statement of SQLite 3.39 and gives its rows. */
+  execute(
+    sql: string,
+    params?: readonly SqlValue[],
+  ): Promise<Record<string, SqlValue>[]>;
+}
+
+/**
+ * `documents` holds the stored files. `staging` holds files on their way in, on the same volume so
+ * that a move is a rename. `outbox` holds copies on their way out, where other apps may read them.
+ */
+export type Area = 'documents' | 'staging' | 'outbox';
+
+/** Relative, because the app's folder moves when iOS updates it. Areas have no subfolders. */
+export type WalletPath = `${Area}/${string}`;
+
+/** An address that the image and PDF views can load, until it is released. */
+export type FileAddress = { uri: string; release(): void };
+
+/** Every call rejects unless it did all that was asked, also where the library under it would not. */
+export interface FileStore {
+  /** Creates the areas that are absent. */
+  prepare(): Promise<void>;
+  /** Empty when the area's folder is absent. */
+  list(area: Area): Promise<string[]>;
+  /** Null when the file is absent. */
+  size(path: WalletPath): Promise<number | null>;
+  sha256(path: WalletPath): Promise<string>;
+  /** Brings bytes into JavaScript, so it is for small ranges. Shorter at the end of the file. */
+  read(path: WalletPath, start: number, length: number): Promise<Uint8Array>;
+  /** Replaces `to`. */
+  move(from: WalletPath, to: WalletPath): Promise<void>;
+  /** Succeeds when the file is absent. */
+  remove(path: WalletPath): Promise<void>;
+  locate(path: WalletPath): Promise<FileAddress>;
+}
+
+/** What a picker says of the user's choice. Any of it may be unknown or wrong. */
+export interface PickedFile {
+  name: string | null;
+  declaredType: string | null;
+  size: number | null;
+  copyTo(target: WalletPath): Promise<void>;
+  /** Removes the picker's own temporary copy, if one is left. Never touches the user's original. */
+  dispose(): Promise<void>;
+}
+
+/** Each call gives null when the user cancels. */
+export interface Pickers {
+  pickDocument(): Promise<PickedFile | null>;
+  pickPhoto(): Promise<PickedFile | null>;
+}
+
+export interface Sharer {
+  /** Offers the file to other apps under `name`, a clean file name. Cancelling is not an error. */
+  share(path: WalletPath, name: string, mimeType: string): Promise<void>;
+}
+
+export type Flag = 'disclaimerAccepted';
+
+export interface FlagStore {
+  isSet(flag: Flag): Promise<boolean>;
+  set(flag: Flag): Promise<void>;
+}
+
+export interface Clock {
+  /** Milliseconds since 1970. */
+  now(): number;
+  /** The IANA zone that the device is in at this moment. */
+  timeZone(): string;
+}
+
+export type Presence = 'active' | 'inactive' | 'background';
+
+export type Unsubscribe = () => void;
+
+export interface Lifecycle {
+  onChange(listener: (presence: Presence) => void): Unsubscribe;
+}
+
+export interface Device {
+  /** Rejects with the `openElsewhere` WalletError when another browser tab holds the wallet. */
+  openDatabase(): Promise<SqlConnection>;
+  files: FileStore;
+  pickers: Pickers;
+  sharer: Sharer;
+  flags: FlagStore;
+  clock: Clock;
+  lifecycle: Lifecycle;
+  newId(): string;
+}
