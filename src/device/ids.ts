@@ -1,0 +1,5 @@
+// First, because uuid needs the `crypto.getRandomValues` that Hermes lacks.
+import 'react-native-get-random-values';
+import { v4 } from 'uuid';
+
+export const newId = (): string => v4();
