@@ -1,0 +1,51 @@
+import type { Area, FileStore } from '../types/device';
+import { askBytesWorker } from './web/bytes';
+import {
+  fileAt,
+  folderOf,
+  handleOf,
+  splitPath,
+  unlessAbsent,
+} from './web/opfs';
+
+const AREAS: readonly Area[] = ['documents', 'staging', 'outbox'];
+
+export const files: FileStore = {
+  async prepare() {
+    await Promise.all(AREAS.map(area => folderOf(area, { create: true })));
+    // Asks the browser not to evict the wallet. Not awaited, because it may wait on a prompt.
+    navigator.storage.persist();
+  },
+
+  async list(area) {
+    const folder = await unlessAbsent(folderOf(area));
+    return folder ? Array.fromAsync(folder.keys()) : [];
+  },
+
+  async size(path) {
+    return (await unlessAbsent(fileAt(path)))?.size ?? null;
+  },
+
+  sha256: path => askBytesWorker(worker => worker.sha256(path)),
+
+  async read(path, start, length) {
+    const range = (await fileAt(path)).slice(start, start + length);
+    return new Uint8Array(await range.arrayBuffer());
+  },
+
+  async move(from, to) {
+    const { area, name } = splitPath(to);
+    const source = await handleOf(from);
+    await source.move(await folderOf(area, { create: true }), name);
+  },
+
+  async remove(path) {
+    const { area, name } = splitPath(path);
+    await unlessAbsent(folderOf(area).then(folder => folder.removeEntry(name)));
+  },
+
+  async locate(path) {
+    const uri = URL.createObjectURL(await fileAt(path));
+    return { uri, release: () => URL.revokeObjectURL(uri) };
+  },
+};

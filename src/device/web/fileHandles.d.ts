@@ -1,0 +1,12 @@
+/** The parts of the origin's private file system that TypeScript's DOM types lack. */
+interface FileSystemSyncAccessHandle {
+  write(bytes: ArrayBuffer, options: { at: number }): number;
+  truncate(size: number): void;
+  flush(): void;
+  close(): void;
+}
+
+interface FileSystemFileHandle {
+  createSyncAccessHandle(): Promise<FileSystemSyncAccessHandle>;
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+}
