@@ -1,0 +1,92 @@
+import fs from 'fs';
+import path from 'path';
+import { pathToFileURL } from 'url';
+import { nativeCall } from '../../phone/faults';
+import { onNewPhone, onProcessEnd, phone } from '../../phone/phone';
+import { contentUriOf, userFile } from '../../phone/userFiles';
+
+export const errorCodes = {
+  OPERATION_CANCELED: 'OPERATION_CANCELED',
+  IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS',
+  UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE',
+  NULL_PRESENTER: 'NULL_PRESENTER',
+};
+
+export const isErrorWithCode = error =>
+  typeof error === 'object' && error !== null && 'code' in error;
+
+const perPlatform = (ios, android) => (phone.os === 'ios' ? ios : android);
+
+export const types = {
+  get allFiles() {
+    return perPlatform('public.item', '*/*');
+  },
+  get images() {
+    return perPlatform('public.image', 'image/*');
+  },
+  get pdf() {
+    return perPlatform('com.adobe.pdf', 'application/pdf');
+  },
+};
+
+let answers;
+let showing = false;
+
+/** What the user does in the next pickers to open. With nothing queued, the user cancels. */
+export const documentPicker = {
+  /** The options of each call. */
+  requests: [],
+  /** `{ name, bytes or path, type?, size? }`. Android's providers may give null for the facts. */
+  choose: file => answers.push({ file }),
+  fail: code => answers.push({ code }),
+};
+
+onNewPhone(() => {
+  answers = [];
+  documentPicker.requests = [];
+});
+
+onProcessEnd(() => {
+  showing = false;
+});
+
+/** iOS rejects with plain objects under the New Architecture. */
+const rejection = code =>
+  perPlatform({ code, message: code }, Object.assign(Error(code), { code }));
+
+/** In import mode iOS hands over a copy in the app's temporary folder. */
+function inboxCopy(original, name) {
+  const inbox = path.join(phone.folder('temporary'), 'app.wallet-Inbox');
+  fs.mkdirSync(inbox, { recursive: true });
+  const copy = path.join(inbox, (name ?? 'Untitled').replaceAll('/', ':'));
+  fs.copyFileSync(original, copy);
+  return copy;
+}
+
+function respond(file, mode) {
+  const original = userFile(file);
+  const { name, type = null, size = fs.statSync(original).size } = file;
+  const uri =
+    phone.os === 'android'
+      ? contentUriOf(original)
+      : pathToFileURL(mode === 'open' ? original : inboxCopy(original, name))
+          .href;
+  return { uri, name, type, size, error: null, hasRequestedType: true };
+}
+
+export async function pick(options = {}) {
+  if (showing) {
+    throw rejection(errorCodes.IN_PROGRESS);
+  }
+  showing = true;
+  documentPicker.requests.push(options);
+  return nativeCall(() => {
+    showing = false;
+    const { file, code = errorCodes.OPERATION_CANCELED } =
+      answers.shift() ?? {};
+    if (!file) {
+      throw rejection(code);
+    }
+    return [respond(file, options.mode)];
+  });
+}

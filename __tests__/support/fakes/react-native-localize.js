@@ -1,0 +1,3 @@
+import { phone } from '../phone/phone';
+
+export const getTimeZone = () => phone.zone;

@@ -1,0 +1,76 @@
+import Database from 'better-sqlite3';
+import path from 'path';
+import { disk } from '../phone/disk';
+import { step } from '../phone/faults';
+import { onProcessEnd, phone } from '../phone/phone';
+
+/** The library bundles SQLite 3.39.4. The engine here is newer, so what came later is refused. */
+const NEWER_THAN_BUNDLED = new RegExp(
+  [
+    /\b(concat|concat_ws|string_agg|octet_length|timediff|unhex|unistr\w*|if)\(/,
+    /\b(jsonb\w*|json_pretty|json_error_position)\s*\(/,
+    /\b(group_concat|json_group_\w+)\s*\([^()]*\bORDER\s+BY\b/,
+    /\bALTER\s+COLUMN\b|\b(ADD|DROP)\s+CONSTRAINT\b/,
+    /\b\d+_\d/,
+  ]
+    .map(pattern => pattern.source)
+    .join('|'),
+  'i',
+);
+
+const connections = new Map();
+
+function close(name) {
+  connections.get(name)?.close();
+  connections.delete(name);
+}
+
+// Closing rolls an open transaction back, as the next start does after a kill.
+onProcessEnd(() => [...connections.keys()].forEach(close));
+
+/** better-sqlite3 would bind whole numbers as reals. */
+function bindable(value) {
+  if (typeof value === 'boolean' || Number.isInteger(value)) {
+    return BigInt(value);
+  }
+  return value ?? null;
+}
+
+function run(database, sql, params) {
+  if (NEWER_THAN_BUNDLED.test(sql)) {
+    throw new Error('not in SQLite 3.39');
+  }
+  const statement = database.prepare(sql);
+  if (disk.free === 0 && !statement.readonly) {
+    // SQLite may end the transaction by itself here, after which ROLLBACK fails.
+    if (database.inTransaction) {
+      database.exec('ROLLBACK');
+    }
+    throw new Error('database or disk is full');
+  }
+  const values = params.map(bindable);
+  const rows = statement.reader ? statement.all(values) : [];
+  const rowsAffected = statement.reader ? 0 : statement.run(values).changes;
+  return { rowsAffected, rows: { _array: [...rows], length: rows.length } };
+}
+
+export function open({ name }) {
+  close(name);
+  const database = new Database(path.join(phone.folder('documents'), name));
+  // better-sqlite3 turns them on; SQLite itself does not.
+  database.pragma('foreign_keys = OFF');
+  connections.set(name, database);
+  return {
+    close: () => close(name),
+    executeAsync: (sql, params = []) =>
+      step(`sql ${sql}`, () => {
+        try {
+          return run(database, sql, params);
+        } catch ({ message }) {
+          throw new Error(
+            `[react-native-quick-sqlite] SQL execution error: ${message}`,
+          );
+        }
+      }),
+  };
+}

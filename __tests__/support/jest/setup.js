@@ -1,0 +1,30 @@
+import { freshPhone } from '../handset';
+import { network, refuseNetwork } from '../phone/network';
+import { discardPhone } from '../phone/phone';
+
+jest.mock('react-native/Libraries/AppState/AppState', () =>
+  require('../phone/appState'),
+);
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  require('../phone/backHandler'),
+);
+
+global.fetch = async url => refuseNetwork(url);
+global.WebSocket = function WebSocket(url) {
+  refuseNetwork(url);
+};
+global.XMLHttpRequest = class XMLHttpRequest {
+  open(_method, url) {
+    refuseNetwork(url);
+  }
+};
+
+beforeEach(() => freshPhone());
+
+afterEach(() => {
+  if (network.attempts.length > 0) {
+    throw new Error(`The app went online: ${network.attempts.join(', ')}`);
+  }
+});
+
+afterAll(discardPhone);
