@@ -3,6 +3,7 @@ export type ErrorCode =
   | 'openElsewhere'
   | 'databaseUnreadable'
   | 'databaseNewer'
+  | 'crashed'
   | 'fileEmpty'
   | 'fileTooLarge'
   | 'fileUnsupported'

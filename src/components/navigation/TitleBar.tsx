@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useThemedStyles, type Theme } from '../../theme';
+import IconButton from '../common/IconButton';
+import Typography from '../common/Typography';
+
+type Props = { title: string; back: boolean; action?: ReactNode };
+
+/** Drawn by the page and not by the stack, so that it grows with large text instead of clipping it. */
+export default function TitleBar({ title, back, action }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useThemedStyles(makeStyles);
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.bar,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <View style={styles.row}>
+        {back && (
+          <IconButton
+            glyph={ChevronLeft}
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+        )}
+        <Typography
+          variant="title"
+          heading={1}
+          style={[styles.title, !back && styles.inset]}
+        >
+          {title}
+        </Typography>
+        {action}
+      </View>
+    </View>
+  );
+}
+
+const makeStyles = ({ colors, space }: Theme) =>
+  StyleSheet.create({
+    bar: {
+      borderBottomWidth: 1,
+      borderBottomColor: colors.outline,
+      backgroundColor: colors.raised,
+    },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      minHeight: 54,
+      padding: space.xs,
+    },
+    title: { flex: 1 },
+    inset: { paddingLeft: space.md },
+  });

@@ -1,0 +1,52 @@
+import { MAX_LEAD_DAYS, MAX_SHORT_TEXT, MIN_LEAD_DAYS } from '../../constants';
+
+export const common = {
+  appName: 'Drone Wallet',
+  tabs: {
+    Home: 'Home',
+    Documents: 'Documents',
+    Checklists: 'Checklists',
+    Settings: 'Settings',
+  },
+  save: 'Save',
+  cancel: 'Cancel',
+  edit: 'Edit',
+  delete: 'Delete',
+  done: 'Done',
+  close: 'Close',
+  back: 'Back',
+  retry: 'Try again',
+  opening: 'Opening your wallet',
+  saving: 'Saving',
+  chooseDate: 'Choose a date',
+  clearDate: 'Clear date',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard changes',
+    keep: 'Keep editing',
+  },
+  secretPart: {
+    title: 'This includes the secret part',
+    message:
+      'The three characters after the hyphen of an EU operator number are secret. They should not be shown to anyone or marked on a drone. The public part is {{publicPart}}.',
+    remove: 'Save without the secret part',
+    keep: 'Keep as typed',
+  },
+  disclaimer: {
+    title: 'Before you start',
+    lead: 'Your drone papers, on this device and ready without a connection.',
+    independentTitle: 'An independent tool',
+    independent:
+      'Drone Wallet is an independent document tool. It is not an official app and not a flight authorization.',
+    datesTitle: 'Dates need checking',
+    dates:
+      'A status comes from the dates that you enter. Expiry dates do not replace professional or legal checks.',
+    continue: 'Continue',
+  },
+  problems: {
+    tooLong: `Use at most ${MAX_SHORT_TEXT} characters`,
+    date: 'Enter a real date',
+    leadDays: `Enter a whole number of days from ${MIN_LEAD_DAYS} to ${MAX_LEAD_DAYS}`,
+  },
+} as const;

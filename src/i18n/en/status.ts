@@ -1,0 +1,31 @@
+export const status = {
+  label: {
+    valid: 'Valid',
+    expiring: 'Expiring',
+    expired: 'Expired',
+    no_expiry: 'Validity not confirmed',
+    file_missing: 'File missing',
+    no_documents: 'No documents',
+  },
+  filter: {
+    all: 'All',
+    valid: 'Valid',
+    expiring: 'Expiring',
+    expired: 'Expired',
+    no_expiry: 'No expiry date',
+    file_missing: 'File missing',
+  },
+  tally: {
+    valid: '{{count}} valid',
+    expiring: '{{count}} expiring',
+    expired: '{{count}} expired',
+    no_expiry: '{{count}} not confirmed',
+    file_missing_one: '{{count}} file missing',
+    file_missing_other: '{{count}} files missing',
+  },
+  expires: 'Expires {{date}}',
+  expiredOn: 'Expired on {{date}}',
+  expiryDate: 'Expiry date {{date}}',
+  undated: 'No expiry date',
+  futureIssue: 'Issue date is in the future',
+} as const;
