@@ -1,3 +1,5 @@
+import type { WalletPath } from './device';
+
 /** A calendar day as `YYYY-MM-DD`. Never an instant, so it reads the same in every time zone. */
 export type CalendarDate = string;
 
@@ -141,3 +143,6 @@ export type RowChanges<R> = ReadonlyMap<string, R | null>;
 export type WalletChange = { [C in Collection]?: RowChanges<RecordOf[C]> } & {
   settings?: Settings;
 };
+
+/** A picked file that waits in staging until its form is saved. */
+export type StagedFile = FileFacts & { path: WalletPath };

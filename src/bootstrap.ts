@@ -1,0 +1,50 @@
+import { connect, readContents } from './database';
+import { createServices, type Services } from './services';
+import { changeCommitted } from './store/slices/records';
+import { observed } from './store/slices/surroundings';
+import { createWalletStore, type WalletStore } from './store/store';
+import type { Device } from './types/device';
+
+export type Wallet = { services: Services; store: WalletStore; close(): void };
+
+/** Joins device, database, services and store. When it rejects, no stored file has been touched. */
+export async function openWallet(
+  device: Device,
+  report: (error: unknown) => void = () => undefined,
+): Promise<Wallet> {
+  const database = await connect(await device.openDatabase());
+  const contents = await database.read(readContents);
+  const services = createServices({ device, database, report });
+  const { vault, today, disclaimer } = services;
+
+  await device.files.prepare();
+  await vault.sweep().catch(report);
+  const [disclaimerAccepted] = await Promise.all([
+    disclaimer.isAccepted(),
+    vault.checkAll(),
+  ]);
+
+  const { date, timeZone } = today.current();
+  const store = createWalletStore(contents, {
+    today: date,
+    timeZone,
+    storedFiles: vault.present(),
+    disclaimerAccepted,
+  });
+
+  const stops = [
+    database.onCommit(change => store.dispatch(changeCommitted(change))),
+    vault.onPresenceChange(storedFiles =>
+      store.dispatch(observed({ storedFiles })),
+    ),
+    today.onChange(day =>
+      store.dispatch(observed({ today: day.date, timeZone: day.timeZone })),
+    ),
+    today.follow(),
+    device.lifecycle.onChange(
+      presence => presence === 'active' && vault.checkAll().catch(report),
+    ),
+  ];
+
+  return { services, store, close: () => stops.forEach(stop => stop()) };
+}

@@ -1,0 +1,95 @@
+import type { SqlConnection } from '../types/device';
+import type {
+  Collection,
+  RecordOf,
+  WalletChange,
+  WalletContents,
+} from '../types/records';
+import { createSerialQueue } from '../utils/serialQueue';
+import { createSignal, type Subscribe } from '../utils/signal';
+import { migrate } from './migrate';
+import { createRepository, type Repository } from './repository';
+import { createSettingsRepository, type SettingsRepository } from './settings';
+import { NOTED_FILES, TABLES, type NotedFile } from './tables';
+import { inTransaction } from './transaction';
+
+export type Repositories = { [C in Collection]: Repository<RecordOf[C]> } & {
+  settings: SettingsRepository;
+  notedFiles: Repository<NotedFile>;
+};
+
+type Readers = {
+  [Name in keyof Repositories]: Omit<
+    Repositories[Name],
+    'put' | 'remove' | 'update'
+  >;
+};
+
+/** Calls take turns on the one connection, so work given to one must not wait on another. */
+export interface Database {
+  /** Sees committed rows only, all as of one moment. */
+  read<T>(work: (from: Readers) => Promise<T>): Promise<T>;
+  /** One transaction: all of it is stored or none. */
+  write<T>(work: (tx: Repositories) => Promise<T>): Promise<T>;
+  /** Tells what each transaction changed, after its commit and before its `write` resolves. */
+  onCommit: Subscribe<WalletChange>;
+}
+
+export async function readContents(from: Readers): Promise<WalletContents> {
+  return {
+    drones: await from.drones.all(),
+    documents: await from.documents.all(),
+    operatorIds: await from.operatorIds.all(),
+    templates: await from.templates.all(),
+    items: await from.items.all(),
+    runs: await from.runs.all(),
+    reminders: await from.reminders.all(),
+    settings: await from.settings.get(),
+  };
+}
+
+export async function connect(sql: SqlConnection): Promise<Database> {
+  // No key cascades: every changed row passes through a repository, so `onCommit` misses none.
+  await sql.execute('PRAGMA foreign_keys = ON');
+  await migrate(sql);
+
+  const inTurn = createSerialQueue();
+  const committed = createSignal<WalletChange>();
+  let change: WalletChange = {};
+
+  const repositoryOf = <C extends Collection>(collection: C) =>
+    createRepository<RecordOf[C]>(sql, TABLES[collection], (id, row) => {
+      const rows = change as Partial<
+        Record<C, Map<string, RecordOf[C] | null>>
+      >;
+      (rows[collection] ??= new Map()).set(id, row);
+    });
+
+  const repositories: Repositories = {
+    drones: repositoryOf('drones'),
+    documents: repositoryOf('documents'),
+    operatorIds: repositoryOf('operatorIds'),
+    templates: repositoryOf('templates'),
+    items: repositoryOf('items'),
+    runs: repositoryOf('runs'),
+    reminders: repositoryOf('reminders'),
+    settings: createSettingsRepository(sql, settings => {
+      change.settings = settings;
+    }),
+    notedFiles: createRepository(sql, NOTED_FILES, () => undefined),
+  };
+
+  return {
+    onCommit: committed.subscribe,
+    read: work => inTurn(() => work(repositories)),
+    write: work =>
+      inTurn(async () => {
+        change = {};
+        const result = await inTransaction(sql, () => work(repositories));
+        if (Object.keys(change).length > 0) {
+          committed.emit(change);
+        }
+        return result;
+      }),
+  };
+}

@@ -1,0 +1,91 @@
+/**
+ * Entry N takes the database from version N to N + 1, in one transaction. A released entry never
+ * changes: add another. The phone's engine is SQLite 3.39, so use nothing newer.
+ */
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  [
+    `CREATE TABLE DRONES (
+      id TEXT PRIMARY KEY NOT NULL,
+      name TEXT NOT NULL,
+      manufacturer TEXT,
+      model TEXT,
+      serialNumber TEXT,
+      registrationMark TEXT,
+      weightGrams INTEGER,
+      notes TEXT,
+      createdAt TEXT NOT NULL,
+      updatedAt TEXT NOT NULL
+    )`,
+    `CREATE TABLE DOCUMENTS (
+      id TEXT PRIMARY KEY NOT NULL,
+      droneId TEXT REFERENCES DRONES (id),
+      type TEXT NOT NULL,
+      title TEXT NOT NULL,
+      issuer TEXT,
+      referenceNumber TEXT,
+      issueDate TEXT,
+      expiryDate TEXT,
+      reminderLeadDays INTEGER,
+      fileName TEXT NOT NULL,
+      mimeType TEXT NOT NULL,
+      fileSize INTEGER NOT NULL,
+      fileHash TEXT NOT NULL,
+      createdAt TEXT NOT NULL,
+      updatedAt TEXT NOT NULL
+    )`,
+    'CREATE INDEX DOCUMENTS_BY_DRONE ON DOCUMENTS (droneId)',
+    'CREATE INDEX DOCUMENTS_BY_HASH ON DOCUMENTS (fileHash)',
+    `CREATE TABLE OPERATOR_IDS (
+      id TEXT PRIMARY KEY NOT NULL,
+      idText TEXT NOT NULL,
+      expiryDate TEXT,
+      updatedAt TEXT NOT NULL,
+      onlyRow INTEGER NOT NULL UNIQUE DEFAULT 1 CHECK (onlyRow = 1)
+    )`,
+    `CREATE TABLE CHECKLIST_TEMPLATES (
+      id TEXT PRIMARY KEY NOT NULL,
+      name TEXT NOT NULL,
+      createdAt TEXT NOT NULL
+    )`,
+    `CREATE TABLE CHECKLIST_ITEMS (
+      id TEXT PRIMARY KEY NOT NULL,
+      templateId TEXT NOT NULL REFERENCES CHECKLIST_TEMPLATES (id),
+      position INTEGER NOT NULL,
+      text TEXT NOT NULL
+    )`,
+    'CREATE INDEX CHECKLIST_ITEMS_BY_TEMPLATE ON CHECKLIST_ITEMS (templateId)',
+    `CREATE TABLE CHECKLIST_RUNS (
+      id TEXT PRIMARY KEY NOT NULL,
+      templateId TEXT NOT NULL REFERENCES CHECKLIST_TEMPLATES (id),
+      droneId TEXT REFERENCES DRONES (id),
+      startedAt TEXT NOT NULL,
+      completedAt TEXT,
+      checkedItemIds TEXT NOT NULL
+    )`,
+    'CREATE INDEX CHECKLIST_RUNS_BY_TEMPLATE ON CHECKLIST_RUNS (templateId)',
+    'CREATE INDEX CHECKLIST_RUNS_BY_DRONE ON CHECKLIST_RUNS (droneId)',
+    `CREATE TABLE REMINDERS (
+      id TEXT PRIMARY KEY NOT NULL,
+      documentId TEXT NOT NULL UNIQUE REFERENCES DOCUMENTS (id),
+      expiryDate TEXT NOT NULL,
+      leadDays INTEGER NOT NULL,
+      fireAt TEXT NOT NULL,
+      scheduledNotificationId TEXT NOT NULL,
+      state TEXT NOT NULL
+    )`,
+    `CREATE TABLE SETTINGS (
+      onlyRow INTEGER PRIMARY KEY CHECK (onlyRow = 1),
+      lockEnabled INTEGER NOT NULL,
+      remindersEnabled INTEGER NOT NULL,
+      defaultLeadDays INTEGER NOT NULL,
+      lastBackupAt TEXT
+    )`,
+    `CREATE TABLE NOTED_FILES (
+      id TEXT PRIMARY KEY NOT NULL,
+      fileHash TEXT NOT NULL,
+      mimeType TEXT NOT NULL
+    )`,
+  ],
+];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -1,0 +1,95 @@
+import type { Collection, FileFacts, RecordOf } from '../types/records';
+import type { TableOf } from './repository';
+
+export const TABLES: { [C in Collection]: TableOf<RecordOf[C]> } = {
+  drones: {
+    name: 'DRONES',
+    columns: {
+      id: 'plain',
+      name: 'plain',
+      manufacturer: 'plain',
+      model: 'plain',
+      serialNumber: 'plain',
+      registrationMark: 'plain',
+      weightGrams: 'plain',
+      notes: 'plain',
+      createdAt: 'plain',
+      updatedAt: 'plain',
+    },
+  },
+  documents: {
+    name: 'DOCUMENTS',
+    columns: {
+      id: 'plain',
+      droneId: 'plain',
+      type: 'plain',
+      title: 'plain',
+      issuer: 'plain',
+      referenceNumber: 'plain',
+      issueDate: 'plain',
+      expiryDate: 'plain',
+      reminderLeadDays: 'plain',
+      fileName: 'plain',
+      mimeType: 'plain',
+      fileSize: 'plain',
+      fileHash: 'plain',
+      createdAt: 'plain',
+      updatedAt: 'plain',
+    },
+  },
+  operatorIds: {
+    name: 'OPERATOR_IDS',
+    columns: {
+      id: 'plain',
+      idText: 'plain',
+      expiryDate: 'plain',
+      updatedAt: 'plain',
+    },
+  },
+  templates: {
+    name: 'CHECKLIST_TEMPLATES',
+    columns: { id: 'plain', name: 'plain', createdAt: 'plain' },
+  },
+  items: {
+    name: 'CHECKLIST_ITEMS',
+    columns: {
+      id: 'plain',
+      templateId: 'plain',
+      position: 'plain',
+      text: 'plain',
+    },
+  },
+  runs: {
+    name: 'CHECKLIST_RUNS',
+    columns: {
+      id: 'plain',
+      templateId: 'plain',
+      droneId: 'plain',
+      startedAt: 'plain',
+      completedAt: 'plain',
+      checkedItemIds: 'json',
+    },
+  },
+  reminders: {
+    name: 'REMINDERS',
+    columns: {
+      id: 'plain',
+      documentId: 'plain',
+      expiryDate: 'plain',
+      leadDays: 'plain',
+      fireAt: 'plain',
+      scheduledNotificationId: 'plain',
+      state: 'plain',
+    },
+  },
+};
+
+/** A stored file that an operation under way may leave unused. Its id is its name in storage. */
+export type NotedFile = Pick<FileFacts, 'fileHash' | 'mimeType'> & {
+  id: string;
+};
+
+export const NOTED_FILES: TableOf<NotedFile> = {
+  name: 'NOTED_FILES',
+  columns: { id: 'plain', fileHash: 'plain', mimeType: 'plain' },
+};

@@ -1,0 +1,46 @@
+import { FILE_EXTENSIONS, MAX_FILE_NAME, MAX_SHORT_TEXT } from '../constants';
+import type { WalletPath } from '../types/device';
+import type { FileFacts, MimeType } from '../types/records';
+
+type Content = Pick<FileFacts, 'fileHash' | 'mimeType'>;
+
+/** From the content alone, so no name that a user gives can overwrite a file or leave the folder. */
+export function storedName({ fileHash, mimeType }: Content): string {
+  return `${fileHash}.${FILE_EXTENSIONS[mimeType]}`;
+}
+
+export function storedPath(file: Content): WalletPath {
+  return `documents/${storedName(file)}`;
+}
+
+const clip = (text: string, length: number): string =>
+  [...text].slice(0, length).join('').trim();
+
+const stemOf = (fileName: string): string =>
+  fileName.replace(/\.(pdf|jpe?g|png|hei[cf])$/i, '');
+
+/** The name to show for a picked file. */
+export function shownName(picked: string | null, mimeType: MimeType): string {
+  return (
+    clip(picked?.trim() ?? '', MAX_FILE_NAME) ||
+    `document.${FILE_EXTENSIONS[mimeType]}`
+  );
+}
+
+/** 60 characters of four bytes each and an extension stay under the 255 bytes that file systems allow. */
+const MAX_SHARED_STEM = 60;
+
+/** A name that every file system takes, ending as the content says it should. */
+export function sharedName({ fileName, mimeType }: FileFacts): string {
+  const stem = stemOf(fileName)
+    // eslint-disable-next-line no-control-regex -- control characters are what it removes
+    .replace(/[\u0000-\u001f/\\:*?"<>|%#]+/g, '_')
+    .replace(/^[.\s_]+/, '');
+  return `${clip(stem, MAX_SHARED_STEM) || 'document'}.${
+    FILE_EXTENSIONS[mimeType]
+  }`;
+}
+
+export function suggestedTitle(fileName: string): string {
+  return clip(stemOf(fileName).replace(/_+/g, ' ').trim(), MAX_SHORT_TEXT);
+}

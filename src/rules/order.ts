@@ -1,0 +1,34 @@
+import type { Drone, WalletDocument } from '../types/records';
+import { compareCodeUnits } from '../utils/sortedRows';
+
+const collator = new Intl.Collator('en', {
+  numeric: true,
+  sensitivity: 'accent',
+});
+
+/** "Drone 2" before "Drone 10", with letter case ignored. */
+export const compareNames = (a: string, b: string): number =>
+  collator.compare(a, b);
+
+type Created = { id: string; createdAt: string };
+
+export function oldestFirst(a: Created, b: Created): number {
+  return (
+    compareCodeUnits(a.createdAt, b.createdAt) || compareCodeUnits(a.id, b.id)
+  );
+}
+
+export function byName(a: Created & Pick<Drone, 'name'>, b: typeof a): number {
+  return compareNames(a.name, b.name) || oldestFirst(a, b);
+}
+
+/** Soonest expiry first, undated last. */
+export function byExpiry(a: WalletDocument, b: WalletDocument): number {
+  if (a.expiryDate === b.expiryDate) {
+    return oldestFirst(a, b);
+  }
+  return b.expiryDate === null ||
+    (a.expiryDate !== null && a.expiryDate < b.expiryDate)
+    ? -1
+    : 1;
+}

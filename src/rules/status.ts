@@ -1,0 +1,78 @@
+import { STATUSES_WORST_FIRST } from '../constants';
+import type { CalendarDate, Status } from '../types/records';
+import { addDays } from './calendar';
+
+/** The day that statuses are worked out for. */
+export type StatusDay = {
+  today: CalendarDate;
+  /** The last day inside a lead window; null stands for the default lead. */
+  windowEnd(leadDays: number | null): CalendarDate;
+};
+
+/** Works out each lead's window once, so that rating a document only compares text. */
+export function statusDay(
+  today: CalendarDate,
+  defaultLeadDays: number,
+): StatusDay {
+  const ends: CalendarDate[] = [];
+  return {
+    today,
+    windowEnd(leadDays) {
+      const lead = leadDays ?? defaultLeadDays;
+      return (ends[lead] ??= addDays(today, lead));
+    },
+  };
+}
+
+type Dated = {
+  expiryDate: CalendarDate | null;
+  reminderLeadDays?: number | null;
+};
+
+/** The one place that decides a status. */
+export function statusOf(
+  paper: Dated,
+  filePresent: boolean,
+  day: StatusDay,
+): Status {
+  if (!filePresent) {
+    return 'file_missing';
+  }
+  if (paper.expiryDate === null) {
+    return 'no_expiry';
+  }
+  if (paper.expiryDate < day.today) {
+    return 'expired';
+  }
+  return paper.expiryDate <= day.windowEnd(paper.reminderLeadDays ?? null)
+    ? 'expiring'
+    : 'valid';
+}
+
+export type Tally = Record<Status, number>;
+
+export function tallyOf(rated: readonly { status: Status }[]): Tally {
+  const tally = {
+    file_missing: 0,
+    expired: 0,
+    expiring: 0,
+    no_expiry: 0,
+    valid: 0,
+  };
+  for (const { status } of rated) {
+    tally[status] += 1;
+  }
+  return tally;
+}
+
+/** The statuses that occur, worst first. */
+export function statusesIn(tally: Tally): Status[] {
+  return STATUSES_WORST_FIRST.filter(status => tally[status] > 0);
+}
+
+export function isIssuedInFuture(
+  issueDate: CalendarDate | null,
+  today: CalendarDate,
+): boolean {
+  return issueDate !== null && issueDate > today;
+}

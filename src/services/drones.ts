@@ -1,0 +1,47 @@
+import type { Drone, DroneProfile } from '../types/records';
+import { existing, timestampOf, type ServiceContext } from './context';
+
+export function createDrones({ device, database }: ServiceContext) {
+  return {
+    add: (profile: DroneProfile): Promise<Drone> =>
+      database.write(async tx => {
+        const now = timestampOf(device);
+        const drone = {
+          ...profile,
+          id: device.newId(),
+          createdAt: now,
+          updatedAt: now,
+        };
+        await tx.drones.put([drone]);
+        return drone;
+      }),
+
+    update: (id: string, profile: DroneProfile): Promise<Drone> =>
+      database.write(async tx => {
+        const drone = {
+          ...existing(await tx.drones.get(id)),
+          ...profile,
+          updatedAt: timestampOf(device),
+        };
+        await tx.drones.put([drone]);
+        return drone;
+      }),
+
+    /** Its documents and checklist runs stay, unassigned, with their files and reminders. */
+    remove: (id: string): Promise<void> =>
+      database.write(async tx => {
+        const updatedAt = timestampOf(device);
+        const documents = await tx.documents.where('droneId', [id]);
+        const runs = await tx.runs.where('droneId', [id]);
+        await tx.documents.put(
+          documents.map(document => ({
+            ...document,
+            droneId: null,
+            updatedAt,
+          })),
+        );
+        await tx.runs.put(runs.map(run => ({ ...run, droneId: null })));
+        await tx.drones.remove([id]);
+      }),
+  };
+}

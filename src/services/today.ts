@@ -1,0 +1,52 @@
+import { dayIn } from '../rules/calendar';
+import type { Unsubscribe } from '../types/device';
+import type { CalendarDate } from '../types/records';
+import { createSignal } from '../utils/signal';
+import type { ServiceContext } from './context';
+
+export type LocalDay = { date: CalendarDate; timeZone: string };
+
+const MINUTE = 60_000;
+
+/** Follows the local calendar day through midnight, travel and changes to the clock. */
+export function createToday({ device: { clock, lifecycle } }: ServiceContext) {
+  const changed = createSignal<LocalDay>();
+
+  function read(): LocalDay {
+    const timeZone = clock.timeZone();
+    return { date: dayIn(timeZone, clock.now()), timeZone };
+  }
+
+  let current = read();
+
+  function check(): void {
+    const next = read();
+    if (next.date !== current.date || next.timeZone !== current.timeZone) {
+      current = next;
+      changed.emit(next);
+    }
+  }
+
+  return {
+    current: () => current,
+    onChange: changed.subscribe,
+
+    /** Every zone's midnight falls on a whole minute, and a phone sends no event when its zone changes. */
+    follow(): Unsubscribe {
+      let timer: ReturnType<typeof setTimeout>;
+      const tick = () => {
+        clearTimeout(timer);
+        timer = setTimeout(tick, MINUTE - (clock.now() % MINUTE));
+        check();
+      };
+      tick();
+      const stopListening = lifecycle.onChange(
+        presence => presence === 'active' && tick(),
+      );
+      return () => {
+        clearTimeout(timer);
+        stopListening();
+      };
+    },
+  };
+}

@@ -1,0 +1,177 @@
+import type { Repositories } from '../database';
+import type { NotedFile } from '../database/tables';
+import { storedName, storedPath } from '../rules/fileNames';
+import type { WalletPath } from '../types/device';
+import type { FileFacts } from '../types/records';
+import { createSerialQueue } from '../utils/serialQueue';
+import { createSignal } from '../utils/signal';
+import type { ServiceContext } from './context';
+
+type Content = Pick<FileFacts, 'fileHash' | 'mimeType'>;
+
+/** Bytes in staging whose hash has been checked. */
+export type Arrival = Content & { path: WalletPath };
+
+/** Notes, in the same transaction, that a record stops using a file. */
+type Release = (file: Content) => Promise<void>;
+
+const noteOf = ({ fileHash, mimeType }: Content): NotedFile => ({
+  id: storedName({ fileHash, mimeType }),
+  fileHash,
+  mimeType,
+});
+
+/**
+ * Keeps stored files in step with the records. A file is in place before a row names it, and is
+ * deleted only when an operation noted it beforehand and no row names it. So a kill at any step
+ * loses nothing, and a lost database does not take the files with it.
+ */
+export function createVault({
+  device: { files },
+  database,
+  report,
+}: ServiceContext) {
+  const inTurn = createSerialQueue();
+  const presenceChanged = createSignal<ReadonlySet<string>>();
+  let present: ReadonlySet<string> = new Set();
+
+  function publish(names: ReadonlySet<string>): void {
+    present = names;
+    presenceChanged.emit(names);
+  }
+
+  function mark(contents: readonly Content[], found: boolean): void {
+    const differing = contents
+      .map(storedName)
+      .filter(name => present.has(name) !== found);
+    if (differing.length > 0) {
+      const names = new Set(present);
+      differing.forEach(name => (found ? names.add(name) : names.delete(name)));
+      publish(names);
+    }
+  }
+
+  async function unusedAmong<C extends Content>(
+    contents: readonly C[],
+  ): Promise<C[]> {
+    const users = await database.read(from =>
+      from.documents.where(
+        'fileHash',
+        contents.map(file => file.fileHash),
+      ),
+    );
+    const used = new Set(users.map(storedName));
+    return contents.filter(file => !used.has(storedName(file)));
+  }
+
+  async function sweepNoted(): Promise<void> {
+    const noted = await database.read(from => from.notedFiles.all());
+    if (noted.length === 0) {
+      return;
+    }
+    const unused = await unusedAmong(noted);
+    for (const file of unused) {
+      await files.remove(storedPath(file));
+    }
+    mark(unused, false);
+    await database.write(tx =>
+      tx.notedFiles.remove(noted.map(file => file.id)),
+    );
+  }
+
+  /** Splits arrivals into those whose place is free and those whose place holds damaged bytes. */
+  async function survey(arrivals: readonly Arrival[]) {
+    const fresh: Arrival[] = [];
+    const mending: Arrival[] = [];
+    for (const arrival of arrivals) {
+      const place = storedPath(arrival);
+      if ((await files.size(place)) === null) {
+        fresh.push(arrival);
+      } else if ((await files.sha256(place)) !== arrival.fileHash) {
+        mending.push(arrival);
+      }
+    }
+    return { fresh, mending };
+  }
+
+  /** After a failure, puts files back in staging, so that the open form can be saved again. */
+  async function withdraw(placed: readonly Arrival[]): Promise<void> {
+    for (const arrival of placed) {
+      await files.move(storedPath(arrival), arrival.path);
+    }
+    await sweepNoted();
+  }
+
+  async function commit<T>(
+    arrivals: readonly Arrival[],
+    work: (tx: Repositories, release: Release) => Promise<T>,
+  ): Promise<T> {
+    const { fresh, mending } = await survey(arrivals);
+    const placed: Arrival[] = [];
+    let result: T;
+    try {
+      if (fresh.length > 0) {
+        await database.write(tx => tx.notedFiles.put(fresh.map(noteOf)));
+      }
+      for (const arrival of fresh) {
+        await files.move(arrival.path, storedPath(arrival));
+        placed.push(arrival);
+      }
+      for (const arrival of mending) {
+        await files.move(arrival.path, storedPath(arrival));
+      }
+      result = await database.write(async tx => {
+        await tx.notedFiles.remove(arrivals.map(storedName));
+        return work(tx, file => tx.notedFiles.put([noteOf(file)]));
+      });
+    } catch (error) {
+      await withdraw(placed).catch(report);
+      throw error;
+    }
+    mark(arrivals, true);
+    // The change is stored. Whatever this leaves is still noted, and goes at the next start.
+    await sweepNoted().catch(report);
+    return result;
+  }
+
+  return {
+    /** The names of the stored files, as last checked. */
+    present: () => present,
+    onPresenceChange: presenceChanged.subscribe,
+
+    /** Moves the arrivals into place, runs `work` as one transaction, then deletes released files that no row names. */
+    commit: <T>(
+      arrivals: readonly Arrival[],
+      work: (tx: Repositories, release: Release) => Promise<T>,
+    ): Promise<T> => inTurn(() => commit(arrivals, work)),
+
+    /** Checks every stored file with one folder listing. */
+    checkAll: (): Promise<void> =>
+      inTurn(async () => {
+        const names = await files.list('documents');
+        if (
+          names.length !== present.size ||
+          !names.every(name => present.has(name))
+        ) {
+          publish(new Set(names));
+        }
+      }),
+
+    checkOne: (file: Content): Promise<void> =>
+      inTurn(async () =>
+        mark([file], (await files.size(storedPath(file))) !== null),
+      ),
+
+    /** Removes what a killed run left. Only at start, before anything is staged. */
+    async sweep(): Promise<void> {
+      for (const area of ['staging', 'outbox'] as const) {
+        for (const name of await files.list(area)) {
+          await files.remove(`${area}/${name}`).catch(report);
+        }
+      }
+      await inTurn(sweepNoted);
+    },
+  };
+}
+
+export type Vault = ReturnType<typeof createVault>;

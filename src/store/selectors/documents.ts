@@ -1,0 +1,67 @@
+import { storedName } from '../../rules/fileNames';
+import { needsDrone } from '../../rules/linking';
+import { statusDay, statusOf, tallyOf } from '../../rules/status';
+import type { RatedDocument } from '../../types/records';
+import type { WalletState } from '../store';
+import { memoized } from './memoized';
+
+export const selectToday = (state: WalletState) => state.surroundings.today;
+
+export const selectDefaultLeadDays = (state: WalletState) =>
+  state.records.settings.defaultLeadDays;
+
+export const selectStatusDay = memoized(
+  [selectToday, selectDefaultLeadDays],
+  statusDay,
+);
+
+/** Every document with its status, soonest expiry first. */
+export const selectRated = memoized(
+  [
+    (state: WalletState) => state.records.documents,
+    (state: WalletState) => state.surroundings.storedFiles,
+    selectStatusDay,
+  ],
+  (documents, storedFiles, day): readonly RatedDocument[] =>
+    documents.map(document => ({
+      document,
+      status: statusOf(document, storedFiles.has(storedName(document)), day),
+    })),
+);
+
+export const selectRatedDocument = (
+  state: WalletState,
+  id: string | undefined,
+): RatedDocument | undefined =>
+  id
+    ? selectRated(state).find(({ document }) => document.id === id)
+    : undefined;
+
+export const selectTally = memoized([selectRated], tallyOf);
+
+/** Unassigned documents are under null. */
+export const selectRatedByDrone = memoized([selectRated], rated => {
+  const groups = new Map<string | null, RatedDocument[]>();
+  rated.forEach(entry => {
+    const group = groups.get(entry.document.droneId);
+    if (group) {
+      group.push(entry);
+    } else {
+      groups.set(entry.document.droneId, [entry]);
+    }
+  });
+  return groups;
+});
+
+const NONE: readonly RatedDocument[] = [];
+
+export const selectDocumentsOf = (
+  state: WalletState,
+  droneId: string | null,
+): readonly RatedDocument[] => selectRatedByDrone(state).get(droneId) ?? NONE;
+
+/** Insurance that a deleted drone left behind. */
+export const selectNeedingDrone = memoized(
+  [(state: WalletState) => selectDocumentsOf(state, null)],
+  unassigned => unassigned.filter(({ document }) => needsDrone(document.type)),
+);

@@ -1,0 +1,21 @@
+import { createAction, type Reducer } from '@reduxjs/toolkit';
+import type { CalendarDate } from '../../types/records';
+
+/** What the wallet has observed outside its database. */
+export type Surroundings = {
+  today: CalendarDate;
+  timeZone: string;
+  storedFiles: ReadonlySet<string>;
+  disclaimerAccepted: boolean;
+};
+
+export const observed = createAction<Partial<Surroundings>>(
+  'surroundings/observed',
+);
+
+export function surroundingsReducer(
+  first: Surroundings,
+): Reducer<Surroundings> {
+  return (state = first, action) =>
+    observed.match(action) ? { ...state, ...action.payload } : state;
+}

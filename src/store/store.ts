@@ -1,0 +1,28 @@
+import { configureStore } from '@reduxjs/toolkit';
+import type { WalletContents } from '../types/records';
+import { recordsReducer } from './slices/records';
+import { surroundingsReducer, type Surroundings } from './slices/surroundings';
+
+/** Starts from what was read and checked, so no screen ever sees an unchecked wallet. */
+export function createWalletStore(
+  contents: WalletContents,
+  surroundings: Surroundings,
+) {
+  return configureStore({
+    reducer: {
+      records: recordsReducer(contents),
+      surroundings: surroundingsReducer(surroundings),
+    },
+    // The development checks walk the whole wallet on each action, and refuse its sets and maps.
+    middleware: defaults =>
+      defaults({
+        immutableCheck: false,
+        serializableCheck: false,
+        thunk: false,
+      }),
+    devTools: false,
+  });
+}
+
+export type WalletStore = ReturnType<typeof createWalletStore>;
+export type WalletState = ReturnType<WalletStore['getState']>;
