@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DroneWallet</string>
+    <string name="app_name">Drone Wallet</string>
 </resources>
