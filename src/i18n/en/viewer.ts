@@ -2,7 +2,6 @@ export const viewer = {
   cannotDisplay: 'Cannot display; share to open elsewhere.',
   opening: 'Opening the file',
   position: 'Page {{page}} of {{total}}',
-  page: 'Page {{page}}',
   goToPage: 'Go to page {{page}}',
   thumbnails: 'Page thumbnails',
   zoomIn: 'Zoom in',

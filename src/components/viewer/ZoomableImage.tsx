@@ -1,0 +1,44 @@
+import { Animated, Image, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useImageZoom } from './useImageZoom';
+import type { Size } from './zoom';
+import ZoomButtons from './ZoomButtons';
+
+type Props = { uri: string; label: string; size: Size; onFail(): void };
+
+/** Android would decode at the view's size. Spread, because React Native's types lack the multiplier. */
+const SHARP_WHEN_ZOOMED = {
+  resizeMethod: 'resize',
+  resizeMultiplier: 3,
+} as const;
+
+export default function ZoomableImage({ uri, label, size, onFail }: Props) {
+  const { zoom, zoomBy, gesture, fitted, transform, onLayout } =
+    useImageZoom(size);
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.frame} onLayout={onLayout}>
+          <Animated.View style={[styles.paper, fitted, { transform }]}>
+            <Image
+              source={{ uri }}
+              alt={label}
+              resizeMode="contain"
+              {...SHARP_WHEN_ZOOMED}
+              style={styles.picture}
+              onError={onFail}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <ZoomButtons zoom={zoom} onZoomBy={zoomBy} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  // White in both themes, or black print on a transparent PNG would vanish in the dark one.
+  paper: { position: 'absolute', backgroundColor: 'white' },
+  picture: { width: '100%', height: '100%' },
+});
