@@ -78,6 +78,12 @@ describe.each(PLATFORMS)('pickers on %s', platform => {
     );
   });
 
+  test("a photo's name is the user's own or none", async () => {
+    photoLibrary.choose({ name: 'IMG_1.jpg', bytes });
+    const { name } = await pickers.pickPhoto();
+    expect(name).toBe(platform === 'ios' ? null : 'IMG_1.jpg');
+  });
+
   test('a second tap while the file picker opens is ignored', async () => {
     documentPicker.choose({ name: 'a.jpg', bytes, type: 'image/jpeg' });
     expect(

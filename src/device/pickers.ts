@@ -4,6 +4,7 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { PickedFile, Pickers } from '../types/device';
 import { absolutePath, copyOver } from './phone/disk';
@@ -63,7 +64,8 @@ export const pickers: Pickers = {
       throw new Error(`The photo library failed: ${errorCode ?? 'no photo'}`);
     }
     return pickedFile(photo.uri, {
-      name: photo.fileName ?? null,
+      // iOS gives the random name of its copy, which tells the user nothing.
+      name: Platform.OS === 'ios' ? null : photo.fileName ?? null,
       declaredType: photo.type ?? null,
       size: photo.fileSize ?? null,
     });

@@ -85,6 +85,9 @@ const fileSystem = {
       if (fs.existsSync(plain(folder))) {
         fail('EEXIST', `'${folder}' already exists`);
       }
+      if (disk.free === 0) {
+        noSpace();
+      }
       fs.mkdirSync(plain(folder), { recursive: true });
       return true;
     }),

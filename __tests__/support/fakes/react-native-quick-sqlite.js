@@ -60,6 +60,8 @@ export function open({ name }) {
   // better-sqlite3 turns them on; SQLite itself does not.
   database.pragma('foreign_keys = OFF');
   connections.set(name, database);
+  // A kill ends the process and not the machine, so waiting for the disk would only cost time.
+  database.pragma('synchronous = OFF');
   return {
     close: () => close(name),
     executeAsync: (sql, params = []) =>

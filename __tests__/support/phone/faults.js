@@ -71,10 +71,10 @@ export function step(label, run, halfway = () => {}) {
 onProcessEnd(() => {
   processNumber += 1;
   dead = false;
-  plan = null;
 });
 
 onNewPhone(() => {
+  plan = null;
   faults.steps = [];
   faults.struck = null;
 });

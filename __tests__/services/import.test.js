@@ -1,0 +1,188 @@
+import fs from 'fs';
+import path from 'path';
+import { shareSheet } from 'react-native-share';
+import { freshPhone } from '../support/handset';
+import { disk } from '../support/phone/disk';
+import { faults } from '../support/phone/faults';
+import { PLATFORMS } from '../support/phone/phone';
+import { userFile } from '../support/phone/userFiles';
+import {
+  makeJpeg,
+  makePdf,
+  makePng,
+  OPENINGS,
+  sha256,
+} from '../support/sampleBytes';
+import {
+  leftovers,
+  storedFileOf,
+  storedHashes,
+  walletOnDisk,
+} from '../support/storage';
+import { documentDetails, pdfFile, startWallet } from '../support/wallet';
+
+const LIMIT = 50 * 1024 * 1024;
+const PDF = 'application/pdf';
+const pdf = makePdf();
+
+function pdfOfSize(size) {
+  const file = userFile({ bytes: pdf });
+  fs.truncateSync(file, size);
+  return { name: 'large.pdf', type: PDF, path: file };
+}
+
+describe.each(PLATFORMS)('import on %s', platform => {
+  let wallet;
+
+  beforeEach(async () => {
+    freshPhone({ platform });
+    wallet = await startWallet();
+  });
+
+  async function expectRefused(file, code, source) {
+    await expect(wallet.stage(file, source)).rejects.toMatchObject({ code });
+    expect(storedHashes()).toEqual([]);
+    expect(leftovers()).toEqual([]);
+  }
+
+  test.each([
+    ['scanpdf', null, pdf, PDF, 'scanpdf.pdf'],
+    ['A.PDF', null, pdf, PDF, 'A.pdf'],
+    ['a.jpg', 'image/jpeg', pdf, PDF, 'a.pdf'],
+    ['a', 'application/octet-stream', pdf, PDF, 'a.pdf'],
+    [null, null, pdf, PDF, 'document.pdf'],
+    ['a.jpg', 'image/jpg', OPENINGS.heic, 'image/heic', 'a.heic'],
+    ['a.pdf', PDF, makePng(), 'image/png', 'a.png'],
+    ['a.jpeg', null, makeJpeg(), 'image/jpeg', 'a.jpg'],
+    ['late.pdf', null, Buffer.from(`mail header\n${pdf}`), PDF, 'late.pdf'],
+    ['half.pdf', PDF, pdf.subarray(0, pdf.length / 2), PDF, 'half.pdf'],
+    ['unknown', PDF, Buffer.from('no known format'), PDF, 'unknown.pdf'],
+  ])(
+    'row %#: %s typed %s is stored and shared as its content says',
+    async (name, type, bytes, mimeType, sharedAs) => {
+      const document = await wallet.addDocument({
+        file: { name, type, bytes },
+      });
+      expect(document).toMatchObject({
+        mimeType,
+        fileSize: bytes.length,
+        fileHash: sha256(bytes),
+      });
+      expect(leftovers()).toEqual([]);
+
+      await wallet.services.documents.share(document);
+      expect(shareSheet.received).toEqual([
+        { name: sharedAs, type: mimeType, bytes },
+      ]);
+    },
+  );
+
+  test('HEIC from the photo library, which calls it JPEG, is stored as HEIC', async () => {
+    const file = { name: 'IMG_1.jpg', type: 'image/jpg', bytes: OPENINGS.heic };
+    const document = await wallet.addDocument({ file, source: 'photo' });
+    expect(document.mimeType).toBe('image/heic');
+    expect(storedHashes()).toEqual([sha256(OPENINGS.heic)]);
+    expect(leftovers()).toEqual([]);
+  });
+
+  test('odd and repeated file names are all kept, and none is used as a path', async () => {
+    const names = [
+      "Police d'assurance 100% (1).pdf",
+      '保险.pdf',
+      '../x.pdf',
+      'scan.pdf',
+      'scan.pdf',
+      `${'保'.repeat(80)}.pdf`,
+    ];
+    for (const [index, name] of names.entries()) {
+      const bytes = makePdf(`file ${index}`);
+      const document = await wallet.addDocument({ file: { name, bytes } });
+      expect(document.fileName).toBe(name);
+      expect(path.basename(storedFileOf(document))).toBe(
+        `${sha256(bytes)}.pdf`,
+      );
+      await wallet.services.documents.share(document);
+      expect(shareSheet.received[index].bytes).toEqual(bytes);
+    }
+    wallet = await startWallet();
+    expect(storedHashes()).toHaveLength(names.length);
+    expect(leftovers()).toEqual([]);
+  });
+
+  describe.each(['webp', 'gif', 'tiff', 'avif', 'docx', 'mp4'])('%s', kind => {
+    test.each([
+      [`a.${kind}`, null],
+      ['a.pdf', PDF],
+      ['a.jpg', 'image/jpeg'],
+    ])('named %s is refused and leaves nothing', (name, type) =>
+      expectRefused({ name, type, bytes: OPENINGS[kind] }, 'fileUnsupported'),
+    );
+  });
+
+  test('unknown content that claims to be an image is refused', () =>
+    expectRefused(
+      { name: 'a.png', type: 'image/png', bytes: Buffer.from('just text') },
+      'fileUnsupported',
+    ));
+
+  test.each(['file', 'photo'])('an empty %s is refused', source =>
+    expectRefused({ name: 'a.pdf', bytes: '' }, 'fileEmpty', source),
+  );
+
+  test('exactly 50 MB is stored, with only a few KB passing through JavaScript', async () => {
+    const file = pdfOfSize(LIMIT);
+    const document = await wallet.addDocument({ file });
+    expect(document.fileSize).toBe(LIMIT);
+    expect(storedHashes()).toEqual([sha256(fs.readFileSync(file.path))]);
+    expect(disk.bytesThroughJs).toBeGreaterThan(0);
+    expect(disk.bytesThroughJs).toBeLessThanOrEqual(8 * 1024);
+  });
+
+  test('one byte more is refused before it is copied', async () => {
+    await expectRefused(pdfOfSize(LIMIT + 1), 'fileTooLarge');
+    expect(faults.steps).not.toContainEqual(expect.stringMatching(/^cp /));
+  });
+
+  test.each([null, 0, 10])(
+    'one byte more is refused on the copy when the picker gives the size as %s',
+    size => expectRefused({ ...pdfOfSize(LIMIT + 1), size }, 'fileTooLarge'),
+  );
+
+  test('the recorded size is that of the copy', async () => {
+    const file = { ...pdfFile(), size: 0 };
+    const { fileSize } = await wallet.addDocument({ file });
+    expect(fileSize).toBe(file.bytes.length);
+  });
+
+  test('a file stays staged while its form is open, and goes when the form is dropped', async () => {
+    const staged = await wallet.stage(pdfFile());
+    expect(leftovers()).toEqual([expect.stringContaining(staged.path)]);
+    expect(storedHashes()).toEqual([]);
+    await wallet.services.intake.discard(staged);
+    expect(leftovers()).toEqual([]);
+  });
+
+  test.each([0, 10, pdf.length, pdf.length + 10])(
+    'with %d bytes free the import fails and the wallet is as it was',
+    async free => {
+      await wallet.addDocument({ title: 'Earlier' });
+      const before = walletOnDisk();
+      disk.free = free;
+      await expect(wallet.addDocument()).rejects.toThrow();
+      expect(walletOnDisk()).toEqual(before);
+      expect(leftovers()).toEqual([]);
+    },
+  );
+
+  test('a save that meets a full disk works once there is space', async () => {
+    const staged = await wallet.stage(pdfFile());
+    const save = () => wallet.services.documents.add(documentDetails(), staged);
+    disk.free = 0;
+    await expect(save()).rejects.toThrow('full');
+    expect(wallet.records().documents).toEqual([]);
+
+    disk.free = LIMIT;
+    expect(wallet.statusOf(await save())).toBe('no_expiry');
+    expect(storedHashes()).toEqual([sha256(pdf)]);
+  });
+});

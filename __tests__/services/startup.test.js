@@ -1,0 +1,129 @@
+import fs from 'fs';
+import { SCHEMA_VERSION } from '../../src/database/migrations';
+import { freshPhone, inDays, quit } from '../support/handset';
+import { disk } from '../support/phone/disk';
+import { faults } from '../support/phone/faults';
+import { moveContainer, phone, PLATFORMS } from '../support/phone/phone';
+import { sha256 } from '../support/sampleBytes';
+import {
+  databaseFile,
+  leftovers,
+  storedHashes,
+  withDatabase,
+} from '../support/storage';
+import { documentDetails, pdfFile, startWallet } from '../support/wallet';
+
+const databaseHash = () => sha256(fs.readFileSync(databaseFile()));
+
+describe.each(PLATFORMS)('starting on %s', platform => {
+  let wallet;
+  let document;
+
+  beforeEach(async () => {
+    freshPhone({ platform });
+    wallet = await startWallet();
+    document = await wallet.addDocument({ expiryDate: inDays(100) });
+  });
+
+  test('staged files and shared copies go, and stored files stay', async () => {
+    await wallet.stage(pdfFile('Abandoned'));
+    await wallet.services.documents.share(document);
+    expect(leftovers()).toHaveLength(2);
+    await startWallet();
+    expect(leftovers()).toEqual([]);
+    expect(storedHashes()).toEqual([document.fileHash]);
+  });
+
+  test("documents are found after the app's folder has moved", async () => {
+    quit();
+    moveContainer();
+    wallet = await startWallet();
+    expect(wallet.statusOf(document)).toBe('valid');
+    const { uri } = await wallet.services.documents.locate(document);
+    expect(sha256(fs.readFileSync(new URL(uri).pathname))).toBe(
+      document.fileHash,
+    );
+  });
+
+  test('a lost database does not take the files with it', async () => {
+    quit();
+    fs.rmSync(databaseFile());
+    wallet = await startWallet();
+    expect(wallet.records().documents).toEqual([]);
+
+    const other = await wallet.addDocument({ title: 'Other' });
+    await wallet.services.documents.remove(other.id);
+    await startWallet();
+    expect(storedHashes()).toEqual([document.fileHash]);
+  });
+
+  test('a failed import spares the same bytes that a lost database left', async () => {
+    quit();
+    fs.rmSync(databaseFile());
+    wallet = await startWallet();
+    faults.failAt(/INTO DOCUMENTS/);
+    await expect(wallet.addDocument()).rejects.toThrow();
+    await startWallet();
+    expect(storedHashes()).toEqual([document.fileHash]);
+  });
+
+  test.each([
+    [
+      'overwritten',
+      file => fs.writeFileSync(file, 'not a database '.repeat(99)),
+    ],
+    ['cut in half', file => fs.truncateSync(file, fs.statSync(file).size / 2)],
+  ])('a database that was %s is not replaced', async (_how, damage) => {
+    quit();
+    damage(databaseFile());
+    const damaged = databaseHash();
+    await expect(startWallet()).rejects.toThrow();
+    expect(databaseHash()).toBe(damaged);
+    expect(storedHashes()).toEqual([document.fileHash]);
+  });
+
+  test('a database from a newer release is left as it is, with its files', async () => {
+    faults.failAt(/^unlink/);
+    await wallet.services.documents.remove(document.id);
+    quit();
+    withDatabase(database =>
+      database.pragma(`user_version = ${SCHEMA_VERSION + 1}`),
+    );
+    const newer = databaseHash();
+    await expect(startWallet()).rejects.toMatchObject({
+      code: 'databaseNewer',
+    });
+    expect(databaseHash()).toBe(newer);
+    expect(storedHashes()).toEqual([document.fileHash]);
+  });
+
+  test('the wallet opens on a full disk, whose cache the system has emptied', async () => {
+    quit();
+    fs.rmSync(`${phone.folder('cache')}/outbox`, { recursive: true });
+    disk.free = 0;
+    wallet = await startWallet();
+    expect(wallet.statusOf(document)).toBe('valid');
+  });
+
+  test('file presence comes from one listing, however many documents there are', async () => {
+    async function stepsOfStart() {
+      faults.steps = [];
+      wallet = await startWallet();
+      return [...faults.steps];
+    }
+    const withOne = await stepsOfStart();
+    for (const title of ['Two', 'Three', 'Four']) {
+      await wallet.addDocument({ title });
+    }
+    expect(await stepsOfStart()).toEqual(withOne);
+  });
+
+  test('foreign keys are on', async () => {
+    await expect(
+      wallet.services.documents.update(
+        document.id,
+        documentDetails({ droneId: 'no-such-drone' }),
+      ),
+    ).rejects.toThrow('FOREIGN KEY');
+  });
+});
