@@ -22,7 +22,8 @@ export default function ZoomableImage({ uri, label, size, onFail }: Props) {
           <Animated.View style={[styles.paper, fitted, { transform }]}>
             <Image
               source={{ uri }}
-              alt={label}
+              accessible
+              aria-label={label}
               resizeMode="contain"
               {...SHARP_WHEN_ZOOMED}
               style={styles.picture}
