@@ -17,7 +17,8 @@ export async function openWallet(
   const services = createServices({ device, database, report });
   const { vault, today, disclaimer } = services;
 
-  await device.files.prepare();
+  // Neither is needed to read the wallet, so a full disk does not keep it shut.
+  await device.files.prepare().catch(report);
   await vault.sweep().catch(report);
   const [disclaimerAccepted] = await Promise.all([
     disclaimer.isAccepted(),

@@ -81,7 +81,8 @@ export async function connect(sql: SqlConnection): Promise<Database> {
 
   return {
     onCommit: committed.subscribe,
-    read: work => inTurn(() => work(repositories)),
+    // Also a transaction: if a failed write could not be rolled back, its rows are never read as committed.
+    read: work => inTurn(() => inTransaction(sql, () => work(repositories))),
     write: work =>
       inTurn(async () => {
         change = {};

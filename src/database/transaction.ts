@@ -6,7 +6,7 @@ export async function inTransaction<T>(
   work: () => Promise<T>,
 ): Promise<T> {
   try {
-    await sql.execute('BEGIN IMMEDIATE');
+    await sql.execute('BEGIN');
     const result = await work();
     await sql.execute('COMMIT');
     return result;

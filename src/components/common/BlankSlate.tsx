@@ -9,18 +9,25 @@ type Props = {
   glyph: Glyph;
   title: string;
   message?: string;
+  heading?: 1 | 2;
   children?: ReactNode;
 };
 
 /** Stands where there is nothing to show, and says what to do next. */
-export default function BlankSlate({ glyph, title, message, children }: Props) {
+export default function BlankSlate({
+  glyph,
+  title,
+  message,
+  heading = 2,
+  children,
+}: Props) {
   const styles = useThemedStyles(makeStyles);
   return (
     <Panel style={styles.slate}>
       <View style={styles.emblem}>
         <LineIcon glyph={glyph} size={30} color="accentInk" />
       </View>
-      <Typography variant="title" heading={2} centered>
+      <Typography variant="title" heading={heading} centered>
         {title}
       </Typography>
       {message ? (

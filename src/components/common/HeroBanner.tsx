@@ -9,9 +9,19 @@ import {
 import BannerFill from './BannerFill';
 import Typography from './Typography';
 
-type Props = { eyebrow: string; title: string; children?: ReactNode };
+type Props = {
+  eyebrow: string;
+  title: string;
+  heading?: 1 | 2;
+  children?: ReactNode;
+};
 
-export default function HeroBanner({ eyebrow, title, children }: Props) {
+export default function HeroBanner({
+  eyebrow,
+  title,
+  heading = 2,
+  children,
+}: Props) {
   const styles = useThemedStyles(makeStyles);
   const { colors } = useActiveTheme();
   const largeText = useLargeText();
@@ -25,7 +35,7 @@ export default function HeroBanner({ eyebrow, title, children }: Props) {
         <Typography
           variant={largeText ? 'title' : 'display'}
           color="bannerInk"
-          heading={2}
+          heading={heading}
         >
           {title}
         </Typography>

@@ -11,7 +11,7 @@ type Props = {
   tab?: boolean;
   /** A button at the end of the title bar. */
   action?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 /** The frame of a screen: title bar, safe area and room for the keyboard. */

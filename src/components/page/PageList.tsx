@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { useThemedStyles, type Theme } from '../../theme';
 import { makePageStyles } from './pageStyles';
@@ -7,6 +7,7 @@ type Props<Row> = Pick<
   FlatListProps<Row>,
   'data' | 'keyExtractor' | 'extraData' | 'role' | 'aria-label'
 > & {
+  ref?: Ref<FlatList<Row>>;
   renderRow: (row: Row) => ReactNode;
   header?: ReactNode;
   footer?: ReactNode;

@@ -17,7 +17,6 @@ export const common = {
   back: 'Back',
   retry: 'Try again',
   opening: 'Opening your wallet',
-  saving: 'Saving',
   chooseDate: 'Choose a date',
   clearDate: 'Clear date',
   discard: {
@@ -34,12 +33,11 @@ export const common = {
     keep: 'Keep as typed',
   },
   disclaimer: {
+    welcome: 'Welcome to',
     title: 'Before you start',
     lead: 'Your drone papers, on this device and ready without a connection.',
-    independentTitle: 'An independent tool',
     independent:
       'Drone Wallet is an independent document tool. It is not an official app and not a flight authorization.',
-    datesTitle: 'Dates need checking',
     dates:
       'A status comes from the dates that you enter. Expiry dates do not replace professional or legal checks.',
     continue: 'Continue',

@@ -34,7 +34,7 @@ export const document = {
     reminderLeadDays: 'Reminder lead days',
     file: 'File',
   },
-  fileLine: '{{name}} ({{size}})',
+  fileLine: '{{name}} ({{type}}, {{size}})',
   kilobytes: '{{size}} KB',
   megabytes: '{{size}} MB',
   hints: {
@@ -67,7 +67,6 @@ export const document = {
     copiedTitle: 'Copied',
     copied:
       '"{{name}}" now has its own record of this document. Editing or deleting one leaves the other as it is.',
-    noOther: 'There is no drone to choose yet.',
   },
   remove: {
     title: 'Delete "{{title}}"?',

@@ -43,7 +43,6 @@ export const drone = {
   },
   sameName: 'Another drone is already named "{{name}}". You can still save.',
   sameSerial: '"{{name}}" has the same serial number. You can still save.',
-  documents: 'Documents',
   noInsurance: 'No insurance is linked to this drone.',
   link: {
     action: 'Link existing document',
@@ -63,6 +62,7 @@ export const drone = {
     title: 'Relink insurance',
     lead: 'This insurance was kept when its drone was deleted. Choose the drone that it covers.',
     choose: 'Choose a drone',
+    finished: 'Every insurance document has a drone.',
   },
   remove: {
     action: 'Delete drone',

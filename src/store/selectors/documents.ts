@@ -65,3 +65,16 @@ export const selectNeedingDrone = memoized(
   [(state: WalletState) => selectDocumentsOf(state, null)],
   unassigned => unassigned.filter(({ document }) => needsDrone(document.type)),
 );
+
+/** Lets a view of a few documents sit out a change to the others. */
+export const sameRatings = (
+  a: readonly RatedDocument[],
+  b: readonly RatedDocument[],
+): boolean =>
+  a === b ||
+  (a.length === b.length &&
+    a.every(
+      (entry, index) =>
+        entry.document === b[index]?.document &&
+        entry.status === b[index].status,
+    ));

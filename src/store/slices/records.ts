@@ -48,7 +48,7 @@ export function recordsReducer(
   const loaded: Rows = contents;
   const first = {
     ...mapCollections(collection =>
-      [...loaded[collection]].sort(ORDERS[collection]),
+      loaded[collection].slice().sort(ORDERS[collection]),
     ),
     settings: contents.settings,
   };

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { showDate } from '../../rules/calendar';
+import type { WalletDocument } from '../../types/records';
+import FactGrid from '../common/FactGrid';
+import { describeFile } from './describeFile';
+
+type Props = { document: WalletDocument };
+
+export default function DocumentFacts({ document }: Props) {
+  const { t } = useTranslation();
+  const { issuer, referenceNumber, issueDate, expiryDate } = document;
+  return (
+    <FactGrid
+      facts={[
+        { label: t('document.fields.issuer'), value: issuer },
+        {
+          label: t('document.fields.referenceNumber'),
+          value: referenceNumber,
+          mono: true,
+        },
+        {
+          label: t('document.fields.issueDate'),
+          value: issueDate && showDate(issueDate),
+        },
+        {
+          label: t('document.fields.expiryDate'),
+          value: expiryDate && showDate(expiryDate),
+        },
+        {
+          label: t('document.fields.file'),
+          value: describeFile(t, document),
+          wide: true,
+        },
+      ]}
+    />
+  );
+}

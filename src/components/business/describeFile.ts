@@ -1,0 +1,22 @@
+import type { TFunction } from 'i18next';
+import { FILE_EXTENSIONS } from '../../constants';
+import type { FileFacts } from '../../types/records';
+
+export function describeSize(t: TFunction, bytes: number): string {
+  const kilobytes = Math.ceil(bytes / 1024);
+  return kilobytes < 1024
+    ? t('document.kilobytes', { size: kilobytes })
+    : t('document.megabytes', { size: (kilobytes / 1024).toFixed(1) });
+}
+
+/** "policy.pdf (PDF, 120 KB)": the type is the content's, whatever the name says. */
+export function describeFile(
+  t: TFunction,
+  { fileName, fileSize, mimeType }: FileFacts,
+): string {
+  return t('document.fileLine', {
+    name: fileName,
+    type: FILE_EXTENSIONS[mimeType].toUpperCase(),
+    size: describeSize(t, fileSize),
+  });
+}

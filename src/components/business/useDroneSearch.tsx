@@ -1,0 +1,41 @@
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SEARCH_FROM_DRONES } from '../../constants';
+import { searchDrones } from '../../rules/droneMatching';
+import type { Drone } from '../../types/records';
+import BlankSlate from '../common/BlankSlate';
+import TextField from '../form/TextField';
+
+/** For a list of drones: its search field once it is long enough, the drones found, and what to show for none. */
+export function useDroneSearch(drones: readonly Drone[]) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const offered = drones.length >= SEARCH_FROM_DRONES;
+  const found = useMemo(
+    () => (offered ? searchDrones(drones, query) : drones),
+    [drones, offered, query],
+  );
+  return {
+    found,
+    field: offered && (
+      <TextField
+        label={t('drone.search')}
+        placeholder={t('drone.searchHint')}
+        value={query}
+        onChangeText={setQuery}
+        enterKeyHint="search"
+        autoCorrect={false}
+        autoCapitalize="none"
+        clearButtonMode="while-editing"
+      />
+    ),
+    noMatch: (
+      <BlankSlate
+        glyph={Search}
+        title={t('drone.noMatchTitle')}
+        message={t('drone.noMatchText')}
+      />
+    ),
+  };
+}

@@ -1,0 +1,79 @@
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useThemedStyles, type Theme } from '../../theme';
+import Typography from '../common/Typography';
+import { useAnnouncement } from '../common/useAnnouncement';
+import { RevealContext } from './RevealingScroll';
+
+export type FieldText = {
+  label: string;
+  required?: boolean;
+  hint?: string;
+  /** Worth knowing, but does not stop a save. */
+  warning?: string;
+  error?: string;
+};
+
+type Props = FieldText & {
+  /** For the control's `aria-describedby`. */
+  noteId?: string;
+  /** While true, the whole field with its note is kept in view. */
+  active?: boolean;
+  /** Each time it grows, the field is brought into view once. */
+  summons?: number;
+  children: ReactNode;
+};
+
+/** A control's label above it, and its error, warning or hint below. */
+export default function FieldFrame({
+  label,
+  required,
+  hint,
+  warning,
+  error,
+  noteId,
+  active,
+  summons,
+  children,
+}: Props) {
+  const styles = useThemedStyles(makeStyles);
+  const keepInView = useContext(RevealContext);
+  const frame = useRef<View>(null);
+  const urgent = error ?? warning;
+  const note = urgent ?? hint;
+  useAnnouncement(urgent && `${label}: ${urgent}`);
+  useEffect(
+    () => (active && frame.current ? keepInView(frame.current) : undefined),
+    [active, keepInView, note],
+  );
+  useEffect(() => {
+    if (summons && frame.current) {
+      keepInView(frame.current)();
+    }
+  }, [summons, keepInView]);
+
+  return (
+    <View ref={frame} collapsable={false} style={styles.frame}>
+      {/* The control carries the name, so that it is read once. */}
+      <Typography aria-hidden variant="label" color="inkMuted">
+        {required ? `${label} *` : label}
+      </Typography>
+      {children}
+      {note ? (
+        <Typography
+          key={urgent ? 'urgent' : 'hint'}
+          id={noteId}
+          role={urgent ? 'alert' : undefined}
+          variant={urgent ? 'caption' : 'meta'}
+          color={error ? 'danger' : 'inkMuted'}
+          tone={!error && warning ? 'warning' : undefined}
+        >
+          {note}
+        </Typography>
+      ) : null}
+    </View>
+  );
+}
+
+const makeStyles = ({ space }: Theme) =>
+  StyleSheet.create({ frame: { gap: space.sm - 2 } });

@@ -1,0 +1,98 @@
+import Files from 'lucide-react-native/icons/files';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
+import BlankSlate from '../../components/common/BlankSlate';
+import Button from '../../components/common/Button';
+import ChipGroup from '../../components/common/ChipGroup';
+import Page from '../../components/page/Page';
+import PageList from '../../components/page/PageList';
+import SectionHeading from '../../components/page/SectionHeading';
+import { useWallet } from '../../store/hooks';
+import { selectRated } from '../../store/selectors/documents';
+import type { RatedDocument } from '../../types/records';
+import type { DocumentFilter, TabProps } from '../../types/routes';
+import DocumentRow from '../shared/DocumentRow';
+import { keyOfListed } from '../shared/listing';
+import { useImport } from './useImport';
+
+const FILTERS: readonly DocumentFilter[] = [
+  'all',
+  'valid',
+  'expiring',
+  'expired',
+  'no_expiry',
+  'file_missing',
+];
+
+export default function DocumentsScreen({
+  navigation,
+  route,
+}: TabProps<'Documents'>) {
+  const filter = route.params?.filter ?? 'all';
+  const { t } = useTranslation();
+  const list = useRef<FlatList<RatedDocument>>(null);
+  const rated = useWallet(selectRated);
+  const shown = useMemo(
+    () =>
+      filter === 'all'
+        ? rated
+        : rated.filter(({ status }) => status === filter),
+    [filter, rated],
+  );
+  const add = { label: t('document.add'), glyph: Plus, onPress: useImport() };
+  const setFilter = (chosen: DocumentFilter) =>
+    navigation.setParams({ filter: chosen });
+
+  // A count on Home can change the filter while the list is scrolled far down.
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [filter],
+  );
+
+  return (
+    <Page tab title={t('common.tabs.Documents')}>
+      <PageList
+        ref={list}
+        data={shown}
+        keyExtractor={keyOfListed}
+        renderRow={row => <DocumentRow {...row} />}
+        header={
+          <>
+            <ChipGroup
+              label={t('document.filters')}
+              options={FILTERS.map(value => ({
+                value,
+                label: t(`status.filter.${value}`),
+              }))}
+              value={filter}
+              onChange={setFilter}
+            />
+            {rated.length > 0 && (
+              <SectionHeading
+                title={t('document.count', { count: shown.length })}
+                action={<Button kind="quiet" {...add} />}
+              />
+            )}
+          </>
+        }
+        blank={
+          rated.length === 0 ? (
+            <BlankSlate glyph={Files} title={t('document.empty')}>
+              <Button {...add} />
+            </BlankSlate>
+          ) : (
+            <BlankSlate glyph={Files} title={t('document.noMatchTitle')}>
+              <Button
+                kind="outline"
+                label={t('document.showAll')}
+                onPress={() => setFilter('all')}
+              />
+            </BlankSlate>
+          )
+        }
+      />
+    </Page>
+  );
+}

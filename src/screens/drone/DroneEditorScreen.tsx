@@ -1,0 +1,66 @@
+import { StackActions } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import FormPage from '../../components/form/FormPage';
+import { droneForm, typedDrone } from '../../rules/validation/drone';
+import { useServices, useWallet } from '../../store/hooks';
+import { selectDrone, selectDrones } from '../../store/selectors/drones';
+import type { DroneProfile } from '../../types/records';
+import type { StackProps } from '../../types/routes';
+import { useEditor } from '../shared/useEditor';
+import { useSecretPartCheck } from '../shared/useSecretPartCheck';
+import DeleteDroneButton from './DeleteDroneButton';
+import DroneFields from './DroneFields';
+
+export default function DroneEditorScreen({
+  navigation,
+  route,
+}: StackProps<'DroneEditor'>) {
+  const { droneId, forDocument } = route.params ?? {};
+  const { t } = useTranslation();
+  const { drones } = useServices();
+  const checkSecretPart = useSecretPartCheck();
+  const drone = useWallet(state => selectDrone(state, droneId));
+  const fleet = useWallet(selectDrones);
+  // As on opening, so that a drone just saved is not called a repeat of itself.
+  const [others] = useState(() => fleet.filter(({ id }) => id !== droneId));
+
+  async function save(typed: DroneProfile) {
+    const mark = typed.registrationMark;
+    const registrationMark =
+      mark === null || mark === drone?.registrationMark
+        ? mark
+        : await checkSecretPart(mark);
+    if (registrationMark === undefined) {
+      return undefined;
+    }
+    const profile = { ...typed, registrationMark };
+    if (droneId) {
+      await drones.update(droneId, profile);
+      return navigation.goBack;
+    }
+    const added = { droneId: (await drones.add(profile)).id };
+    return forDocument
+      ? () =>
+          navigation.dispatch(
+            StackActions.popTo('DocumentEditor', added, { merge: true }),
+          )
+      : () => navigation.replace('DroneDetail', added);
+  }
+
+  const editor = useEditor({
+    schema: droneForm,
+    initial: typedDrone(drone),
+    save,
+  });
+
+  return (
+    <FormPage
+      title={t(droneId ? 'drone.editTitle' : 'drone.add')}
+      editor={editor}
+    >
+      <DroneFields others={others} />
+      {drone && <DeleteDroneButton drone={drone} leave={editor.leave} />}
+    </FormPage>
+  );
+}

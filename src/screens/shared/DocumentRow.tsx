@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import Panel from '../../components/common/Panel';
+import type { RatedDocument } from '../../types/records';
+import type { StackNavigation } from '../../types/routes';
+import ConnectedSummary from './ConnectedSummary';
+
+function DocumentRow({ document, status }: RatedDocument) {
+  const navigation = useNavigation<StackNavigation>();
+  return (
+    <Panel
+      onPress={() =>
+        navigation.navigate('DocumentViewer', { documentId: document.id })
+      }
+    >
+      <ConnectedSummary document={document} status={status} />
+    </Panel>
+  );
+}
+
+export default memo(DocumentRow);

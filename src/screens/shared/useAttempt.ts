@@ -1,0 +1,45 @@
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSheets } from '../../components/sheet/useSheets';
+import { useServices } from '../../store/hooks';
+import { errorCodeOf, WalletError, type ErrorCode } from '../../types/errors';
+
+/**
+ * Runs what a tap starts. A second tap while it runs does nothing, and a failure is shown in words:
+ * its own if it has a code, else those of `otherwise`.
+ */
+export function useAttempt() {
+  const { t } = useTranslation();
+  const { report } = useServices();
+  const { tell } = useSheets();
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+
+  const attempt = useCallback(
+    async (
+      work: () => Promise<unknown>,
+      otherwise: ErrorCode = 'writeFailed',
+    ): Promise<void> => {
+      if (running.current) {
+        return;
+      }
+      running.current = true;
+      setBusy(true);
+      try {
+        await work();
+      } catch (error) {
+        if (!(error instanceof WalletError)) {
+          report(error);
+        }
+        const code = errorCodeOf(error, otherwise);
+        tell(t(`errors.${code}.title`), t(`errors.${code}.message`));
+      } finally {
+        running.current = false;
+        setBusy(false);
+      }
+    },
+    [report, t, tell],
+  );
+
+  return { attempt, busy };
+}

@@ -1,0 +1,15 @@
+import DroneChooser, {
+  type DroneChoice,
+} from '../../components/business/DroneChooser';
+import { useSheets } from '../../components/sheet/useSheets';
+
+/** Asks for a drone. Gives its id, null for "No drone", or undefined for Cancel. */
+export function useDroneChooser(): (
+  choice: DroneChoice,
+) => Promise<string | null | undefined> {
+  const { present } = useSheets();
+  return choice =>
+    present<string | null>(choice.title, close => (
+      <DroneChooser {...choice} onChoose={close} />
+    ));
+}

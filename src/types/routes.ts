@@ -1,0 +1,43 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { StagedFile, Status } from './records';
+
+export type DocumentFilter = 'all' | Status;
+
+export type TabRoutes = {
+  Home: undefined;
+  Documents: { filter: DocumentFilter } | undefined;
+  Checklists: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  DroneDetail: { droneId: string };
+  /** Adds a drone when there is no id. `forDocument` hands the new drone back to the document form. */
+  DroneEditor: { droneId?: string; forDocument?: boolean } | undefined;
+  LinkDocuments: { droneId: string };
+  RelinkInsurance: undefined;
+  /** Has `staged` for an import, or `documentId` for an edit. `droneId` is the drone to choose. */
+  DocumentEditor: ({ staged: StagedFile } | { documentId: string }) & {
+    droneId?: string;
+  };
+  DocumentViewer: { documentId: string };
+};
+
+export type StackProps<Route extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Route>;
+
+export type TabProps<Route extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Route>,
+  StackProps<'Tabs'>
+>;
+
+export type StackNavigation = NativeStackNavigationProp<StackRoutes>;
