@@ -9,6 +9,9 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
   require('../phone/backHandler'),
 );
 
+// React Native defines it at start, and joi needs it.
+global.self = global;
+
 global.fetch = async url => refuseNetwork(url);
 global.WebSocket = function WebSocket(url) {
   refuseNetwork(url);
