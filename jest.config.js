@@ -16,6 +16,7 @@ module.exports = {
   testMatch: ['<rootDir>/__tests__/**/*.test.[jt]s?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/jest/setup.js'],
+  clearMocks: true,
   moduleNameMapper: {
     ...Object.fromEntries(
       Object.entries(fakeModules).map(([name, file]) => [`^${name}$`, file]),

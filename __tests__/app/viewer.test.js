@@ -1,0 +1,199 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
+import { pdfRenderer } from 'react-native-pdf';
+import { shareSheet } from 'react-native-share';
+import {
+  launchWith,
+  pageTitle,
+  perform,
+  pickDate,
+  pickFile,
+  tap,
+  texts,
+  textsIn,
+  wait,
+} from '../support/app';
+import { inDays } from '../support/handset';
+import { faults } from '../support/phone/faults';
+import { makePdf, makePng, OPENINGS, sha256 } from '../support/sampleBytes';
+import {
+  leftovers,
+  loseFileOf,
+  rowsOf,
+  storedFileOf,
+  storedHashes,
+  walletOnDisk,
+} from '../support/storage';
+import { pdfFile } from '../support/wallet';
+
+const CANNOT_DISPLAY = 'Cannot display; share to open elsewhere.';
+const picture = { name: 'card.png', bytes: makePng() };
+
+async function open(file = pdfFile(), beforeOpening = () => {}) {
+  const document = await launchWith(wallet =>
+    wallet.addDocument({ file, expiryDate: inDays(100) }),
+  );
+  beforeOpening(document);
+  await tap('Documents', 'Policy');
+  return document;
+}
+
+test('a PDF is drawn from storage, and a thumbnail turns to its page', async () => {
+  const document = await open(pdfFile('Cover', { pages: 4 }));
+  expect(screen.getByTestId('pdf')).toHaveProp('source', {
+    uri: `file://${storedFileOf(document)}`,
+  });
+  expect(texts()).toEqual(expect.arrayContaining(['Page 1 of 4', 'No drone']));
+  await tap('Go to page 3');
+  expect(texts()).toContain('Page 3 of 4');
+});
+
+test('117 pages keep only a few thumbnails mounted, wherever the strip is', async () => {
+  await open(pdfFile('Manual', { pages: 117 }));
+  const strip = screen.getByLabelText('Page thumbnails');
+  const layoutMeasurement = { width: 1200, height: 80 };
+  const contentSize = { width: 117 * 60, height: 80 };
+  await perform(() => {
+    fireEvent(strip, 'layout', { nativeEvent: { layout: layoutMeasurement } });
+    fireEvent(
+      strip,
+      'contentSizeChange',
+      contentSize.width,
+      contentSize.height,
+    );
+  });
+
+  for (const x of [0, 3000, 5800]) {
+    const nativeEvent = {
+      contentOffset: { x, y: 0 },
+      contentSize,
+      layoutMeasurement,
+    };
+    await perform(() => fireEvent.scroll(strip, { nativeEvent }));
+    await wait(500);
+    await wait(500);
+    const mounted = screen.queryAllByTestId('pdf-thumbnail', {
+      includeHiddenElements: true,
+    });
+    expect(mounted.length).toBeGreaterThan(0);
+    expect(mounted.length).toBeLessThanOrEqual(8);
+  }
+});
+
+test('an image is drawn from storage', async () => {
+  const document = await open(picture);
+  expect(screen.getByLabelText('Policy')).toHaveProp('source', {
+    uri: `file://${storedFileOf(document)}`,
+  });
+});
+
+test.each([
+  ['a PDF cut in half', { bytes: makePdf().subarray(0, 300) }, () => {}],
+  [
+    'a PDF with a user password',
+    { bytes: makePdf() },
+    () => Object.assign(pdfRenderer, { asksForPassword: true }),
+  ],
+  [
+    'an image that the phone cannot decode',
+    { bytes: OPENINGS.heic },
+    () => Image.getSize.mockImplementationOnce((_uri, _sized, fail) => fail()),
+  ],
+])(
+  '%s is kept, says so and can be shared',
+  async (_what, { bytes }, arrange) => {
+    await open({ name: 'paper', bytes }, arrange);
+    expect(texts()).toContain(CANNOT_DISPLAY);
+    await tap('Share file');
+    expect(shareSheet.received).toMatchObject([{ bytes }]);
+  },
+);
+
+test('a cancelled share says nothing, and a failed one is explained', async () => {
+  await open();
+  shareSheet.outcome = 'cancel';
+  await tap('Share file');
+  expect(pageTitle()).toBe('Document');
+  shareSheet.outcome = 'fail';
+  await tap('Share file');
+  expect(pageTitle()).toBe('Could not share the file');
+});
+
+test('clearing the expiry date takes Valid away, in the list too', async () => {
+  await open();
+  await tap('Edit', 'Clear date', 'Save');
+  expect(texts()).toContain('Validity not confirmed');
+  await tap('Back');
+  expect(textsIn('Policy')).toContain('Validity not confirmed');
+});
+
+describe('replacing the file', () => {
+  test('with other bytes keeps the record and asks to check the dates', async () => {
+    const { id } = await open();
+    await tap('Replace file');
+    await pickFile(pdfFile('Renewal', { pages: 2 }));
+    expect(pageTitle()).toBe('Check the dates');
+
+    await tap('Edit dates');
+    await pickDate('Expiry date', '2029-01-31');
+    await tap('Save');
+    expect(texts()).toEqual(
+      expect.arrayContaining(['Page 1 of 2', 'Expires 31 Jan 2029']),
+    );
+    expect(rowsOf('DOCUMENTS')).toMatchObject([{ id }]);
+    expect(storedHashes()).toEqual([sha256(makePdf('Renewal', { pages: 2 }))]);
+  });
+
+  test('with the same bytes asks nothing', async () => {
+    await open();
+    await tap('Replace file');
+    await pickFile(pdfFile());
+    expect(texts()).toContain('Page 1 of 1');
+  });
+
+  test('with an unsupported one changes nothing', async () => {
+    await open();
+    const before = walletOnDisk();
+    await tap('Replace file');
+    await pickFile({ name: 'a.pdf', bytes: OPENINGS.docx });
+    expect(pageTitle()).toBe('Unsupported or too large');
+    expect(walletOnDisk()).toEqual(before);
+    expect(leftovers()).toEqual([]);
+  });
+
+  test('that is missing with a photo asks to check the dates', async () => {
+    await open(pdfFile(), loseFileOf);
+    await pickFile(picture, 'Photo library');
+    await tap('Dates are right');
+    expect(texts()).toContain('Valid');
+    expect(storedHashes()).toEqual([sha256(picture.bytes)]);
+  });
+});
+
+describe('deleting', () => {
+  test.each([
+    ['the viewer', () => {}],
+    ['the repair screen', loseFileOf],
+  ])(
+    'from %s asks first, then removes record and file',
+    async (_where, arrange) => {
+      await open(pdfFile(), arrange);
+      await tap('Delete', 'Cancel');
+      expect(rowsOf('DOCUMENTS')).toHaveLength(1);
+      await tap('Delete', 'Delete');
+      expect(texts()).toContain('No documents yet — import a PDF or image.');
+      expect([...rowsOf('DOCUMENTS'), ...storedHashes()]).toEqual([]);
+    },
+  );
+
+  test('that fails is explained, and the document stays', async () => {
+    await open();
+    const before = walletOnDisk();
+    faults.failAt(/COMMIT/);
+    await tap('Delete', 'Delete');
+    expect(pageTitle()).toBe('Could not save');
+    await tap('Close');
+    expect(texts()).toContain('Page 1 of 1');
+    expect(walletOnDisk()).toEqual(before);
+  });
+});
