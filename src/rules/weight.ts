@@ -26,7 +26,7 @@ function gramsIn(amount: string, kilos: boolean): WeightReading {
   // Shifting digits keeps 1.005 kg exact, where multiplying by 1000 would not.
   const digits = fraction.replace(/0+$/, '');
   return digits.length > 3
-    ? { refused: 'fraction' }
+    ? { refused: 'range' }
     : { grams: Number(whole + digits.padEnd(3, '0')) };
 }
 

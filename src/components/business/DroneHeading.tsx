@@ -16,9 +16,14 @@ export default function DroneHeading({ drone, documents }: Props) {
   const tally = tallyOf(documents);
   const statuses = statusesIn(tally);
   return (
-    <View style={[styles.heading, !stacked && styles.sideBySide]}>
-      <View style={[styles.identity, !stacked && styles.wide]}>
-        <Typography variant="title">{drone.name}</Typography>
+    <View style={styles.heading}>
+      <View style={stacked ? styles.stack : styles.top}>
+        <Typography variant="title" style={!stacked && styles.name}>
+          {drone.name}
+        </Typography>
+        <StatusPill status={statuses[0] ?? 'no_documents'} />
+      </View>
+      <View style={styles.under}>
         <Typography
           variant="meta"
           color="inkMuted"
@@ -26,14 +31,11 @@ export default function DroneHeading({ drone, documents }: Props) {
         >
           {drone.registrationMark ?? t('drone.noMark')}
         </Typography>
-      </View>
-      <View style={[styles.status, !stacked && styles.atEnd]}>
-        <StatusPill status={statuses[0] ?? 'no_documents'} />
         {statuses.length > 0 && (
           <Typography
             variant="meta"
             color="inkMuted"
-            style={!stacked && styles.endText}
+            style={!stacked && styles.breakdown}
           >
             {statuses
               .map(status =>
@@ -49,11 +51,16 @@ export default function DroneHeading({ drone, documents }: Props) {
 
 const makeStyles = ({ space }: Theme) =>
   StyleSheet.create({
-    heading: { gap: space.sm },
-    sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
-    identity: { gap: space.xs },
-    wide: { flex: 1 },
-    status: { gap: space.xs, alignItems: 'flex-start' },
-    atEnd: { maxWidth: 156, alignItems: 'flex-end' },
-    endText: { textAlign: 'right' },
+    heading: { gap: space.xs, marginBottom: space.xs },
+    top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+    stack: { alignItems: 'flex-start', gap: space.sm },
+    name: { flex: 1 },
+    // Reversed, so that a breakdown too long to share the line stays right under its badge.
+    under: {
+      flexDirection: 'row',
+      flexWrap: 'wrap-reverse',
+      columnGap: space.md,
+      rowGap: space.xs,
+    },
+    breakdown: { marginLeft: 'auto', textAlign: 'right' },
   });

@@ -4,6 +4,7 @@ import {
   type Ref,
   type SyntheticEvent,
 } from 'react';
+import { isCalendarDate, showDate } from '../../rules/calendar';
 import { useActiveTheme } from '../../theme';
 import type { DateFieldProps } from './dateFieldProps';
 import FieldFrame from './FieldFrame';
@@ -20,6 +21,8 @@ export default function DateField({
 }: DateFieldProps) {
   const { colors, fonts, mode, radius, space, text: type } = useActiveTheme();
   const noteId = useId();
+  // The browser orders day and month by its own language, so the date is repeated in letters.
+  const hint = isCalendarDate(value) ? showDate(value) : text.hint;
 
   function take({ currentTarget }: SyntheticEvent<HTMLInputElement>): void {
     onChange(
@@ -42,7 +45,7 @@ export default function DateField({
   };
 
   return (
-    <FieldFrame {...text} noteId={noteId}>
+    <FieldFrame {...text} hint={hint} noteId={noteId}>
       <input
         ref={ref as Ref<HTMLInputElement>}
         type="date"
@@ -50,7 +53,7 @@ export default function DateField({
         aria-label={text.label}
         aria-invalid={Boolean(text.error)}
         aria-describedby={
-          text.error || text.warning || text.hint ? noteId : undefined
+          text.error || text.warning || hint ? noteId : undefined
         }
         value={value === INCOMPLETE ? '' : value}
         onChange={take}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useThemedStyles, type Theme } from '../../theme';
+import { useLargeText, useThemedStyles, type Theme } from '../../theme';
 import IconButton from '../common/IconButton';
 import Typography from '../common/Typography';
 
@@ -15,6 +15,8 @@ export default function TitleBar({ title, back, action }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(makeStyles);
+  // A smaller step of the scale, or a word would break between the bar's buttons.
+  const largeText = useLargeText();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View
@@ -32,7 +34,7 @@ export default function TitleBar({ title, back, action }: Props) {
           />
         )}
         <Typography
-          variant="title"
+          variant={largeText ? 'label' : 'title'}
           heading={1}
           style={[styles.title, !back && styles.inset]}
         >

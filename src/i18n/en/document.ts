@@ -39,7 +39,8 @@ export const document = {
   megabytes: '{{size}} MB',
   hints: {
     undated: 'Without one, the document reads "Validity not confirmed".',
-    lead: 'Days before expiry. Leave empty to use your default of {{days}}.',
+    lead_one: 'Leave empty for your default, {{count}} day before expiry.',
+    lead_other: 'Leave empty for your default, {{count}} days before expiry.',
   },
   problems: {
     titleRequired: 'Enter a title',

@@ -39,7 +39,7 @@ export const drone = {
     weightFraction: 'Enter whole grams, or add kg',
     weightRange: `Enter a weight from 0 to ${MAX_WEIGHT_GRAMS} g (${
       MAX_WEIGHT_GRAMS / 1000
-    } kg)`,
+    } kg), in whole grams`,
   },
   sameName: 'Another drone is already named "{{name}}". You can still save.',
   sameSerial: '"{{name}}" has the same serial number. You can still save.',

@@ -52,7 +52,7 @@ export default function DocumentFields() {
         <FormText
           {...field('reminderLeadDays')}
           inputMode="numeric"
-          hint={t('document.hints.lead', { days })}
+          hint={t('document.hints.lead', { count: days })}
         />
       </FormSection>
     </>
