@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { NativeModules } from 'react-native';
 import { pdfRenderer } from 'react-native-pdf';
 import { shareSheet } from 'react-native-share';
 import {
@@ -97,7 +97,7 @@ test.each([
   [
     'an image that the phone cannot decode',
     { bytes: OPENINGS.heic },
-    () => Image.getSize.mockImplementationOnce((_uri, _sized, fail) => fail()),
+    () => NativeModules.ImageLoader.getSize.mockRejectedValueOnce(new Error()),
   ],
 ])(
   '%s is kept, says so and can be shared',
@@ -108,6 +108,19 @@ test.each([
     expect(shareSheet.received).toMatchObject([{ bytes }]);
   },
 );
+
+test('a screen that crashes says so, and trying again opens the wallet', async () => {
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await open(picture, () =>
+    NativeModules.ImageLoader.getSize.mockImplementationOnce(() => {
+      throw new Error('The native module is gone');
+    }),
+  );
+  log.mockRestore();
+  expect(pageTitle()).toBe('Something went wrong');
+  await tap('Try again', 'Documents');
+  expect(textsIn('Policy')).toContain('Valid');
+});
 
 test('a cancelled share says nothing, and a failed one is explained', async () => {
   await open();
