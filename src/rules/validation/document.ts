@@ -16,7 +16,9 @@ import {
 
 const expiryDate = optionalDate.custom((expiry: string, helpers) => {
   const [{ issueDate }] = helpers.state.ancestors as [Partial<DocumentDetails>];
-  return issueDate && isCalendarDate(issueDate) && expiry < issueDate
+  return issueDate &&
+    [issueDate, expiry].every(isCalendarDate) &&
+    expiry < issueDate
     ? refuse(helpers, 'document.problems.expiryBeforeIssue')
     : expiry;
 });

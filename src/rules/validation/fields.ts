@@ -38,7 +38,9 @@ export function requiredText(
   missing: Problem,
   tooLong: Problem,
 ): Joi.StringSchema {
-  return text(limit, tooLong).required().messages(saying(missing));
+  return text(limit, tooLong)
+    .required()
+    .messages({ 'any.required': missing, 'string.empty': missing });
 }
 
 export function optionalText(
