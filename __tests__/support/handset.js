@@ -11,7 +11,10 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 export const inDays = days =>
   new Date(Date.parse(TODAY) + days * DAY_MS).toISOString().slice(0, 10);
 
-/** Each test starts with one. Call it again for another `platform`, `zone` or `time`. */
+/**
+ * Each test starts with one. Call it again for another `platform`, `zone` or `time`.
+ * A module that reads `Platform` while it loads has seen iOS, and keeps that answer.
+ */
 export function freshPhone({ time = START, ...settings } = {}) {
   createPhone(settings);
   Platform.OS = phone.os;
