@@ -1,5 +1,5 @@
 import { memo, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 import { THUMBNAIL_SIZE, type PdfPagesProps } from './pdfContract';
 import { MAX_ZOOM, MIN_ZOOM } from './zoom';
@@ -29,7 +29,7 @@ function thumbnailsOf(uri: string) {
   return (page: number) => <Thumbnail uri={uri} page={page} />;
 }
 
-function PdfPages({ ref, uri, onOpen, onPage, onFail }: PdfPagesProps) {
+function PdfPages({ ref, uri, label, onOpen, onPage, onFail }: PdfPagesProps) {
   const view = useRef<PdfRef>(null);
 
   // Android reloads the document when a prop changes, so the page is never one.
@@ -40,21 +40,23 @@ function PdfPages({ ref, uri, onOpen, onPage, onFail }: PdfPagesProps) {
   );
 
   return (
-    <Pdf
-      {...SHARED_PROPS}
-      ref={view}
-      source={{ uri }}
-      fitPolicy={FIT_WIDTH}
-      style={styles.pages}
-      onLoadComplete={pageCount =>
-        onOpen({
-          pageCount,
-          drawThumbnail: thumbnailsOf(uri),
-        })
-      }
-      onPageChanged={page => onPage(page)}
-      onError={() => onFail()}
-    />
+    <View aria-label={label} style={StyleSheet.absoluteFill}>
+      <Pdf
+        {...SHARED_PROPS}
+        ref={view}
+        source={{ uri }}
+        fitPolicy={FIT_WIDTH}
+        style={styles.pages}
+        onLoadComplete={pageCount =>
+          onOpen({
+            pageCount,
+            drawThumbnail: thumbnailsOf(uri),
+          })
+        }
+        onPageChanged={page => onPage(page)}
+        onError={() => onFail()}
+      />
+    </View>
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET, useThemedStyles, type Theme } from '../../theme';
 import Typography from '../common/Typography';
+import { floatingLook } from './floating';
 import OpeningCover from './OpeningCover';
 import type { OpenPdf, PdfPagesHandle } from './pdfContract';
 import PdfPages from './PdfPages';
@@ -49,27 +50,24 @@ export default function PdfReader({ uri, label, onFail }: Props) {
   );
 }
 
-const makeStyles = ({ colors, radius, space }: Theme) =>
+const makeStyles = (theme: Theme) =>
   StyleSheet.create({
     pages: { flex: 1 },
     corner: {
       position: 'absolute',
-      left: space.lg,
+      left: theme.space.xxl,
       // Leaves room for the zoom buttons when the text is large.
-      right: 2 * TOUCH_TARGET + space.xxl,
-      bottom: space.sm,
+      right: 2 * TOUCH_TARGET + theme.space.xxl + theme.space.sm,
+      bottom: theme.space.sm,
       minHeight: TOUCH_TARGET,
       alignItems: 'flex-start',
       justifyContent: 'center',
       pointerEvents: 'none',
     },
     position: {
-      overflow: 'hidden',
-      paddingHorizontal: space.md,
+      paddingHorizontal: theme.space.md,
       paddingVertical: 6,
-      borderRadius: radius.group,
-      borderWidth: 1,
-      borderColor: colors.outline,
-      backgroundColor: colors.raised,
+      borderRadius: theme.radius.group,
+      ...floatingLook(theme),
     },
   });

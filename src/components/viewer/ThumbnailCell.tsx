@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useThemedStyles, type Theme } from '../../theme';
 import Tappable from '../common/Tappable';
 import Typography from '../common/Typography';
@@ -15,14 +15,16 @@ type Props = {
 
 export const CELL_WIDTH = 60;
 
+/** A phone has no "current" state, and a browser allows no "selected" on a button. */
+const CURRENT_STATE = Platform.OS === 'web' ? 'aria-current' : 'aria-selected';
+
 function ThumbnailCell({ page, current, draw, onChoose }: Props) {
   const { t } = useTranslation();
   const styles = useThemedStyles(makeStyles);
   return (
     <Tappable
       aria-label={t('viewer.goToPage', { page })}
-      aria-current={current}
-      accessibilityState={{ selected: current }}
+      {...{ [CURRENT_STATE]: current }}
       onPress={() => onChoose(page)}
       style={styles.cell}
     >

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles, type Theme } from '../../theme';
 import IconButton from '../common/IconButton';
+import { floatingLook } from './floating';
 import { MAX_ZOOM, MIN_ZOOM, ZOOM_STEP } from './zoom';
 
 type Props = { zoom: number; onZoomBy(factor: number): void };
@@ -30,16 +31,14 @@ export default function ZoomButtons({ zoom, onZoomBy }: Props) {
   );
 }
 
-const makeStyles = ({ colors, radius, space }: Theme) =>
+const makeStyles = (theme: Theme) =>
   StyleSheet.create({
     buttons: {
       position: 'absolute',
-      right: space.lg,
-      bottom: space.sm,
+      right: theme.space.xxl,
+      bottom: theme.space.sm,
       flexDirection: 'row',
-      borderRadius: radius.pill,
-      borderWidth: 1,
-      borderColor: colors.outline,
-      backgroundColor: colors.raised,
+      borderRadius: theme.radius.pill,
+      ...floatingLook(theme),
     },
   });
