@@ -127,12 +127,19 @@ async function download(page, buttonName = 'Share file') {
   };
 }
 
-/** Presses a delete button, confirms, and waits until its screen has gone. */
-async function confirmDelete(page, buttonName = 'Delete') {
-  const pressed = await button(page, buttonName).elementHandle();
-  await pressed.click();
+/** From the viewer or the repair screen. Ends on the screen that it was opened from. */
+async function deleteDocument(page) {
+  await button(page, 'Delete').click();
   await button(sheet(page), 'Delete').click();
-  await pressed.waitForElementState('hidden');
+  await expect(sheet(page)).toHaveCount(0);
+  await expect(heading(page, /^(Repair d|D)ocument$/)).toHaveCount(0);
+}
+
+/** From the drone's detail screen or editor. Ends on Home. */
+async function deleteDrone(page) {
+  await button(page, 'Delete drone').click();
+  await button(sheet(page), 'Delete').click();
+  await expect(tab(page, 'Home')).toBeVisible();
 }
 
 module.exports = {
@@ -140,7 +147,8 @@ module.exports = {
   LONG_AGO,
   addDrone,
   chooseDrone,
-  confirmDelete,
+  deleteDocument,
+  deleteDrone,
   describeDocument,
   download,
   fillIn,

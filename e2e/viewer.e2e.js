@@ -1,0 +1,133 @@
+const { CANNOT_DISPLAY, button, download, expect, expectFewCanvases, expectPdfPage, expectPicture, importDocument, makePdf, makePng, openWallet, pdfSheet, picture, pinch, sha256, shown, test } = require('./support');
+
+test.use({ hasTouch: true });
+
+const widthOf = async locator => (await locator.boundingBox()).width;
+
+async function centreOfFile(page) {
+  const { y } = await button(page, 'Zoom in').boundingBox();
+  return { x: 195, y: y - 100 };
+}
+
+test('the PDF renderer is not loaded until a PDF is opened', async ({
+  page,
+}) => {
+  const loaded = [];
+  page.context().on('request', request => loaded.push(request.url()));
+  const renderer = () => loaded.filter(url => /assets\/pdf/.test(url));
+  await openWallet(page);
+  await importDocument(page, { file: makePng(), title: 'Plate' });
+  expect(renderer()).toEqual([]);
+
+  await importDocument(page, { title: 'Licence' });
+  await expectPdfPage(page, 1, 1);
+  expect(renderer()).not.toEqual([]);
+});
+
+test.describe(() => {
+  test.beforeEach(({ page }) => openWallet(page));
+
+  test('thumbnails jump to a page and follow the scrolling', async ({
+    page,
+  }) => {
+    await importDocument(page, {
+      file: makePdf({ pages: 40 }),
+      title: 'Manual',
+    });
+    await expectPdfPage(page, 1, 40);
+
+    await button(page, 'Go to page 5').click();
+    await expectPdfPage(page, 5, 40);
+
+    await pdfSheet(page, 30).evaluate(element => element.scrollIntoView());
+    await expectPdfPage(page, 30, 40);
+    const thumbnail = button(page, 'Go to page 30');
+    await expect(thumbnail).toHaveAttribute('aria-current', 'true');
+    await expect(thumbnail.locator('canvas')).toBeInViewport();
+    await expectFewCanvases(page);
+  });
+
+  test('a PDF is as it was left after a visit to the editor', async ({
+    page,
+  }) => {
+    await importDocument(page, {
+      file: makePdf({ pages: 9 }),
+      title: 'Manual',
+    });
+    await button(page, 'Go to page 4').click();
+    await expectPdfPage(page, 4, 9);
+    await button(page, 'Edit').click();
+    await button(page, 'Back').click();
+
+    await expectPdfPage(page, 4, 9);
+    await expect(
+      button(page, 'Go to page 4').locator('canvas'),
+    ).toBeInViewport();
+  });
+
+  const ZOOMABLE = {
+    'a PDF': { file: makePdf(), find: page => pdfSheet(page, 1) },
+    'a picture': { file: makePng(), find: page => picture(page, 'Paper') },
+  };
+
+  for (const [kind, { file, find }] of Object.entries(ZOOMABLE)) {
+    test(`${kind} zooms by buttons, double tap and pinch`, async ({ page }) => {
+      await importDocument(page, { file, title: 'Paper' });
+      await expect(button(page, 'Zoom out')).toBeDisabled();
+      await expect(find(page)).toBeVisible();
+      const fitted = await widthOf(find(page));
+      const zoom = async () => (await widthOf(find(page))) / fitted;
+      const centre = await centreOfFile(page);
+
+      await button(page, 'Zoom in').click();
+      await expect.poll(zoom).toBeCloseTo(1.5, 1);
+      await button(page, 'Zoom out').click();
+      await expect.poll(zoom).toBe(1);
+
+      await page.mouse.dblclick(centre.x, centre.y);
+      await expect.poll(zoom).toBeCloseTo(2.5, 1);
+      await page.mouse.dblclick(centre.x, centre.y);
+      await expect.poll(zoom).toBe(1);
+
+      await pinch(page, centre, 60, 300);
+      await expect.poll(zoom).toBeGreaterThan(2);
+      await expect(button(page, 'Zoom out')).toBeEnabled();
+    });
+  }
+
+  test('a zoomed picture can be dragged as far as its edge', async ({
+    page,
+  }) => {
+    await importDocument(page, {
+      file: makePng({ width: 800 }),
+      title: 'Plate',
+    });
+    await expectPicture(page, 'Plate');
+    const left = async () => (await picture(page, 'Plate').boundingBox()).x;
+    const edge = await left();
+    await button(page, 'Zoom in').click();
+    await expect.poll(left).toBeLessThan(edge - 50);
+
+    const { y } = await centreOfFile(page);
+    await page.mouse.move(40, y);
+    await page.mouse.down();
+    await page.mouse.move(360, y, { steps: 10 });
+    await page.mouse.up();
+    await expect.poll(left).toBeCloseTo(edge, 0);
+  });
+
+  for (const [kind, whole, length] of [
+    ['A PDF cut in half', makePdf({ pages: 3 }), 600],
+    ['A picture cut after its signature', makePng(), 20],
+  ]) {
+    test(`${kind} is kept, says that it cannot be shown, and can be shared`, async ({
+      page,
+    }) => {
+      const file = { ...whole, buffer: whole.buffer.subarray(0, length) };
+      await importDocument(page, { file, title: 'Damaged' });
+
+      await expect(shown(page, CANNOT_DISPLAY)).toBeVisible();
+      expect(sha256((await download(page)).bytes)).toBe(sha256(file.buffer));
+    });
+  }
+});
