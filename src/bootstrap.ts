@@ -14,8 +14,11 @@ export async function openWallet(
 ): Promise<Wallet> {
   const database = await connect(await device.openDatabase());
   const contents = await database.read(readContents);
-  const services = createServices({ device, database, report });
-  const { vault, today, disclaimer } = services;
+  const services = createServices(
+    { device, database, report },
+    contents.settings,
+  );
+  const { vault, today, disclaimer, lock, reminders } = services;
 
   // Neither is needed to read the wallet, so a full disk does not keep it shut.
   await device.files.prepare().catch(report);
@@ -31,6 +34,8 @@ export async function openWallet(
     timeZone,
     storedFiles: vault.present(),
     disclaimerAccepted,
+    lock: lock.current(),
+    reminders: reminders.current(),
   });
 
   const stops = [
@@ -41,7 +46,11 @@ export async function openWallet(
     today.onChange(day =>
       store.dispatch(observed({ today: day.date, timeZone: day.timeZone })),
     ),
+    lock.onChange(state => store.dispatch(observed({ lock: state }))),
+    reminders.onChange(state => store.dispatch(observed({ reminders: state }))),
     today.follow(),
+    lock.follow(),
+    reminders.follow(),
     device.lifecycle.onChange(
       presence => presence === 'active' && vault.checkAll().catch(report),
     ),

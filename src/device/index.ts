@@ -1,10 +1,14 @@
 import type { Device } from '../types/device';
 import { clock } from './clock';
+import { diagnostics } from './diagnostics';
+import { display } from './display';
 import { files } from './files';
 import { flags } from './flags';
 import { newId } from './ids';
 import { lifecycle } from './lifecycle';
+import { ownerCheck } from './ownerCheck';
 import { pickers } from './pickers';
+import { scheduler } from './scheduler';
 import { sharer } from './sharer';
 import { openDatabase } from './sql';
 
@@ -17,5 +21,9 @@ export const device: Device = {
   flags,
   clock,
   lifecycle,
+  ownerCheck,
+  display,
+  scheduler,
+  diagnostics,
   newId,
 };

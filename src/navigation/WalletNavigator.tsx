@@ -1,14 +1,28 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import BackupScreen from '../screens/backup/BackupScreen';
+import RestoreScreen from '../screens/backup/RestoreScreen';
+import ChecklistDetailScreen from '../screens/checklist/ChecklistDetailScreen';
+import ChecklistEditorScreen from '../screens/checklist/ChecklistEditorScreen';
+import ChecklistRunScreen from '../screens/checklist/ChecklistRunScreen';
 import DocumentEditorScreen from '../screens/document/DocumentEditorScreen';
 import DocumentViewerScreen from '../screens/document/DocumentViewerScreen';
 import DroneDetailScreen from '../screens/drone/DroneDetailScreen';
 import DroneEditorScreen from '../screens/drone/DroneEditorScreen';
 import LinkDocumentsScreen from '../screens/drone/LinkDocumentsScreen';
 import RelinkInsuranceScreen from '../screens/drone/RelinkInsuranceScreen';
+import RemindersScreen from '../screens/reminder/RemindersScreen';
+import AboutScreen from '../screens/settings/AboutScreen';
+import DiagnosticsScreen from '../screens/settings/DiagnosticsScreen';
+import DisclaimerTextScreen from '../screens/settings/DisclaimerTextScreen';
 import { useActiveTheme } from '../theme';
 import type { StackRoutes } from '../types/routes';
+import { useReminderTaps } from './useReminderTaps';
 import WalletTabs from './WalletTabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -17,6 +31,8 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const FIXED_TITLE = { enabled: false };
 
 export default function WalletNavigator() {
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  useReminderTaps(navigation);
   const { colors, mode } = useActiveTheme();
   const theme = useMemo(
     () => ({
@@ -34,7 +50,11 @@ export default function WalletNavigator() {
     [colors, mode],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={FIXED_TITLE}>
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      documentTitle={FIXED_TITLE}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={WalletTabs} />
         <Stack.Screen name="DroneDetail" component={DroneDetailScreen} />
@@ -46,6 +66,21 @@ export default function WalletNavigator() {
         />
         <Stack.Screen name="DocumentEditor" component={DocumentEditorScreen} />
         <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+        <Stack.Screen
+          name="ChecklistDetail"
+          component={ChecklistDetailScreen}
+        />
+        <Stack.Screen
+          name="ChecklistEditor"
+          component={ChecklistEditorScreen}
+        />
+        <Stack.Screen name="ChecklistRun" component={ChecklistRunScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+        <Stack.Screen name="DisclaimerText" component={DisclaimerTextScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,22 +1,39 @@
+import type { Settings } from '../types/records';
+import { createBackup } from './backup';
+import { createChecklists } from './checklists';
 import type { ServiceContext } from './context';
+import { createControlMode } from './controlMode';
 import { createDisclaimer } from './disclaimer';
 import { createDocuments } from './documents';
 import { createDrones } from './drones';
 import { createIntake } from './intake';
+import { createLock } from './lock';
+import { createOperator } from './operator';
+import { createReminders } from './reminders';
 import { createToday } from './today';
 import { createVault } from './vault';
 
-export function createServices(context: ServiceContext) {
+export function createServices(
+  context: ServiceContext,
+  settingsAtStart: Settings,
+) {
+  const today = createToday(context);
   const vault = createVault(context);
   const intake = createIntake(context);
   return {
     report: context.report,
     vault,
     intake,
-    today: createToday(context),
+    today,
     disclaimer: createDisclaimer(context),
     drones: createDrones(context),
     documents: createDocuments(context, vault, intake),
+    operator: createOperator(context),
+    controlMode: createControlMode(context),
+    lock: createLock(context, settingsAtStart),
+    checklists: createChecklists(context),
+    reminders: createReminders(context, today),
+    backup: createBackup(context, vault),
   };
 }
 

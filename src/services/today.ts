@@ -50,3 +50,5 @@ export function createToday({ device: { clock, lifecycle } }: ServiceContext) {
     },
   };
 }
+
+export type Today = ReturnType<typeof createToday>;

@@ -1,3 +1,7 @@
+import type { DiagnosticsDevice } from './diagnostics';
+import type { Display, OwnerCheck } from './inspection';
+import type { ReminderScheduler } from './reminders';
+
 export type SqlValue = string | number | null;
 
 export interface SqlConnection {
@@ -90,5 +94,9 @@ export interface Device {
   flags: FlagStore;
   clock: Clock;
   lifecycle: Lifecycle;
+  ownerCheck: OwnerCheck;
+  display: Display;
+  scheduler: ReminderScheduler;
+  diagnostics: DiagnosticsDevice;
   newId(): string;
 }

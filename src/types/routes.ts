@@ -30,6 +30,17 @@ export type StackRoutes = {
     droneId?: string;
   };
   DocumentViewer: { documentId: string };
+  ChecklistDetail: { templateId: string };
+  /** Adds a checklist when there is no id. */
+  ChecklistEditor: { templateId: string } | undefined;
+  ChecklistRun: { runId: string };
+  Reminders: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  Diagnostics: undefined;
+  DisclaimerText: undefined;
+  About: undefined;
+  ControlMode: undefined;
 };
 
 export type StackProps<Route extends keyof StackRoutes> =

@@ -72,7 +72,9 @@ export function useFileActions(document: WalletDocument) {
           )
         ) {
           await documents.remove(id);
-          navigation.goBack();
+          if (navigation.isFocused()) {
+            navigation.goBack();
+          }
         }
       }),
   };

@@ -9,6 +9,7 @@ import {
   type Resolver,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useCloseWarning } from '../../components/form/useCloseWarning';
 import { useSheets } from '../../components/sheet/useSheets';
 import { useAttempt } from './useAttempt';
 
@@ -39,7 +40,9 @@ export function useEditor<
     resolver: joiResolver(schema) as Resolver<Typed, unknown, Clean>,
   });
 
-  usePreventRemove(unsaved || form.formState.isDirty, async ({ data }) => {
+  const atStake = unsaved || form.formState.isDirty;
+  useCloseWarning(atStake);
+  usePreventRemove(atStake, async ({ data }) => {
     const allowed =
       leaving.current ||
       (!busy &&

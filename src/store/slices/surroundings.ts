@@ -1,5 +1,7 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
+import type { LockState } from '../../types/inspection';
 import type { CalendarDate } from '../../types/records';
+import type { ReminderState } from '../../types/reminders';
 
 /** What the wallet has observed outside its database. */
 export type Surroundings = {
@@ -7,6 +9,8 @@ export type Surroundings = {
   timeZone: string;
   storedFiles: ReadonlySet<string>;
   disclaimerAccepted: boolean;
+  lock: LockState;
+  reminders: ReminderState;
 };
 
 export const observed = createAction<Partial<Surroundings>>(

@@ -1,0 +1,3 @@
+import type { DiagnosticsDevice } from '../types/diagnostics';
+
+export const diagnostics: DiagnosticsDevice = {};

@@ -1,0 +1,3 @@
+import type { Display } from '../types/inspection';
+
+export const display: Display = {};

@@ -1,0 +1,3 @@
+import type { OwnerCheck } from '../types/inspection';
+
+export const ownerCheck: OwnerCheck = {};

@@ -1,0 +1,3 @@
+import type { ReminderScheduler } from '../types/reminders';
+
+export const scheduler: ReminderScheduler = {};

@@ -1,0 +1,5 @@
+import Page from '../../components/page/Page';
+
+export default function DisclaimerTextScreen() {
+  return <Page title="DisclaimerTextScreen" />;
+}

@@ -1,0 +1,5 @@
+import type { ServiceContext } from './context';
+
+export function createChecklists(_context: ServiceContext) {
+  return {};
+}

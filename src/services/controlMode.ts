@@ -1,0 +1,5 @@
+import type { ServiceContext } from './context';
+
+export function createControlMode(_context: ServiceContext) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export interface ReminderScheduler {}
+
+export type ReminderState = {};
