@@ -1,4 +1,24 @@
-const { CANNOT_DISPLAY, button, download, expect, expectFewCanvases, expectPdfPage, expectPicture, importDocument, makePdf, makePng, openWallet, pdfSheet, picture, pinch, sha256, shown, test } = require('./support');
+const {
+  CANNOT_DISPLAY,
+  button,
+  card,
+  download,
+  expect,
+  expectFewCanvases,
+  expectPdfPage,
+  expectPicture,
+  goToTab,
+  importDocument,
+  makePdf,
+  makePng,
+  openWallet,
+  pdfSheet,
+  picture,
+  pinch,
+  sha256,
+  shown,
+  test,
+} = require('./support');
 
 test.use({ hasTouch: true });
 
@@ -63,6 +83,46 @@ test.describe(() => {
     await expect(
       button(page, 'Go to page 4').locator('canvas'),
     ).toBeInViewport();
+  });
+
+  test('leaving a PDF at any step of opening it raises no error', async ({
+    page,
+  }) => {
+    await importDocument(page, {
+      file: makePdf({ pages: 3 }),
+      title: 'Manual',
+    });
+    await expectPdfPage(page, 1, 3);
+    await goToTab(page, 'Documents');
+
+    for (let step = 1; step <= 12; step++) {
+      // Presses Back as the renderer sends its worker that many requests.
+      await page.evaluate(left => {
+        const { document, Worker } = globalThis;
+        const { postMessage } = Worker.prototype;
+        globalThis.hasLeft = false;
+        Worker.prototype.postMessage = function (...args) {
+          postMessage.apply(this, args);
+          if (args[0].action && --left === 0) {
+            Worker.prototype.postMessage = postMessage;
+            Promise.resolve().then(() => {
+              document.querySelector('[aria-label="Back"]').click();
+              globalThis.hasLeft = true;
+            });
+          }
+        };
+      }, step);
+      await card(page, 'Manual').click();
+      await page.waitForFunction(() => globalThis.hasLeft);
+      await expect
+        .poll(() =>
+          page.workers().filter(worker => worker.url().includes('pdf.worker')),
+        )
+        .toHaveLength(0);
+    }
+
+    await card(page, 'Manual').click();
+    await expectPdfPage(page, 1, 3);
   });
 
   const ZOOMABLE = {

@@ -88,6 +88,12 @@ export async function startPdfSession(
   });
 
   const pdf = await load(uri, signal);
+  // The viewer asks for these too, and leaves a rejection unhandled if it is closed while it waits.
+  await Promise.allSettled([
+    pdf.getPage(1),
+    pdf.getMetadata(),
+    pdf.getOptionalContentConfig(),
+  ]);
   signal.throwIfAborted();
   const laidOut = new Promise(resolve => eventBus.on('pagesinit', resolve));
   linkService.setDocument(pdf);
