@@ -5,7 +5,12 @@ import { makePageStyles } from './pageStyles';
 
 type Props<Row> = Pick<
   FlatListProps<Row>,
-  'data' | 'keyExtractor' | 'extraData' | 'role' | 'aria-label'
+  | 'data'
+  | 'keyExtractor'
+  | 'extraData'
+  | 'initialNumToRender'
+  | 'role'
+  | 'aria-label'
 > & {
   ref?: Ref<FlatList<Row>>;
   renderRow: (row: Row) => ReactNode;

@@ -1,8 +1,15 @@
-import { memo, useImperativeHandle, useRef } from 'react';
+import { memo, useImperativeHandle, useRef, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Pdf, { type PdfRef } from 'react-native-pdf';
+import type { PdfProps, PdfRef } from 'react-native-pdf';
 import { THUMBNAIL_SIZE, type PdfPagesProps } from './pdfContract';
 import { MAX_ZOOM, MIN_ZOOM } from './zoom';
+
+/** Metro does not defer a default import, so it would load the renderer at start. */
+function Pdf(props: PdfProps & { ref?: Ref<PdfRef> }) {
+  const Renderer: typeof import('react-native-pdf').default =
+    require('react-native-pdf').default;
+  return <Renderer {...props} />;
+}
 
 const FIT_WIDTH = 0;
 
