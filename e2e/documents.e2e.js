@@ -1,4 +1,30 @@
-const { FAR_AHEAD, LONG_AGO, button, card, describeDocument, download, expect, expectPdfPage, expectPicture, field, filesIn, fillIn, goToTab, importDocument, makePdf, makePng, onDisk, openWallet, pickFile, radio, sha256, sheet, shown, startImport, test } = require('./support');
+const {
+  FAR_AHEAD,
+  LONG_AGO,
+  button,
+  card,
+  describeDocument,
+  download,
+  expect,
+  expectPdfPage,
+  expectPicture,
+  field,
+  filesIn,
+  fillIn,
+  goToTab,
+  importDocument,
+  makePdf,
+  makePng,
+  onDisk,
+  openWallet,
+  pickFile,
+  radio,
+  sha256,
+  sheet,
+  shown,
+  startImport,
+  test,
+} = require('./support');
 
 const LIMIT = 50 * 1024 * 1024;
 

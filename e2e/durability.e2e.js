@@ -1,4 +1,28 @@
-const { FAR_AHEAD, addDrone, button, card, describeDocument, download, expect, expectPdfPage, filesIn, goToTab, heading, importDocument, limitDisk, makePdf, onDisk, openDocument, openDrone, openWallet, sha256, sheet, shown, startImport, test } = require('./support');
+const {
+  FAR_AHEAD,
+  addDrone,
+  button,
+  card,
+  describeDocument,
+  download,
+  expect,
+  expectPdfPage,
+  filesIn,
+  goToTab,
+  heading,
+  importDocument,
+  limitDisk,
+  makePdf,
+  onDisk,
+  openDocument,
+  openDrone,
+  openWallet,
+  sha256,
+  sheet,
+  shown,
+  startImport,
+  test,
+} = require('./support');
 
 const MEGABYTE = 1024 * 1024;
 

@@ -1,4 +1,19 @@
-const { addDrone, button, card, expect, expectNoOverflow, field, goToTab, importDocument, openDrone, openWallet, setTextSize, sheet, shown, test } = require('./support');
+const {
+  addDrone,
+  button,
+  card,
+  expect,
+  expectNoOverflow,
+  field,
+  goToTab,
+  importDocument,
+  openDrone,
+  openWallet,
+  setTextSize,
+  sheet,
+  shown,
+  test,
+} = require('./support');
 
 test('drones sort naturally, and from nine can be searched', async ({
   page,

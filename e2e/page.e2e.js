@@ -1,5 +1,17 @@
 const { default: AxeBuilder } = require('@axe-core/playwright');
-const { LONG_AGO, addDrone, button, describeDocument, expect, expectPdfPage, goToTab, makePdf, openWallet, startImport, test } = require('./support');
+const {
+  LONG_AGO,
+  addDrone,
+  button,
+  describeDocument,
+  expect,
+  expectPdfPage,
+  goToTab,
+  makePdf,
+  openWallet,
+  startImport,
+  test,
+} = require('./support');
 
 test('the app sits in a phone frame on a wide window and fills a narrow one', async ({
   page,

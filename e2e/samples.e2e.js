@@ -1,6 +1,22 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const { CANNOT_DISPLAY, button, download, expect, expectFewCanvases, expectPdfPage, expectPicture, filesIn, importDocument, openWallet, sha256, sheet, shown, startImport, test } = require('./support');
+const {
+  CANNOT_DISPLAY,
+  button,
+  download,
+  expect,
+  expectFewCanvases,
+  expectPdfPage,
+  expectPicture,
+  filesIn,
+  importDocument,
+  openWallet,
+  sha256,
+  sheet,
+  shown,
+  startImport,
+  test,
+} = require('./support');
 
 const { SAMPLES_DIR } = process.env;
 
