@@ -41,6 +41,8 @@ module.exports = defineConfig({
   webServer: {
     command: `vite build --logLevel error --outDir "${BUILD_DIR}" && vite preview --outDir "${BUILD_DIR}" --port ${PORT}`,
     port: PORT,
+    // A developer's own .env must not make the tests send anything.
+    env: { SENTRY_DSN: '' },
     timeout: 300_000,
   },
 });

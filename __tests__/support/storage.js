@@ -58,7 +58,8 @@ export const loseFileOf = document => fs.rmSync(storedFileOf(document));
 /** Everything in the app's folders but the database and the stored files. */
 export const leftovers = () =>
   appFiles().filter(
-    file => !/^\w+\/(documents\/[^/]+|wallet\.sqlite[^/]*)$/.test(file),
+    file =>
+      !/^\w+\/(documents\/[^/]+|(wallet|diagnostics)\.sqlite[^/]*)$/.test(file),
   );
 
 /** What a failed operation must leave as it was. */

@@ -1,4 +1,5 @@
 import Database from 'better-sqlite3';
+import fs from 'fs';
 import path from 'path';
 import { disk } from '../phone/disk';
 import { step } from '../phone/faults';
@@ -56,23 +57,37 @@ function run(database, sql, params) {
 
 export function open({ name }) {
   close(name);
-  const database = new Database(path.join(phone.folder('documents'), name));
+  const file = path.join(phone.folder('documents'), name);
+  const database = new Database(file);
   // better-sqlite3 turns them on; SQLite itself does not.
   database.pragma('foreign_keys = OFF');
   connections.set(name, database);
-  // A kill ends the process and not the machine, so waiting for the disk would only cost time.
-  database.pragma('synchronous = OFF');
+
+  let used = false;
+  function execute(sql, params = []) {
+    try {
+      if (!used) {
+        // A kill ends the process and not the machine, so waiting for the disk would only cost time.
+        // Not in `open`, which succeeds on a damaged file.
+        database.pragma('synchronous = OFF');
+        used = true;
+      }
+      return run(database, sql, params);
+    } catch ({ message }) {
+      throw new Error(
+        `[react-native-quick-sqlite] SQL execution error: ${message}`,
+      );
+    }
+  }
+
   return {
     close: () => close(name),
-    executeAsync: (sql, params = []) =>
-      step(`sql ${sql}`, () => {
-        try {
-          return run(database, sql, params);
-        } catch ({ message }) {
-          throw new Error(
-            `[react-native-quick-sqlite] SQL execution error: ${message}`,
-          );
-        }
-      }),
+    delete() {
+      close(name);
+      fs.rmSync(file);
+    },
+    execute,
+    executeAsync: (sql, params) =>
+      step(`sql ${sql}`, () => execute(sql, params)),
   };
 }
