@@ -1,16 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import Inert from '../components/common/Inert';
 import SheetHost from '../components/sheet/SheetHost';
+import LockScreen from '../screens/lock/LockScreen';
 import DisclaimerScreen from '../screens/start/DisclaimerScreen';
 import { useWallet } from '../store/hooks';
+import { useThemedStyles, type Theme } from '../theme';
 import WalletNavigator from './WalletNavigator';
 
-/** What stands between an open wallet and its screens. */
+/** One element for good, so that locking does not draw every screen again. */
+const SCREENS = <WalletNavigator />;
+
+/** What stands between an open wallet and its screens. They stay mounted under the lock, half-filled forms included. */
 export default function WalletGate() {
+  const styles = useThemedStyles(makeStyles);
   const accepted = useWallet(state => state.surroundings.disclaimerAccepted);
-  return accepted ? (
-    <SheetHost>
-      <WalletNavigator />
-    </SheetHost>
-  ) : (
-    <DisclaimerScreen />
+  const { locked, covered } = useWallet(state => state.surroundings.lock);
+  return (
+    <>
+      <SheetHost suspended={locked}>
+        <Inert active={locked} unseen>
+          {accepted ? SCREENS : <DisclaimerScreen />}
+        </Inert>
+        {locked && (
+          <View style={StyleSheet.absoluteFill}>
+            <LockScreen />
+          </View>
+        )}
+      </SheetHost>
+      {covered && (
+        <View testID="cover" style={[StyleSheet.absoluteFill, styles.cover]} />
+      )}
+    </>
   );
 }
+
+const makeStyles = ({ colors }: Theme) =>
+  StyleSheet.create({ cover: { backgroundColor: colors.page } });

@@ -10,12 +10,16 @@ import RestoreScreen from '../screens/backup/RestoreScreen';
 import ChecklistDetailScreen from '../screens/checklist/ChecklistDetailScreen';
 import ChecklistEditorScreen from '../screens/checklist/ChecklistEditorScreen';
 import ChecklistRunScreen from '../screens/checklist/ChecklistRunScreen';
+import ControlDocumentScreen from '../screens/control/ControlDocumentScreen';
+import ControlModeScreen from '../screens/control/ControlModeScreen';
 import DocumentEditorScreen from '../screens/document/DocumentEditorScreen';
 import DocumentViewerScreen from '../screens/document/DocumentViewerScreen';
 import DroneDetailScreen from '../screens/drone/DroneDetailScreen';
 import DroneEditorScreen from '../screens/drone/DroneEditorScreen';
 import LinkDocumentsScreen from '../screens/drone/LinkDocumentsScreen';
 import RelinkInsuranceScreen from '../screens/drone/RelinkInsuranceScreen';
+import OperatorEditorScreen from '../screens/operator/OperatorEditorScreen';
+import OperatorIdScreen from '../screens/operator/OperatorIdScreen';
 import RemindersScreen from '../screens/reminder/RemindersScreen';
 import AboutScreen from '../screens/settings/AboutScreen';
 import DiagnosticsScreen from '../screens/settings/DiagnosticsScreen';
@@ -29,6 +33,9 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 /** A browser tab keeps the app's name: its history should not list the screens visited. */
 const FIXED_TITLE = { enabled: false };
+
+/** No slide, so the QR is there at the tap, and no swipe out. */
+const CONTROL_MODE = { animation: 'none', gestureEnabled: false } as const;
 
 export default function WalletNavigator() {
   const navigation = useNavigationContainerRef<StackRoutes>();
@@ -81,6 +88,17 @@ export default function WalletNavigator() {
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Stack.Screen name="DisclaimerText" component={DisclaimerTextScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="OperatorId" component={OperatorIdScreen} />
+        <Stack.Screen name="OperatorEditor" component={OperatorEditorScreen} />
+        <Stack.Screen
+          name="ControlMode"
+          component={ControlModeScreen}
+          options={CONTROL_MODE}
+        />
+        <Stack.Screen
+          name="ControlDocument"
+          component={ControlDocumentScreen}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

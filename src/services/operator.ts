@@ -1,5 +1,19 @@
-import type { ServiceContext } from './context';
+import type { OperatorDetails } from '../rules/validation/operator';
+import { timestampOf, type ServiceContext } from './context';
 
-export function createOperator(_context: ServiceContext) {
-  return {};
+export function createOperator({ device, database }: ServiceContext) {
+  return {
+    /** The wallet has one operator ID, which keeps its record's id through every edit. */
+    save: (details: OperatorDetails): Promise<void> =>
+      database.write(async tx => {
+        const [saved] = await tx.operatorIds.all();
+        await tx.operatorIds.put([
+          {
+            ...details,
+            id: saved?.id ?? device.newId(),
+            updatedAt: timestampOf(device),
+          },
+        ]);
+      }),
+  };
 }

@@ -40,7 +40,10 @@ export type StackRoutes = {
   Diagnostics: undefined;
   DisclaimerText: undefined;
   About: undefined;
+  OperatorId: undefined;
+  OperatorEditor: undefined;
   ControlMode: undefined;
+  ControlDocument: { documentId: string };
 };
 
 export type StackProps<Route extends keyof StackRoutes> =

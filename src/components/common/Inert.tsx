@@ -1,17 +1,29 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-type Props = { active: boolean; children: ReactNode };
+type Props = {
+  active: boolean;
+  /** While active, the content is not drawn either. */
+  unseen?: boolean;
+  children: ReactNode;
+};
+
+/** Not `display: none`, which would lose scroll positions. `visibility` is for the browser. */
+const UNSEEN = { opacity: 0, visibility: 'hidden' };
 
 /** While active, its content stays mounted but cannot be touched, focused or read aloud. */
-export default function Inert({ active, children }: Props) {
+export default function Inert({ active, unseen, children }: Props) {
   return (
     // `inert` is the browser's own attribute; a phone ignores it.
     <View
       aria-hidden={active}
       {...{ inert: active }}
       collapsable={false}
-      style={[styles.fill, active && styles.untouchable]}
+      style={[
+        styles.fill,
+        active && styles.untouchable,
+        active && unseen && UNSEEN,
+      ]}
     >
       {children}
     </View>

@@ -9,13 +9,21 @@ type Props = {
   title: string;
   /** A tab's page has no back button, and the tab bar keeps it clear of the home bar. */
   tab?: boolean;
+  /** False for a page that is left some other way. */
+  back?: boolean;
   /** A button at the end of the title bar. */
   action?: ReactNode;
   children?: ReactNode;
 };
 
 /** The frame of a screen: title bar, safe area and room for the keyboard. */
-export default function Page({ title, tab, action, children }: Props) {
+export default function Page({
+  title,
+  tab,
+  back = !tab,
+  action,
+  children,
+}: Props) {
   const styles = useThemedStyles(makePageStyles);
   const { left, right, bottom } = useSafeAreaInsets();
   const clearance = {
@@ -26,7 +34,7 @@ export default function Page({ title, tab, action, children }: Props) {
   return (
     // Padding on Android too: edge-to-edge windows are not resized for the keyboard.
     <KeyboardAvoidingView behavior="padding" style={styles.ground}>
-      <TitleBar title={title} back={!tab} action={action} />
+      <TitleBar title={title} back={back} action={action} />
       <View style={[styles.fill, clearance]}>{children}</View>
     </KeyboardAvoidingView>
   );

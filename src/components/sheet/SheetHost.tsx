@@ -24,10 +24,14 @@ export const SheetContext = createContext<Present>(() =>
 
 type Shown = { key: number; sheet: ReactNode };
 
-type Props = { children: ReactNode };
+type Props = {
+  /** Takes the open sheet away and holds new ones back. Their questions stay unanswered. */
+  suspended?: boolean;
+  children: ReactNode;
+};
 
 /** Shows sheets over its children, one at a time, in the order asked for. */
-export default function SheetHost({ children }: Props) {
+export default function SheetHost({ suspended, children }: Props) {
   const [waiting, setWaiting] = useState<readonly Shown[]>([]);
   const lastKey = useRef(0);
 
@@ -56,11 +60,12 @@ export default function SheetHost({ children }: Props) {
     [],
   );
 
+  const front = suspended ? undefined : waiting[0];
   return (
     <SheetContext value={present}>
       <View style={styles.host}>
-        <Inert active={waiting.length > 0}>{children}</Inert>
-        {waiting[0]?.sheet}
+        <Inert active={front !== undefined}>{children}</Inert>
+        {front?.sheet}
       </View>
     </SheetContext>
   );

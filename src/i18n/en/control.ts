@@ -1,1 +1,17 @@
-export const control = {} as const;
+export const control = {
+  title: 'Control Mode',
+  today: 'Today, {{date}}',
+  disclaimer:
+    'An independent document tool, not an official app and not a flight authorization. Statuses come from dates that the operator entered.',
+  noOperatorId: 'No operator ID is saved',
+  unassigned: 'Operator and unassigned documents',
+  empty: 'No drones or documents are saved',
+  checking: 'Checking the files',
+  checkFailed: {
+    title: 'Could not check the files',
+    message: 'No status is shown until they have been checked.',
+  },
+  fileMissing: 'The record is here, but its file is not on this device.',
+  exit: 'Hold to exit',
+  exitAction: 'Exit control mode',
+} as const;

@@ -12,6 +12,7 @@ import { selectDrones } from '../../store/selectors/drones';
 import type { TabProps } from '../../types/routes';
 import DroneCard from './DroneCard';
 import InsuranceNotice from './InsuranceNotice';
+import OperatorCard from './OperatorCard';
 import WalletHero from './WalletHero';
 
 export default function HomeScreen({ navigation }: TabProps<'Home'>) {
@@ -31,6 +32,7 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>) {
         header={
           <>
             <WalletHero />
+            <OperatorCard />
             <InsuranceNotice />
             {drones.length > 0 && (
               <SectionHeading

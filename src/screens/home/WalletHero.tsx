@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Button from '../../components/common/Button';
 import HeroBanner from '../../components/common/HeroBanner';
 import { showDate } from '../../rules/calendar';
 import type { Tally } from '../../rules/status';
@@ -46,6 +48,12 @@ export default function WalletHero() {
           />
         ))}
       </View>
+      <Button
+        kind="banner"
+        glyph={ScanLine}
+        label={t('control.title')}
+        onPress={() => navigation.navigate('ControlMode')}
+      />
     </HeroBanner>
   );
 }

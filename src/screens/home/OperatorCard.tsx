@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import LineIcon from '../../components/common/LineIcon';
+import Panel from '../../components/common/Panel';
+import Typography from '../../components/common/Typography';
+import { useWallet } from '../../store/hooks';
+import { selectOperator } from '../../store/selectors/operator';
+import { useLargeText, useThemedStyles, type Theme } from '../../theme';
+import type { StackNavigation } from '../../types/routes';
+import OperatorStatus from '../operator/OperatorStatus';
+
+export default function OperatorCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation<StackNavigation>();
+  const styles = useThemedStyles(makeStyles);
+  const largeText = useLargeText();
+  const operator = useWallet(selectOperator);
+  return (
+    <Panel
+      onPress={() =>
+        navigation.navigate(operator ? 'OperatorId' : 'OperatorEditor')
+      }
+    >
+      <View style={styles.row}>
+        {!largeText && <LineIcon glyph={QrCode} size={28} color="accentInk" />}
+        <View style={styles.words}>
+          <Typography variant="action">{t('operator.title')}</Typography>
+          <Typography variant="fact" color="inkMuted" mono={Boolean(operator)}>
+            {operator?.idText ?? t('operator.invitation')}
+          </Typography>
+        </View>
+        {!largeText && <LineIcon glyph={ChevronRight} size={18} />}
+      </View>
+      {operator && <OperatorStatus operator={operator} />}
+    </Panel>
+  );
+}
+
+const makeStyles = ({ space }: Theme) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+    words: { flex: 1 },
+  });

@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import OperatorQr from '../../components/business/OperatorQr';
+import Panel from '../../components/common/Panel';
+import Typography from '../../components/common/Typography';
+import type { OperatorId } from '../../types/records';
+import OperatorStatus from './OperatorStatus';
+
+type Props = { operator: OperatorId };
+
+/** The ID as it is held out to someone: its code, its text and its status. */
+export default function OperatorPanel({ operator }: Props) {
+  return (
+    <Panel style={styles.panel}>
+      <OperatorQr idText={operator.idText} />
+      <Typography variant="display" mono centered>
+        {operator.idText}
+      </Typography>
+      <OperatorStatus operator={operator} large />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { alignItems: 'center' } });

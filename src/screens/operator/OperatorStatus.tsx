@@ -1,0 +1,20 @@
+import StatusLine from '../../components/business/StatusLine';
+import { statusOf } from '../../rules/status';
+import { useWallet } from '../../store/hooks';
+import { selectStatusDay } from '../../store/selectors/documents';
+import type { OperatorId } from '../../types/records';
+
+type Props = { operator: OperatorId; large?: boolean };
+
+/** Rated like a document, except that it has no file to lose. */
+export default function OperatorStatus({ operator, large }: Props) {
+  const day = useWallet(selectStatusDay);
+  return (
+    <StatusLine
+      paper={operator}
+      status={statusOf(operator, true, day)}
+      today={day.today}
+      large={large}
+    />
+  );
+}
