@@ -36,11 +36,13 @@ export const pdfFile = (text = 'Policy', options) => ({
   bytes: makePdf(text, options),
 });
 
-/** Starts the services without screens, in a new process on the current phone. */
-export async function startWallet() {
+/** Starts the services without screens, in a new process on the current phone. `parts` replace the device's own. */
+export async function startWallet(parts = {}) {
   quit();
   const reported = [];
-  const wallet = await openWallet(device, error => reported.push(error));
+  const wallet = await openWallet({ ...device, ...parts }, error =>
+    reported.push(error),
+  );
   const { services, store } = wallet;
 
   async function stage(file, source = 'file') {

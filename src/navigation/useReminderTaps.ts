@@ -1,6 +1,57 @@
-import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
+import {
+  StackActions,
+  type NavigationContainerRefWithCurrent,
+} from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSheets } from '../components/sheet/useSheets';
+import { useServices, useWallet } from '../store/hooks';
+import { selectRatedDocument } from '../store/selectors/documents';
 import type { StackRoutes } from '../types/routes';
 
+/** Opens the document of a tapped reminder, once the wallet is unlocked and out of control mode. */
 export function useReminderTaps(
-  _navigation: NavigationContainerRefWithCurrent<StackRoutes>,
-): void {}
+  navigation: NavigationContainerRefWithCurrent<StackRoutes>,
+): void {
+  const { t } = useTranslation();
+  const { reminders } = useServices();
+  const { tell } = useSheets();
+  const documentId = useWallet(({ surroundings }) =>
+    surroundings.lock.locked ? null : surroundings.reminders.tappedDocumentId,
+  );
+  const exists = useWallet(state =>
+    Boolean(selectRatedDocument(state, documentId ?? undefined)),
+  );
+
+  useEffect(() => {
+    if (documentId === null) {
+      return;
+    }
+    function open(): void {
+      if (
+        !navigation.isReady() ||
+        reminders.current().tappedDocumentId !== documentId ||
+        navigation
+          .getRootState()
+          ?.routes.some(({ name }) => name === 'ControlMode')
+      ) {
+        return;
+      }
+      reminders.tapHandled();
+      const front = navigation.getCurrentRoute();
+      if (!exists) {
+        tell(t('reminder.gone.title'), t('reminder.gone.message'));
+      } else if (
+        front?.name !== 'DocumentViewer' ||
+        front.params.documentId !== documentId
+      ) {
+        // Pushed, so that Back returns to whatever was open, a half-filled form included.
+        navigation.dispatch(
+          StackActions.push('DocumentViewer', { documentId }),
+        );
+      }
+    }
+    open();
+    return navigation.addListener('state', open);
+  }, [documentId, exists, navigation, reminders, t, tell]);
+}

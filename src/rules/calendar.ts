@@ -49,3 +49,45 @@ export function dayIn(timeZone: string, instant: number): CalendarDate {
   );
   return `${year}-${month}-${day}`;
 }
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** Days since 1970. Far cheaper than `addDays` where thousands of dates are only compared. */
+export const dayNumber = (date: CalendarDate): number =>
+  Date.parse(date) / DAY_MS;
+
+export const dateOfDay = (day: number): CalendarDate =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10);
+
+const timeFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** What the zone's clocks read at an instant, as if that reading were UTC. */
+function wallClock(timeZone: string, instant: number): number {
+  const format =
+    timeFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour: '2-digit',
+      minute: '2-digit',
+      hour12: false,
+    });
+  timeFormats.set(timeZone, format);
+  const [hour, minute] = format.format(instant).match(/\d+/g) ?? [];
+  // Some engines write midnight as 24.
+  const minutes = (Number(hour) % 24) * 60 + Number(minute);
+  return Date.parse(dayIn(timeZone, instant)) + minutes * MINUTE_MS;
+}
+
+/** The instant at which a named zone's clocks read that hour of that day. */
+export function instantIn(
+  timeZone: string,
+  date: CalendarDate,
+  hour: number,
+): number {
+  const wanted = Date.parse(date) + hour * 60 * MINUTE_MS;
+  const corrected = (guess: number) =>
+    guess + wanted - wallClock(timeZone, guess);
+  // Twice, because the first guess may lie across a daylight-saving change.
+  return corrected(corrected(wanted));
+}

@@ -1,3 +1,41 @@
-export interface ReminderScheduler {}
+import type { Unsubscribe } from './device';
 
-export type ReminderState = {};
+/** `undecided` until the user has answered the system's prompt. */
+export type PermissionState = 'undecided' | 'granted' | 'denied';
+
+/** Plain text, never markup. */
+export type ReminderWording = { title: string; body: string };
+
+export interface ReminderScheduler {
+  /**
+   * Sets the document's one notification, in place of any that it has, and gives its id. Gives null
+   * without permission, and rejects unless `fireAt` is in the future.
+   */
+  schedule(
+    documentId: string,
+    fireAt: number,
+    wording: ReminderWording,
+  ): Promise<string | null>;
+  /** Succeeds when there is no such notification. */
+  cancel(notificationId: string): Promise<void>;
+  /** The ids that the system has yet to show. Android also lists alarms that it has dropped. */
+  pending(): Promise<string[]>;
+  permissionState(): Promise<PermissionState>;
+  /** Resolves once the user has answered, or at once where the system no longer asks. */
+  requestPermission(): Promise<void>;
+  /** Null in a browser, whose settings a page cannot open. */
+  openSettings: (() => Promise<void>) | null;
+  /** False in a browser, where a reminder needs the page to be open. */
+  firesWhenClosed: boolean;
+  /** For one listener. It also hears of the tap that started the app. */
+  onTap(listener: (documentId: string) => void): Unsubscribe;
+}
+
+export type ReminderState = {
+  /** Null until the system has been asked. */
+  permission: PermissionState | null;
+  /** Whether the last try to set the reminders left any of them unset. */
+  failed: boolean;
+  /** The document whose notification was tapped, until it has been opened. */
+  tappedDocumentId: string | null;
+};

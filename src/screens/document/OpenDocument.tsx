@@ -10,6 +10,7 @@ import Page from '../../components/page/Page';
 import PageScroll from '../../components/page/PageScroll';
 import type { RatedDocument } from '../../types/records';
 import type { StackNavigation } from '../../types/routes';
+import DocumentReminder from '../reminder/DocumentReminder';
 import DocumentPanes from '../shared/DocumentPanes';
 import { useFileCheck } from '../shared/useFileCheck';
 import FileRepair from './FileRepair';
@@ -55,6 +56,7 @@ export default function OpenDocument(rated: RatedDocument) {
       <Page title={t('document.repair.title')} action={edit}>
         <PageScroll>
           <FileRepair {...rated} onPick={replace} />
+          <DocumentReminder document={document} />
           <LinkActions document={document} />
           {deletion}
         </PageScroll>
@@ -77,6 +79,7 @@ export default function OpenDocument(rated: RatedDocument) {
       }
     >
       <DocumentPanes {...rated}>
+        <DocumentReminder document={document} />
         <LinkActions document={document} />
         <Button
           kind="outline"

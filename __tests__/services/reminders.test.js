@@ -1,0 +1,436 @@
+import { notifications } from '@notifee/react-native';
+import { device } from '../../src/device';
+import {
+  freshPhone,
+  idle,
+  inDays,
+  quit,
+  setTime,
+  setZone,
+  toBackground,
+  toForeground,
+} from '../support/handset';
+import { createMemoryScheduler } from '../support/memoryScheduler';
+import { faults } from '../support/phone/faults';
+import { PLATFORMS } from '../support/phone/phone';
+import { rowsOf, withDatabase } from '../support/storage';
+import { documentDetails, startWallet } from '../support/wallet';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+/** Lets the planning that follows a start or a commit run. */
+async function planned() {
+  jest.advanceTimersByTime(1000);
+  await idle();
+}
+
+let wallet;
+
+async function restart(parts) {
+  wallet = await startWallet(parts);
+  await planned();
+}
+
+async function add(days, fields) {
+  const document = await wallet.addDocument({
+    expiryDate: inDays(days),
+    ...fields,
+  });
+  await planned();
+  return document;
+}
+
+/** Adds one document for each number of days, titled with it, before any plan is made. */
+async function addMany(days) {
+  const first = await wallet.addDocument();
+  for (const count of days) {
+    const { id } = await wallet.services.documents.copyTo(first.id, null);
+    await wallet.services.documents.update(
+      id,
+      documentDetails({ title: String(count), expiryDate: inDays(count) }),
+    );
+  }
+  await planned();
+}
+
+async function edit(document, fields) {
+  const { title, expiryDate } = document;
+  await wallet.services.documents.update(
+    document.id,
+    documentDetails({ title, expiryDate, ...fields }),
+  );
+  await planned();
+}
+
+async function comeBack() {
+  toBackground();
+  toForeground();
+  await planned();
+}
+
+/** Stores the lock setting as a commit, whatever the lock's own service asks first. */
+async function storeLock(lockEnabled) {
+  withDatabase(database =>
+    database
+      .prepare('INSERT OR REPLACE INTO SETTINGS VALUES (1, ?, 1, 30, NULL)')
+      .run(Number(lockEnabled)),
+  );
+  await wallet.services.reminders.setDefaultLeadDays(30);
+  await planned();
+}
+
+const range = (from, count) =>
+  Array.from({ length: count }, (_, index) => from + index);
+const times = () => notifications.pending().map(({ at }) => at.slice(0, 16));
+const titles = () => notifications.pending().map(({ title }) => title);
+const states = () => rowsOf('REMINDERS').map(({ state }) => state);
+const state = () => wallet.services.reminders.current();
+
+describe('with the in-memory scheduler', () => {
+  test('a save schedules once, and a delete cancels by the id that it gave', async () => {
+    const scheduler = createMemoryScheduler();
+    await restart({ scheduler });
+    const { id } = await add(40);
+    await comeBack();
+    await wallet.services.documents.remove(id);
+    await planned();
+    expect(scheduler.calls).toEqual([
+      ['schedule', id, Date.parse('2027-03-20T08:00:00Z')],
+      ['cancel', `notification-${id}`],
+    ]);
+  });
+
+  test('nothing is stored when schedule gives nothing', async () => {
+    const scheduler = createMemoryScheduler('denied');
+    // Permission goes between the check and the call.
+    scheduler.permissionState = async () => 'granted';
+    await restart({ scheduler });
+    await add(40);
+    expect(scheduler.calls).toHaveLength(1);
+    expect(rowsOf('REMINDERS')).toEqual([]);
+  });
+
+  test('a scheduler that never answers holds up no save', async () => {
+    const scheduler = createMemoryScheduler();
+    scheduler.schedule = () => new Promise(() => {});
+    await restart({ scheduler });
+    await add(40);
+    await add(50, { title: 'Second' });
+    expect(rowsOf('DOCUMENTS')).toHaveLength(2);
+  });
+});
+
+describe.each(PLATFORMS)('reminders on %s', platform => {
+  beforeEach(async () => {
+    freshPhone({ platform });
+    await restart();
+  });
+
+  describe('permission', () => {
+    test('is first asked for when a dated document is saved', async () => {
+      await add(40, { expiryDate: null });
+      await restart();
+      expect(notifications.prompts).toBe(0);
+      expect(state().permission).toBe('undecided');
+
+      const { id, expiryDate } = await add(40);
+      expect(notifications.prompts).toBe(1);
+      expect(rowsOf('REMINDERS')).toEqual([
+        {
+          id: expect.any(String),
+          documentId: id,
+          expiryDate,
+          leadDays: 30,
+          fireAt: '2027-03-20T08:00:00.000Z',
+          scheduledNotificationId: notifications.pending()[0].id,
+          state: 'scheduled',
+        },
+      ]);
+    });
+
+    test('is not asked for while reminders are off', async () => {
+      await wallet.services.reminders.setEnabled(false);
+      await add(40);
+      expect(notifications.prompts).toBe(0);
+    });
+
+    test('when refused leaves nothing, until it is given in system settings', async () => {
+      notifications.answer = 'denied';
+      await add(40);
+      await restart();
+      expect(state().permission).toBe('denied');
+      expect([times(), states()]).toEqual([[], []]);
+
+      notifications.permission = 'granted';
+      await comeBack();
+      expect(times()).toEqual(['2027-03-20T08:00']);
+    });
+
+    test('when withdrawn cancels what was set, also if the app never had to ask', async () => {
+      notifications.permission = 'granted';
+      await add(40);
+      notifications.permission = 'denied';
+      await comeBack();
+      expect([times(), states()]).toEqual([[], ['cancelled']]);
+    });
+
+    test('is denied by a blocked channel on Android only', async () => {
+      await add(40);
+      notifications.channelBlocked = true;
+      await comeBack();
+      expect(state().permission).toBe(
+        platform === 'android' ? 'denied' : 'granted',
+      );
+    });
+
+    test("is what the adapter's schedule needs", async () => {
+      const schedule = () =>
+        device.scheduler.schedule('id', Date.now() + HOUR_MS, {
+          title: 'Policy',
+          body: 'Expires',
+        });
+      expect([await schedule(), times()]).toEqual([null, []]);
+      notifications.permission = 'provisional';
+      expect(await schedule()).toBe('id');
+    });
+  });
+
+  test('an edit moves the reminder, and clearing the date or deleting cancels it', async () => {
+    const document = await add(40);
+    await edit(document, { reminderLeadDays: 35 });
+    expect(times()).toEqual(['2027-03-15T08:00']);
+    await edit(document, { expiryDate: inDays(41), title: 'Renamed' });
+    expect([times(), titles()]).toEqual([['2027-03-21T08:00'], ['Renamed']]);
+    await edit(document, { expiryDate: null });
+    expect([times(), states()]).toEqual([[], ['cancelled']]);
+    await edit(document, {});
+    expect(times()).toEqual(['2027-03-20T08:00']);
+    await wallet.services.documents.remove(document.id);
+    await planned();
+    expect([times(), states()]).toEqual([[], []]);
+  });
+
+  test('the switch and the default lead plan again', async () => {
+    await add(40);
+    await add(40, { reminderLeadDays: 28 });
+    const { reminders } = wallet.services;
+    await reminders.setDefaultLeadDays(35);
+    await planned();
+    expect(times()).toEqual(['2027-03-15T08:00', '2027-03-22T08:00']);
+    await reminders.setEnabled(false);
+    await planned();
+    expect(times()).toEqual([]);
+    await reminders.setEnabled(true);
+    await planned();
+    expect(times()).toHaveLength(2);
+  });
+
+  test('09:00 local holds across a daylight-saving change', async () => {
+    await addMany([47, 48]);
+    expect(times()).toEqual(['2027-03-27T08:00', '2027-03-28T07:00']);
+  });
+
+  test('09:00 follows the phone to another zone, with no restart', async () => {
+    await add(40);
+    setZone('Pacific/Auckland');
+    jest.advanceTimersByTime(60_000);
+    await planned();
+    expect(times()).toEqual(['2027-03-19T20:00']);
+  });
+
+  test('with 100 dated documents exactly the nearest 60 are pending', async () => {
+    await addMany(range(31, 100).reverse());
+    expect(titles()).toEqual(range(31, 60).map(String));
+
+    await add(95, { title: 'Nearer', reminderLeadDays: 90 });
+    expect(titles()).toHaveLength(60);
+    expect(titles()).toContain('Nearer');
+    expect(titles()).not.toContain('90');
+
+    quit();
+    setTime('2027-03-20T11:00:00Z');
+    await restart();
+    expect(titles()).toEqual(range(41, 60).map(String));
+  });
+
+  test('a reminder that fires while the app is open makes room for the next', async () => {
+    await addMany(range(31, 61));
+    jest.advanceTimersByTime(20 * HOUR_MS);
+    await planned();
+    jest.advanceTimersByTime(2 * HOUR_MS);
+    await planned();
+    expect(titles()).toEqual(range(32, 60).map(String));
+  });
+
+  test('thirty documents with one date get thirty ids', async () => {
+    await addMany(Array(30).fill(40));
+    expect(new Set(notifications.pending().map(({ id }) => id)).size).toBe(30);
+  });
+
+  test('hundreds of long-expired documents get none and crowd out none', async () => {
+    await addMany([...range(-400, 200), 400]);
+    expect(titles()).toEqual(['400']);
+  });
+
+  test('ten restarts over ten days deliver an overdue reminder once', async () => {
+    const document = await add(20);
+    for (const day of range(1, 10)) {
+      quit();
+      setTime(`${inDays(day)}T${day % 2 ? '11' : '05'}:00:00Z`);
+      await restart();
+      await edit(document, { title: `Day ${day}` });
+    }
+    expect(notifications.shown()).toMatchObject([
+      { at: '2027-03-11T08:00:00.000Z', body: 'Expires on 30 Mar 2027' },
+    ]);
+    expect([times(), states()]).toEqual([[], ['delivered']]);
+
+    await wallet.services.reminders.setEnabled(false);
+    await planned();
+    await wallet.services.reminders.setEnabled(true);
+    await planned();
+    expect(times()).toEqual([]);
+    await edit(document, { expiryDate: inDays(45) });
+    expect(times()).toEqual(['2027-03-25T08:00']);
+  });
+
+  test("after the system's queue is emptied, a restart brings each pending reminder back once", async () => {
+    await addMany([5, 40, 50]);
+    const before = [notifications.pending(), rowsOf('REMINDERS')];
+    expect(before[0]).toHaveLength(3);
+    quit();
+    notifications.emptyQueue();
+    expect(times()).toEqual([]);
+    await restart();
+    await restart();
+    expect([notifications.pending(), rowsOf('REMINDERS')]).toEqual(before);
+  });
+
+  describe('a reminder that the system shows late', () => {
+    beforeEach(async () => {
+      await add(31);
+      notifications.lateBy = HOUR_MS;
+      setTime('2027-03-11T08:10:00Z');
+      await restart();
+    });
+
+    test('survives a start in between', () => {
+      setTime('2027-03-11T09:00:00Z');
+      expect(notifications.shown()).toHaveLength(1);
+    });
+
+    test('does not show its title once the lock is on', async () => {
+      await storeLock(true);
+      setTime('2027-03-11T09:00:00Z');
+      expect(notifications.shown()).toEqual([]);
+    });
+  });
+
+  test('the text is the title as typed, and the date', async () => {
+    const title = '<b>R&amp;D</b> {{date}} 1 < 2';
+    await add(40, { title });
+    await add(-1, { title: 'Lapsed' });
+    expect(notifications.pending()).toMatchObject([
+      { title: 'Lapsed', body: 'Expired on 9 Mar 2027' },
+      { title, body: 'Expires on 19 Apr 2027' },
+    ]);
+  });
+
+  test('with the lock on no notification carries a title, pending ones included', async () => {
+    await add(40, { title: 'Before' });
+    await storeLock(true);
+    await add(50, { title: 'After' });
+    expect(titles()).toEqual(Array(2).fill('A document in your wallet'));
+    await storeLock(false);
+    expect(titles()).toEqual(['Before', 'After']);
+  });
+
+  test('a save just before leaving the app is planned without a timer', async () => {
+    notifications.permission = 'granted';
+    await wallet.addDocument({ expiryDate: inDays(40) });
+    toBackground();
+    await idle();
+    expect(times()).toHaveLength(1);
+  });
+
+  test('a save reads no other document and sets no other reminder', async () => {
+    await addMany(range(31, 20));
+    const document = await add(100);
+    notifications.calls = [];
+    await edit(document, { issuer: 'Allianz' });
+    expect(notifications.calls).toEqual([]);
+
+    faults.steps = [];
+    await edit(document, { expiryDate: inDays(101) });
+    expect(
+      notifications.calls.filter(name => /^createTrig/.test(name)),
+    ).toEqual(['createTriggerNotification']);
+    expect(
+      faults.steps.filter(step => /FROM DOCUMENTS\s*$/.test(step)),
+    ).toEqual([]);
+  });
+
+  describe('failures', () => {
+    test.each([
+      'getNotificationSettings',
+      'getTriggerNotificationIds',
+      'requestPermission',
+      'createChannel',
+      'createTriggerNotification',
+    ])('of %s keep the save, are reported, and are made good', async call => {
+      notifications.failing = new RegExp(call);
+      await add(40);
+      expect(rowsOf('DOCUMENTS')).toHaveLength(1);
+      expect([states(), state().failed]).toEqual([[], true]);
+      expect(wallet.reported).toEqual([new Error(`${call} failed`)]);
+
+      notifications.failing = null;
+      notifications.permission = 'granted';
+      await comeBack();
+      expect([times(), state().failed]).toEqual([['2027-03-20T08:00'], false]);
+    });
+
+    test('at a start leave a good reminder, but never a wrong time or a title behind the lock', async () => {
+      await add(40, { title: 'Kept' });
+      const moved = await add(41, { title: 'Moved' });
+      notifications.failing = /createTrigger/;
+      await restart();
+      expect(titles()).toEqual(['Kept', 'Moved']);
+      await edit(moved, { expiryDate: inDays(60) });
+      expect(titles()).toEqual(['Kept']);
+      await storeLock(true);
+      expect(titles()).toEqual([]);
+    });
+
+    test.each(['failAt', 'killAt'])(
+      'in storing the row (%s) leave one reminder after a restart',
+      async fault => {
+        faults[fault](/INTO REMINDERS/);
+        await add(40);
+        expect(faults.struck).not.toBeNull();
+        await restart();
+        expect([times(), states()]).toEqual([
+          ['2027-03-20T08:00'],
+          ['scheduled'],
+        ]);
+      },
+    );
+
+    test('do not come from a document deleted while it is being planned', async () => {
+      notifications.permission = 'granted';
+      const { id } = await wallet.addDocument({ expiryDate: inDays(40) });
+      const { schedule } = device.scheduler;
+      await restart({
+        scheduler: {
+          ...device.scheduler,
+          async schedule(...args) {
+            await wallet.services.documents.remove(id);
+            return schedule(...args);
+          },
+        },
+      });
+      await planned();
+      expect([times(), states(), wallet.reported]).toEqual([[], [], []]);
+    });
+  });
+});
