@@ -1,5 +1,97 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/common/Button';
 import Page from '../../components/page/Page';
+import PageFooter from '../../components/page/PageFooter';
+import PageScroll from '../../components/page/PageScroll';
+import { useSheets } from '../../components/sheet/useSheets';
+import { useServices, useWallet } from '../../store/hooks';
+import { selectTemplate } from '../../store/selectors/checklists';
+import { selectDrones } from '../../store/selectors/drones';
+import type { StackProps } from '../../types/routes';
+import { useAttempt } from '../shared/useAttempt';
+import { useDroneChooser } from '../shared/useDroneChooser';
+import ChecklistOutline from './ChecklistOutline';
+import RecentRuns from './RecentRuns';
 
-export default function ChecklistDetailScreen() {
-  return <Page title="ChecklistDetailScreen" />;
+export default function ChecklistDetailScreen({
+  navigation,
+  route,
+}: StackProps<'ChecklistDetail'>) {
+  const { templateId } = route.params;
+  const { t } = useTranslation();
+  const { checklists } = useServices();
+  const { confirm } = useSheets();
+  const { attempt } = useAttempt();
+  const chooseDrone = useDroneChooser();
+  const template = useWallet(state => selectTemplate(state, templateId));
+  const drones = useWallet(selectDrones);
+  const title = t('checklist.detailTitle');
+
+  if (!template) {
+    return <Page title={title} />;
+  }
+
+  const openRun = (runId: string) =>
+    navigation.navigate('ChecklistRun', { runId });
+
+  const start = () =>
+    attempt(async () => {
+      // The button can still be tapped while the run that it started slides in.
+      if (!navigation.isFocused()) {
+        return;
+      }
+      const droneId =
+        drones.length === 0
+          ? null
+          : await chooseDrone({
+              title: t('checklist.run.chooseDrone'),
+              drones,
+              optional: true,
+            });
+      if (droneId !== undefined) {
+        openRun((await checklists.startRun(templateId, droneId)).id);
+      }
+    });
+
+  const remove = () =>
+    attempt(async () => {
+      if (
+        await confirm(
+          t('checklist.remove.title', { name: template.name }),
+          t('checklist.remove.message'),
+          t('common.delete'),
+        )
+      ) {
+        await checklists.remove(templateId);
+        navigation.popTo('Tabs', { screen: 'Checklists' });
+      }
+    });
+
+  return (
+    <Page
+      title={title}
+      action={
+        <Button
+          kind="quiet"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('ChecklistEditor', { templateId })}
+        />
+      }
+    >
+      <PageScroll>
+        <ChecklistOutline template={template} />
+        <RecentRuns templateId={templateId} onOpen={openRun} />
+        <Button
+          kind="destructive"
+          glyph={Trash}
+          label={t('checklist.remove.action')}
+          onPress={remove}
+        />
+      </PageScroll>
+      <PageFooter>
+        <Button label={t('checklist.run.start')} onPress={start} />
+      </PageFooter>
+    </Page>
+  );
 }

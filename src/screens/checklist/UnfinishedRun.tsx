@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/common/Button';
+import Panel from '../../components/common/Panel';
+import Typography from '../../components/common/Typography';
+import PageFooter from '../../components/page/PageFooter';
+import PageScroll from '../../components/page/PageScroll';
+import { allTicked, progressOf } from '../../rules/runProgress';
+import { useServices, useWallet } from '../../store/hooks';
+import {
+  selectItemsOf,
+  selectTemplate,
+} from '../../store/selectors/checklists';
+import type { ChecklistRun } from '../../types/records';
+import { useAttempt } from '../shared/useAttempt';
+import RunFacts from './RunFacts';
+import RunItem from './RunItem';
+
+type Props = { run: ChecklistRun; children: ReactNode };
+
+/** The items to tick. Completing is a step of its own, so a slip on the last item can be taken back. */
+export default function UnfinishedRun({ run, children }: Props) {
+  const { t } = useTranslation();
+  const { checklists } = useServices();
+  const { attempt, busy } = useAttempt();
+  const template = useWallet(state => selectTemplate(state, run.templateId));
+  const items = useWallet(state => selectItemsOf(state, run.templateId));
+  const progress = progressOf(run, items);
+  return (
+    <>
+      <PageScroll>
+        <Panel>
+          <Typography variant="title" heading={2}>
+            {template?.name}
+          </Typography>
+          <RunFacts run={run} />
+        </Panel>
+        {items.map(item => (
+          <RunItem
+            key={item.id}
+            runId={run.id}
+            item={item}
+            ticked={run.checkedItemIds.includes(item.id)}
+          />
+        ))}
+        {children}
+      </PageScroll>
+      <PageFooter>
+        <Typography variant="label" color="inkMuted" centered>
+          {t('checklist.run.progress', progress)}
+        </Typography>
+        <Button
+          label={t('checklist.run.complete')}
+          disabled={!allTicked(progress)}
+          busy={busy}
+          onPress={() => attempt(() => checklists.completeRun(run.id))}
+        />
+      </PageFooter>
+    </>
+  );
+}
