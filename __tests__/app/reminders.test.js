@@ -1,0 +1,226 @@
+import { notifications } from '@notifee/react-native';
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { keychain } from 'react-native-keychain';
+import {
+  alerts,
+  control,
+  field,
+  fill,
+  killApp,
+  launchApp,
+  launchWith,
+  pageTitle,
+  perform,
+  pickDate,
+  startImport,
+  tap,
+  texts,
+  wait,
+} from '../support/app';
+import {
+  freshPhone,
+  idle,
+  inDays,
+  setTime,
+  toBackground,
+} from '../support/handset';
+import { holdToExit, stayAway } from '../support/inspection';
+import { faults } from '../support/phone/faults';
+import { PLATFORMS } from '../support/phone/phone';
+import { loseFileOf, rowsOf } from '../support/storage';
+import { pdfFile } from '../support/wallet';
+
+const BANNER = 'Notifications are turned off';
+const AFTER_IT_FIRED = '2027-03-20T08:30:00Z';
+
+const inSight = text => texts().includes(text);
+const times = () => notifications.pending().map(({ at }) => at);
+
+async function savePolicy() {
+  await tap('Documents');
+  await startImport(pdfFile());
+  await fill({ Title: 'Policy', 'Reminder lead days': '30' });
+  await tap('Other');
+  await pickDate('Expiry date', inDays(40));
+  await tap('Save');
+  await perform();
+}
+
+/** Launches with a document 40 days from expiry, and lets the first plan be made. */
+async function launchWithPolicy(more = () => {}) {
+  await launchWith(async wallet =>
+    more(wallet, await wallet.addDocument({ expiryDate: inDays(40) })),
+  );
+  await wait(1000);
+}
+
+describe.each(PLATFORMS)('on %s', platform => {
+  beforeEach(() => freshPhone({ platform }));
+
+  test('acceptance check 6: reminder scheduling', async () => {
+    notifications.permission = 'granted';
+    await launchWith();
+    await savePolicy();
+    // Ten days ahead, at 09:00 in Berlin.
+    expect(times()).toEqual([`${inDays(10)}T08:00:00.000Z`]);
+    expect(inSight('20 Mar 2027 at about 09:00')).toBe(true);
+  });
+
+  test('acceptance check 7: permission denied', async () => {
+    notifications.permission = 'denied';
+    await launchWithPolicy(({ services }) =>
+      services.reminders.setEnabled(false),
+    );
+    await tap('Settings', 'Reminders');
+    expect(inSight(BANNER)).toBe(false);
+    await tap('Expiry reminders');
+    expect(inSight(BANNER)).toBe(true);
+    expect([times(), rowsOf('REMINDERS')]).toEqual([[], []]);
+
+    Linking.openSettings.mockResolvedValue();
+    await tap('Open system settings');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    notifications.permission = 'granted';
+    await stayAway(20);
+    expect(inSight(BANNER)).toBe(false);
+    expect(times()).toHaveLength(1);
+  });
+
+  test('the first dated document is saved while the prompt is open, and then gets its reminder', async () => {
+    let answer;
+    notifications.answer = new Promise(resolve => (answer = resolve));
+    await launchWith();
+    await savePolicy();
+    expect([pageTitle(), notifications.prompts]).toEqual(['Document', 1]);
+    await perform(() => answer('granted'));
+    expect(inSight('20 Mar 2027 at about 09:00')).toBe(true);
+  });
+
+  test('a document whose file is missing offers to ask, and a start does not ask', async () => {
+    await launchWithPolicy((_, document) => loseFileOf(document));
+    await tap('Documents', 'Policy');
+    expect(inSight('None: notifications are not allowed')).toBe(true);
+    expect(notifications.prompts).toBe(0);
+    await tap('Allow notifications');
+    expect(inSight('20 Mar 2027 at about 09:00')).toBe(true);
+  });
+
+  describe('a tap on a reminder', () => {
+    beforeEach(() => {
+      notifications.permission = 'granted';
+    });
+
+    async function tapReminder(options) {
+      setTime(AFTER_IT_FIRED);
+      await perform(() => notifications.tap(options));
+    }
+
+    test('starts the app on its document, and only that once', async () => {
+      await launchWithPolicy();
+      killApp();
+      await idle();
+      setTime(AFTER_IT_FIRED);
+      notifications.tap();
+      await launchApp();
+      await wait(1000);
+      expect(inSight('Was due on 20 Mar 2027')).toBe(true);
+      await launchApp();
+      expect(inSight('Add your first drone')).toBe(true);
+    });
+
+    test('opens the document over a form, which is there on going back', async () => {
+      await launchWithPolicy();
+      await tap('Add drone');
+      await fill({ Name: 'Half typed' });
+      await tapReminder({ inBackground: true });
+      await tapReminder();
+      expect(pageTitle()).toBe('Document');
+      await tap('Back');
+      expect(field('Name').props.value).toBe('Half typed');
+      await launchApp();
+      expect(inSight('Add your first drone')).toBe(true);
+    });
+
+    test('waits behind the lock', async () => {
+      await launchWithPolicy(({ services }) => services.lock.turnOn('Turn on'));
+      keychain.answer = 'E_AUTH_CANCELED';
+      await stayAway(120);
+      await tapReminder();
+      expect(
+        screen.queryByText('Policy', { includeHiddenElements: true }),
+      ).toBeNull();
+      keychain.answer = 'pass';
+      await tap('Unlock');
+      expect([pageTitle(), inSight('Policy')]).toEqual(['Document', true]);
+    });
+
+    test('waits until control mode is left', async () => {
+      await launchWithPolicy();
+      await tap('Control Mode');
+      await tapReminder();
+      expect(pageTitle()).toBe('Control Mode');
+      await holdToExit();
+      expect(control('Share file')).toBeTruthy();
+    });
+
+    test('says so when the document was deleted', async () => {
+      await launchWithPolicy();
+      await perform(toBackground);
+      setTime(AFTER_IT_FIRED);
+      await stayAway(1);
+      await tap('Documents', 'Policy', 'Delete', 'Delete');
+      await tapReminder();
+      expect(inSight('This document was deleted')).toBe(true);
+      await tap('Close');
+      expect(pageTitle()).toBe('Documents');
+    });
+  });
+});
+
+describe('the Reminders screen', () => {
+  beforeEach(async () => {
+    notifications.permission = 'granted';
+    await launchWithPolicy();
+    await tap('Settings', 'Reminders');
+  });
+
+  test('refuses lead days out of range, and stores those within it', async () => {
+    expect(field('Default lead days').props.value).toBe('30');
+    for (const typed of ['', '0', '91', '-1', '1.5', 'soon']) {
+      await fill({ 'Default lead days': typed });
+      await tap('Save');
+      expect(alerts()).toEqual(['Enter a whole number of days from 1 to 90']);
+    }
+    expect(times()).toEqual(['2027-03-20T08:00:00.000Z']);
+    await fill({ 'Default lead days': '1' });
+    await tap('Save');
+    expect(times()).toEqual(['2027-04-18T07:00:00.000Z']);
+  });
+
+  test('turns reminders off, which the document then says', async () => {
+    await tap('Expiry reminders');
+    expect(times()).toEqual([]);
+    await tap('Back', 'Documents', 'Policy');
+    expect(inSight('None: reminders are turned off in Settings')).toBe(true);
+  });
+
+  test('shows a failed save, and leaves the switch as it was', async () => {
+    faults.failAt(/INTO SETTINGS/);
+    await tap('Expiry reminders');
+    expect(inSight('Could not save')).toBe(true);
+    await tap('Close');
+    expect(control('Expiry reminders')).toBeChecked();
+  });
+});
+
+test('a failing scheduler leaves the document saved, says so, and can be tried again', async () => {
+  notifications.failing = /createTrigger/;
+  await launchWith();
+  await savePolicy();
+  expect(rowsOf('DOCUMENTS')).toHaveLength(1);
+  expect(inSight('None: it could not be set')).toBe(true);
+  notifications.failing = null;
+  await tap('Try again');
+  expect(inSight('20 Mar 2027 at about 09:00')).toBe(true);
+});
