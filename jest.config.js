@@ -2,9 +2,11 @@ const { fakeModules } = require('./__tests__/support/fakeModules');
 
 const SHIPPED_UNCOMPILED = [
   '(jest-)?react-native[^/]*',
+  '@exodus',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
+  '@sentry/react-native',
   'immer',
   'react-redux',
   'uuid',

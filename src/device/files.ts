@@ -1,15 +1,16 @@
-import { toByteArray } from 'base64-js';
+import { fromByteArray } from 'base64-js';
 import BlobUtil from 'react-native-blob-util';
 import type { Area, FileStore } from '../types/device';
-import { newId } from './ids';
 import {
   absolutePath,
   ensureFolder,
+  expectSize,
   fileUri,
   namesIn,
   removeIfPresent,
 } from './phone/disk';
 import { removePickerCopies } from './phone/pickerCopies';
+import { readRange } from './phone/ranges';
 
 const { fs } = BlobUtil;
 
@@ -33,25 +34,25 @@ export const files: FileStore = {
 
   sha256: path => fs.hash(absolutePath(path), 'sha256'),
 
-  // The library reads only whole files, so the range is first cut out natively.
   async read(path, start, length) {
     const file = absolutePath(path);
-    const end = Math.min(start + length, (await fs.stat(file)).size);
-    if (end <= start) {
-      return new Uint8Array();
-    }
-    const range = absolutePath(`staging/${newId()}.range`);
-    try {
-      await fs.slice(file, range, start, end);
-      const bytes = toByteArray(await fs.readFile(range, 'base64'));
-      // iOS ignores write errors while it slices.
-      if (bytes.length !== end - start) {
-        throw new Error('The range was cut short');
+    const available = Math.min(length, (await fs.stat(file)).size - start);
+    return readRange(file, start, available);
+  },
+
+  async append(path, pieces) {
+    const file = absolutePath(path);
+    let expected = (await files.size(path)) ?? 0;
+    for (const piece of pieces) {
+      if ('path' in piece) {
+        await fs.appendFile(file, absolutePath(piece.path), 'uri');
+        expected += piece.size;
+      } else {
+        await fs.appendFile(file, fromByteArray(piece), 'base64');
+        expected += piece.length;
       }
-      return bytes;
-    } finally {
-      await removeIfPresent(range);
     }
+    await expectSize(file, expected);
   },
 
   async move(from, to) {
@@ -71,5 +72,11 @@ export const files: FileStore = {
       throw new Error('The file to show is absent');
     }
     return { uri: fileUri(file), release() {} };
+  },
+
+  async freeSpace() {
+    // iOS gives the first, and Android the second as text.
+    const { free, internal_free } = await fs.df();
+    return Number(free ?? internal_free);
   },
 };

@@ -4,6 +4,7 @@ import {
   fileAt,
   folderOf,
   handleOf,
+  readRange,
   splitPath,
   unlessAbsent,
 } from './web/opfs';
@@ -29,9 +30,11 @@ export const files: FileStore = {
   sha256: path => askBytesWorker(worker => worker.sha256(path)),
 
   async read(path, start, length) {
-    const range = (await fileAt(path)).slice(start, start + length);
-    return new Uint8Array(await range.arrayBuffer());
+    return readRange(await fileAt(path), start, length);
   },
+
+  append: (path, pieces) =>
+    askBytesWorker(worker => worker.append(path, pieces)),
 
   async move(from, to) {
     const { area, name } = splitPath(to);
@@ -47,5 +50,10 @@ export const files: FileStore = {
   async locate(path) {
     const uri = URL.createObjectURL(await fileAt(path));
     return { uri, release: () => URL.revokeObjectURL(uri) };
+  },
+
+  async freeSpace() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
   },
 };

@@ -1,53 +1,92 @@
-import {
-  errorCodes,
-  isErrorWithCode,
-  pick,
-  types,
-} from '@react-native-documents/picker';
+import { pick, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
-import type { PickedFile, Pickers } from '../types/device';
+import type {
+  PickedArchive,
+  PickedFile,
+  Pickers,
+  WalletPath,
+} from '../types/device';
+import { files } from './files';
+import { newId } from './ids';
+import { unlessDismissed } from './phone/dialogs';
 import { absolutePath, copyOver } from './phone/disk';
 import { removePickerCopies } from './phone/pickerCopies';
+import { copyRange, readRange } from './phone/ranges';
 
 const FILE_SCHEME = 'file://';
 
-/** A second tap while the picker opens is no more a choice than a cancel is. */
-const NOTHING_CHOSEN: readonly string[] = [
-  errorCodes.OPERATION_CANCELED,
-  errorCodes.IN_PROGRESS,
-];
+/** blob-util streams Android's `content://` itself, which saves the copy of `keepLocalCopy`. */
+const sourceOf = (uri: string): string =>
+  uri.startsWith(FILE_SCHEME)
+    ? decodeURIComponent(uri.slice(FILE_SCHEME.length))
+    : uri;
 
 function pickedFile(
   uri: string,
   facts: Pick<PickedFile, 'name' | 'declaredType' | 'size'>,
 ): PickedFile {
-  // blob-util streams Android's `content://` itself, which saves the copy of `keepLocalCopy`.
-  const source = uri.startsWith(FILE_SCHEME)
-    ? decodeURIComponent(uri.slice(FILE_SCHEME.length))
-    : uri;
   return {
     ...facts,
     // Copied, not moved: Android hides a photo that a full disk cut short, and a copy then fails too.
-    copyTo: target => copyOver(source, absolutePath(target)),
+    copyTo: target => copyOver(sourceOf(uri), absolutePath(target)),
     dispose: removePickerCopies,
   };
 }
 
+function archiveAt(
+  source: string,
+  size: number,
+  dispose: PickedArchive['dispose'],
+): PickedArchive {
+  return {
+    size,
+    dispose,
+    read: (start, length) => readRange(source, start, length),
+    copyRange: (start, length, target) =>
+      copyRange(source, start, length, absolutePath(target)),
+  };
+}
+
+/** Some providers give no size, or 0 for a file that they have yet to download. Only a copy can be measured. */
+async function archiveCopiedFrom(source: string): Promise<PickedArchive> {
+  const copy: WalletPath = `staging/${newId()}`;
+  const dispose = () => files.remove(copy).finally(removePickerCopies);
+  try {
+    await copyOver(source, absolutePath(copy));
+    const size = (await files.size(copy)) ?? 0;
+    return archiveAt(absolutePath(copy), size, dispose);
+  } catch (error) {
+    await dispose();
+    throw error;
+  }
+}
+
+const choose = async (type: string[]) =>
+  (await unlessDismissed(pick({ mode: 'import', type })))?.[0] ?? null;
+
 export const pickers: Pickers = {
   async pickDocument() {
-    try {
-      const [{ uri, name, type, size }] = await pick({
-        mode: 'import',
-        type: [types.pdf, types.images],
-      });
-      return pickedFile(uri, { name, declaredType: type, size });
-    } catch (error) {
-      if (isErrorWithCode(error) && NOTHING_CHOSEN.includes(error.code)) {
-        return null;
-      }
-      throw error;
+    const file = await choose([types.pdf, types.images]);
+    return (
+      file &&
+      pickedFile(file.uri, {
+        name: file.name,
+        declaredType: file.type,
+        size: file.size,
+      })
+    );
+  },
+
+  // Any type: providers disagree on that of a tar file, and a backup may have been renamed.
+  async pickArchive() {
+    const file = await choose([types.allFiles]);
+    if (!file) {
+      return null;
     }
+    return file.size
+      ? archiveAt(sourceOf(file.uri), file.size, removePickerCopies)
+      : archiveCopiedFrom(sourceOf(file.uri));
   },
 
   async pickPhoto() {

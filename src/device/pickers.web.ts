@@ -1,7 +1,11 @@
-import type { PickedFile, Pickers } from '../types/device';
+import type { PickedArchive, PickedFile, Pickers } from '../types/device';
 import { askBytesWorker } from './web/bytes';
+import { readRange } from './web/opfs';
 
 const PHOTOS = 'image/jpeg,image/png,image/heic,image/heif,.heic,.heif';
+
+// The browser reads the user's original and makes no copy.
+const dispose = () => Promise.resolve();
 
 function describe(file: File): PickedFile {
   return {
@@ -9,12 +13,23 @@ function describe(file: File): PickedFile {
     declaredType: file.type || null,
     size: file.size,
     copyTo: target => askBytesWorker(worker => worker.write(file, target)),
-    // The browser reads the user's original and makes no copy.
-    dispose: () => Promise.resolve(),
+    dispose,
   };
 }
 
-function choose(accept: string): Promise<PickedFile | null> {
+function asArchive(file: File): PickedArchive {
+  return {
+    size: file.size,
+    read: (start, length) => readRange(file, start, length),
+    copyRange: (start, length, target) =>
+      askBytesWorker(worker =>
+        worker.write(file.slice(start, start + length), target),
+      ),
+    dispose,
+  };
+}
+
+function choose<T>(accept: string, wrap: (file: File) => T): Promise<T | null> {
   const input = document.createElement('input');
   input.type = 'file';
   input.accept = accept;
@@ -26,7 +41,7 @@ function choose(accept: string): Promise<PickedFile | null> {
     const finish = () => {
       const file = input.files?.[0];
       input.remove();
-      resolve(file ? describe(file) : null);
+      resolve(file ? wrap(file) : null);
     };
     input.addEventListener('change', finish);
     input.addEventListener('cancel', finish);
@@ -35,6 +50,7 @@ function choose(accept: string): Promise<PickedFile | null> {
 }
 
 export const pickers: Pickers = {
-  pickDocument: () => choose(`application/pdf,${PHOTOS}`),
-  pickPhoto: () => choose(PHOTOS),
+  pickDocument: () => choose(`application/pdf,${PHOTOS}`, describe),
+  pickPhoto: () => choose(PHOTOS, describe),
+  pickArchive: () => choose('', asArchive),
 };

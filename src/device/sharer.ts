@@ -1,5 +1,7 @@
+import { saveDocuments } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import type { Sharer } from '../types/device';
+import { unlessDismissed } from './phone/dialogs';
 import { absolutePath, copyOver, ensureFolder, fileUri } from './phone/disk';
 
 export const sharer: Sharer = {
@@ -14,5 +16,21 @@ export const sharer: Sharer = {
       type: mimeType,
       failOnCancel: false,
     });
+  },
+
+  // iOS moves the file, which spares a copy, and takes its name. Android copies it and takes `fileName`.
+  async save(path, mimeType) {
+    const saved = await unlessDismissed(
+      saveDocuments({
+        sourceUris: [fileUri(absolutePath(path))],
+        fileName: path.slice(path.indexOf('/') + 1),
+        mimeType,
+      }),
+    );
+    // A failed write can resolve. Its text may name the destination, so it is not passed on.
+    if (saved && saved[0].error) {
+      throw new Error('The save dialog did not write the file');
+    }
+    return saved !== null;
   },
 };

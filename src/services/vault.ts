@@ -3,6 +3,7 @@ import type { NotedFile } from '../database/tables';
 import { storedName, storedPath } from '../rules/fileNames';
 import type { WalletPath } from '../types/device';
 import type { FileFacts } from '../types/records';
+import { inBatches } from '../utils/batches';
 import { createSerialQueue } from '../utils/serialQueue';
 import { createSignal } from '../utils/signal';
 import type { ServiceContext } from './context';
@@ -83,14 +84,14 @@ export function createVault({
   async function survey(arrivals: readonly Arrival[]) {
     const fresh: Arrival[] = [];
     const mending: Arrival[] = [];
-    for (const arrival of arrivals) {
+    await inBatches(arrivals, async arrival => {
       const place = storedPath(arrival);
       if ((await files.size(place)) === null) {
         fresh.push(arrival);
       } else if ((await files.sha256(place)) !== arrival.fileHash) {
         mending.push(arrival);
       }
-    }
+    });
     return { fresh, mending };
   }
 
@@ -105,6 +106,7 @@ export function createVault({
   async function commit<T>(
     arrivals: readonly Arrival[],
     work: (tx: Repositories, release: Release) => Promise<T>,
+    onPlaced?: (count: number) => void,
   ): Promise<T> {
     const { fresh, mending } = await survey(arrivals);
     const placed: Arrival[] = [];
@@ -113,10 +115,11 @@ export function createVault({
       if (fresh.length > 0) {
         await database.write(tx => tx.notedFiles.put(fresh.map(noteOf)));
       }
-      for (const arrival of fresh) {
+      await inBatches(fresh, async arrival => {
         await files.move(arrival.path, storedPath(arrival));
         placed.push(arrival);
-      }
+        onPlaced?.(placed.length);
+      });
       for (const arrival of mending) {
         await files.move(arrival.path, storedPath(arrival));
       }
@@ -143,7 +146,8 @@ export function createVault({
     commit: <T>(
       arrivals: readonly Arrival[],
       work: (tx: Repositories, release: Release) => Promise<T>,
-    ): Promise<T> => inTurn(() => commit(arrivals, work)),
+      onPlaced?: (count: number) => void,
+    ): Promise<T> => inTurn(() => commit(arrivals, work, onPlaced)),
 
     /** Checks every stored file with one folder listing. */
     checkAll: (): Promise<void> =>

@@ -24,6 +24,9 @@ export type WalletPath = `${Area}/${string}`;
 /** An address that the image and PDF views can load, until it is released. */
 export type FileAddress = { uri: string; release(): void };
 
+/** Bytes in memory, or a whole file of a known size, which never passes through JavaScript. */
+export type Piece = Uint8Array | { path: WalletPath; size: number };
+
 /** Every call rejects unless it did all that was asked, also where the library under it would not. */
 export interface FileStore {
   /** Creates the areas that are absent. */
@@ -35,11 +38,15 @@ export interface FileStore {
   sha256(path: WalletPath): Promise<string>;
   /** Brings bytes into JavaScript, so it is for small ranges. Shorter at the end of the file. */
   read(path: WalletPath, start: number, length: number): Promise<Uint8Array>;
+  /** Creates the file if it is absent. After a failure its end is undefined. */
+  append(path: WalletPath, pieces: readonly Piece[]): Promise<void>;
   /** Replaces `to`. */
   move(from: WalletPath, to: WalletPath): Promise<void>;
   /** Succeeds when the file is absent. */
   remove(path: WalletPath): Promise<void>;
   locate(path: WalletPath): Promise<FileAddress>;
+  /** The bytes that can still be stored. */
+  freeSpace(): Promise<number>;
 }
 
 /** What a picker says of the user's choice. Any of it may be unknown or wrong. */
@@ -52,18 +59,32 @@ export interface PickedFile {
   dispose(): Promise<void>;
 }
 
+/** A file of any size that the user picked, read where it is. Ranges must lie inside it. */
+export interface PickedArchive extends Pick<PickedFile, 'dispose'> {
+  size: number;
+  /** Brings bytes into JavaScript, so it is for small ranges. */
+  read(start: number, length: number): Promise<Uint8Array>;
+  copyRange(start: number, length: number, target: WalletPath): Promise<void>;
+}
+
 /** Each call gives null when the user cancels. */
 export interface Pickers {
   pickDocument(): Promise<PickedFile | null>;
   pickPhoto(): Promise<PickedFile | null>;
+  pickArchive(): Promise<PickedArchive | null>;
 }
 
 export interface Sharer {
   /** Offers the file to other apps under `name`, a clean file name. Cancelling is not an error. */
   share(path: WalletPath, name: string, mimeType: string): Promise<void>;
+  /**
+   * Opens the system's save dialog, which offers the file's own name. False when the user cancels.
+   * Afterwards the file can be deleted, and may be gone already.
+   */
+  save(path: WalletPath, mimeType: string): Promise<boolean>;
 }
 
-export type Flag = 'disclaimerAccepted';
+export type Flag = 'disclaimerAccepted' | 'notificationsAsked';
 
 export interface FlagStore {
   isSet(flag: Flag): Promise<boolean>;

@@ -11,7 +11,18 @@ export type ErrorCode =
   | 'shareFailed'
   | 'recordGone'
   | 'insuranceNeedsDrone'
-  | 'writeFailed';
+  | 'writeFailed'
+  | 'noSpace'
+  | 'backupFailed'
+  | 'walletTooLarge'
+  | 'saveFailed'
+  | 'archiveEmpty'
+  | 'archiveForeign'
+  | 'archiveCutShort'
+  | 'archiveDamaged'
+  | 'archiveNewer'
+  | 'archiveTooLarge'
+  | 'restoreFailed';
 
 /** A failure that the app can explain. It carries a code and none of the user's text. */
 export class WalletError extends Error {

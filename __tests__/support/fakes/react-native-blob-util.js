@@ -154,13 +154,18 @@ const fileSystem = {
     step(
       `slice ${source} ${target}`,
       () => {
-        const chunks = chunksOf(existing(readable(source)), start, end);
+        // Given a start of 0, the library's JavaScript first calls `stat`, which cannot open `content://`.
+        if (!start) {
+          existing(plain(source));
+        }
+        const from = existing(readable(source));
+        const chunks = chunksOf(from, Math.trunc(start), end);
         if (!writeChunks(plain(target), chunks) && !isIos()) {
           noSpace();
         }
         return target;
       },
-      () => writeHalf(readable(source), plain(target), start, end),
+      () => writeHalf(readable(source), plain(target), Math.trunc(start), end),
     ),
 
   readFile: (file, encoding = 'utf8') =>

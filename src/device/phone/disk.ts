@@ -44,3 +44,10 @@ export async function copyOver(source: string, target: string): Promise<void> {
     throw error;
   }
 }
+
+/** iOS ignores write errors and a missing source while it slices or appends. */
+export async function expectSize(path: string, size: number): Promise<void> {
+  if ((await fs.stat(path)).size !== size) {
+    throw new Error('The file was not written in full');
+  }
+}

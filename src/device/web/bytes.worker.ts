@@ -1,7 +1,7 @@
 import { expose } from 'comlink';
 import { createSHA256 } from 'hash-wasm';
 import { MAX_FILE_BYTES } from '../../constants';
-import type { WalletPath } from '../../types/device';
+import type { Piece, WalletPath } from '../../types/device';
 import { fileAt, handleOf } from './opfs';
 
 const CHUNK_BYTES = 8 * 1024 * 1024;
@@ -30,24 +30,59 @@ async function hashInChunks(blob: Blob): Promise<string> {
   return hasher.digest('hex');
 }
 
-const bytesWorker = {
-  async write(source: Blob, target: WalletPath): Promise<void> {
-    const handle = await handleOf(target, { create: true });
-    const output = await handle.createSyncAccessHandle();
-    try {
-      output.truncate(0);
-      let at = 0;
-      for await (const chunk of chunksOf(source)) {
-        // A full disk can show as a wrong count instead of an error.
-        if (output.write(chunk, { at }) !== chunk.byteLength) {
-          throw new Error('The file was not written in full');
-        }
-        at += chunk.byteLength;
-      }
-      output.flush();
-    } finally {
-      output.close();
+async function withOutput(
+  target: WalletPath,
+  work: (output: FileSystemSyncAccessHandle) => Promise<void>,
+): Promise<void> {
+  const handle = await handleOf(target, { create: true });
+  const output = await handle.createSyncAccessHandle();
+  try {
+    await work(output);
+  } finally {
+    output.close();
+  }
+}
+
+async function writeFrom(
+  start: number,
+  output: FileSystemSyncAccessHandle,
+  source: Blob,
+): Promise<void> {
+  let at = start;
+  for await (const chunk of chunksOf(source)) {
+    // A full disk can show as a wrong count instead of an error.
+    if (output.write(chunk, { at }) !== chunk.byteLength) {
+      throw new Error('The file was not written in full');
     }
+    at += chunk.byteLength;
+  }
+}
+
+async function partOf(piece: Piece): Promise<BlobPart> {
+  if (!('path' in piece)) {
+    return piece.slice();
+  }
+  const file = await fileAt(piece.path);
+  if (file.size !== piece.size) {
+    throw new Error('The file to append has another size');
+  }
+  return file;
+}
+
+const bytesWorker = {
+  write: (source: Blob, target: WalletPath): Promise<void> =>
+    withOutput(target, async output => {
+      output.truncate(0);
+      await writeFrom(0, output, source);
+      output.flush();
+    }),
+
+  /** Not flushed, since only temporary files are built this way. */
+  async append(target: WalletPath, pieces: readonly Piece[]): Promise<void> {
+    const source = new Blob(await Promise.all(pieces.map(partOf)));
+    await withOutput(target, output =>
+      writeFrom(output.getSize(), output, source),
+    );
   },
 
   /** The browser's own digest is faster but cannot stream, so it gets nothing larger than a document. */

@@ -26,6 +26,14 @@ export async function fileAt(path: WalletPath): Promise<File> {
   return (await handleOf(path)).getFile();
 }
 
+export async function readRange(
+  file: Blob,
+  start: number,
+  length: number,
+): Promise<Uint8Array> {
+  return new Uint8Array(await file.slice(start, start + length).arrayBuffer());
+}
+
 /** Null when the file or folder is absent. Any other failure stays a failure. */
 export async function unlessAbsent<T>(work: Promise<T>): Promise<T | null> {
   try {

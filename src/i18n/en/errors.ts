@@ -56,4 +56,59 @@ export const errors = {
     message:
       'Check that the device has free space, then try again. Your wallet is unchanged.',
   },
+  noSpace: {
+    title: 'Not enough free space',
+    message:
+      'The device needs room for a copy of the files. Free up space, then try again. Your wallet is unchanged.',
+  },
+  backupFailed: {
+    title: 'Could not create the backup',
+    message:
+      'Check that the device has free space, then try again. Your wallet is unchanged.',
+  },
+  walletTooLarge: {
+    title: 'Too many records for one backup',
+    message:
+      'No backup was made. Delete checklists or documents that you no longer need, then try again.',
+  },
+  saveFailed: {
+    title: 'The backup was not saved',
+    message:
+      'Check that the place you chose has free space, or choose another. If a file was left there, it is incomplete: delete it.',
+  },
+  archiveEmpty: {
+    title: 'This file is empty',
+    message:
+      'Check that it has finished downloading, or choose another backup. Your wallet is unchanged.',
+  },
+  archiveForeign: {
+    title: 'This is not a wallet backup',
+    message:
+      'Choose a file made with Create backup. Its name ends in .tar. Your wallet is unchanged.',
+  },
+  archiveCutShort: {
+    title: 'This backup is incomplete',
+    message:
+      'Its end is missing. Copy or download it again, or choose another backup. Your wallet is unchanged.',
+  },
+  archiveDamaged: {
+    title: 'This backup is damaged',
+    message:
+      'Part of it failed its check. Choose another copy or an earlier backup. Your wallet is unchanged.',
+  },
+  archiveNewer: {
+    title: 'This backup needs a newer app',
+    message:
+      'It was made by a newer release. Update the app, then try again. Your wallet is unchanged.',
+  },
+  archiveTooLarge: {
+    title: 'This backup is too large',
+    message:
+      'Its list of records is larger than any that this app writes. Choose another backup. Your wallet is unchanged.',
+  },
+  restoreFailed: {
+    title: 'Could not restore',
+    message:
+      'Check that the backup is downloaded and that the device has free space, then try again. Your wallet is unchanged.',
+  },
 } as const satisfies Record<ErrorCode, { title: string; message: string }>;

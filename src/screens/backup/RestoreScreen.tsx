@@ -1,5 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useTranslation } from 'react-i18next';
+import BlankSlate from '../../components/common/BlankSlate';
+import Button from '../../components/common/Button';
 import Page from '../../components/page/Page';
+import PageFooter from '../../components/page/PageFooter';
+import PageScroll from '../../components/page/PageScroll';
+import ProgressBar from './ProgressBar';
+import RestoreReport from './RestoreReport';
+import { useRestore } from './useRestore';
 
 export default function RestoreScreen() {
-  return <Page title="RestoreScreen" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { shown, progress, busy, choose, add, cancel } = useRestore();
+
+  function actions() {
+    if (progress) {
+      return (
+        <>
+          <ProgressBar
+            label={t(`backup.restore.${progress.stage}`)}
+            fraction={progress.fraction}
+          />
+          {progress.stage === 'checking' && (
+            <Button
+              kind="outline"
+              label={t('common.cancel')}
+              onPress={cancel}
+            />
+          )}
+        </>
+      );
+    }
+    if (!shown) {
+      return (
+        <Button
+          label={t('backup.restore.choose')}
+          busy={busy}
+          onPress={choose}
+        />
+      );
+    }
+    return shown.tense === 'preview' ? (
+      <Button label={t('backup.restore.add')} onPress={add} />
+    ) : (
+      <Button label={t('common.done')} onPress={navigation.goBack} />
+    );
+  }
+
+  return (
+    <Page title={t('backup.restore.title')}>
+      {shown ? (
+        // A new list starts at the top, where the outcome is told.
+        <RestoreReport key={shown.tense} {...shown} />
+      ) : (
+        <PageScroll>
+          <BlankSlate
+            glyph={ArchiveRestore}
+            title={t('backup.restore.heading')}
+            message={t('backup.restore.intro')}
+          />
+        </PageScroll>
+      )}
+      <PageFooter>{actions()}</PageFooter>
+    </Page>
+  );
 }

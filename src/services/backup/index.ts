@@ -1,6 +1,28 @@
+import type { PickedArchive } from '../../types/device';
+import { createSerialQueue } from '../../utils/serialQueue';
 import type { ServiceContext } from '../context';
 import type { Vault } from '../vault';
+import { backUp, type BackupReport, type BackupWatch } from './backUp';
+import { checkBackup, type CheckedBackup } from './restore';
+import { unlessCancelled, type Watch } from './watch';
 
-export function createBackup(_context: ServiceContext, _vault: Vault) {
-  return {};
+export type { BackupReport, CheckedBackup };
+
+/** Each call gives null when the user cancels. */
+export function createBackup(context: ServiceContext, vault: Vault) {
+  // A cancelled backup may still be cleaning up the file name that the next one needs.
+  const inTurn = createSerialQueue();
+  return {
+    create: (watch: BackupWatch = {}): Promise<BackupReport | null> =>
+      inTurn(() => unlessCancelled(backUp(context, watch))),
+
+    pick: (): Promise<PickedArchive | null> =>
+      context.device.pickers.pickArchive(),
+
+    check: (
+      archive: PickedArchive,
+      watch: Watch = {},
+    ): Promise<CheckedBackup | null> =>
+      unlessCancelled(checkBackup(context, vault, archive, watch)),
+  };
 }

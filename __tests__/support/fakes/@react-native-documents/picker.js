@@ -1,6 +1,6 @@
 import fs from 'fs';
 import path from 'path';
-import { pathToFileURL } from 'url';
+import { fileURLToPath, pathToFileURL } from 'url';
 import { nativeCall } from '../../phone/faults';
 import { onNewPhone, onProcessEnd, phone } from '../../phone/phone';
 import { contentUriOf, userFile } from '../../phone/userFiles';
@@ -41,7 +41,24 @@ export const documentPicker = {
   fail: code => answers.push({ code }),
 };
 
+let saveAnswers;
+
+/** What the user does in the next save dialogs. With nothing queued, the user saves. */
+export const saveDialog = {
+  /** The options of each call. */
+  requests: [],
+  /** The path of each file saved, among the user's own. */
+  saved: [],
+  cancel: () => saveAnswers.push({ code: errorCodes.OPERATION_CANCELED }),
+  fail: code => saveAnswers.push({ code }),
+  /** Android creates the file, cannot write to it, and resolves with `error` set. */
+  failQuietly: () => saveAnswers.push({ quietly: true }),
+};
+
 onNewPhone(() => {
+  saveAnswers = [];
+  saveDialog.requests = [];
+  saveDialog.saved = [];
   answers = [];
   documentPicker.requests = [];
 });
@@ -74,14 +91,21 @@ function respond(file, mode) {
   return { uri, name, type, size, error: null, hasRequestedType: true };
 }
 
-export async function pick(options = {}) {
+/** The library shows one dialog at a time. */
+async function present(answer) {
   if (showing) {
     throw rejection(errorCodes.IN_PROGRESS);
   }
   showing = true;
-  documentPicker.requests.push(options);
   return nativeCall(() => {
     showing = false;
+    return answer();
+  });
+}
+
+export const pick = (options = {}) =>
+  present(() => {
+    documentPicker.requests.push(options);
     const { file, code = errorCodes.OPERATION_CANCELED } =
       answers.shift() ?? {};
     if (!file) {
@@ -89,4 +113,33 @@ export async function pick(options = {}) {
     }
     return [respond(file, options.mode)];
   });
-}
+
+export const saveDocuments = options =>
+  present(() => {
+    saveDialog.requests.push(options);
+    const { code, quietly } = saveAnswers.shift() ?? {};
+    if (code) {
+      throw rejection(code);
+    }
+    // Android cannot infer the type of a `file://` address.
+    if (phone.os === 'android' && !options.mimeType) {
+      throw rejection('OTHER_PRESENTING_ERROR');
+    }
+    const source = fileURLToPath(options.sourceUris[0]);
+    const name = perPlatform(path.basename(source), options.fileName);
+    const target = path.join(fs.mkdtempSync(`${phone.root}/saved-`), name);
+    const uri = perPlatform(pathToFileURL(target).href, contentUriOf(target));
+    if (quietly) {
+      fs.writeFileSync(target, '');
+      return [
+        { uri, name, error: 'No data was copied to the destination file' },
+      ];
+    }
+    if (phone.os === 'ios' && !options.copy) {
+      fs.renameSync(source, target);
+    } else {
+      fs.copyFileSync(source, target);
+    }
+    saveDialog.saved.push(target);
+    return [{ uri, name, error: null }];
+  });

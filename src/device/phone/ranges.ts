@@ -1,0 +1,49 @@
+import { toByteArray } from 'base64-js';
+import BlobUtil from 'react-native-blob-util';
+import { newId } from '../ids';
+import { absolutePath, expectSize, removeIfPresent } from './disk';
+
+const { fs } = BlobUtil;
+
+/**
+ * Given a start of 0, the library's JavaScript calls `stat` on the source, which fails for most
+ * `content://` addresses. This gets past that test, and both native sides truncate it to 0.
+ */
+const FIRST_BYTE = 0.5;
+
+const slice = (source: string, start: number, length: number, target: string) =>
+  fs.slice(source, target, start || FIRST_BYTE, start + length);
+
+/** Natively, from a plain path or a `content://` address. */
+export async function copyRange(
+  source: string,
+  start: number,
+  length: number,
+  target: string,
+): Promise<void> {
+  await slice(source, start, length, target);
+  await expectSize(target, length);
+}
+
+/** The library reads only whole files, so the range is first cut out natively. */
+export async function readRange(
+  source: string,
+  start: number,
+  length: number,
+): Promise<Uint8Array> {
+  if (length <= 0) {
+    return new Uint8Array();
+  }
+  const range = absolutePath(`staging/${newId()}.range`);
+  try {
+    await slice(source, start, length, range);
+    const bytes = toByteArray(await fs.readFile(range, 'base64'));
+    // iOS ignores write errors while it slices.
+    if (bytes.length !== length) {
+      throw new Error('The range was cut short');
+    }
+    return bytes;
+  } finally {
+    await removeIfPresent(range);
+  }
+}

@@ -1,0 +1,83 @@
+import Joi from 'joi';
+import {
+  FILE_EXTENSIONS,
+  MAX_FILE_BYTES,
+  MAX_FILE_NAME,
+} from '../../constants';
+import { isCalendarDate } from '../calendar';
+import { checklistItemText, checklistName } from '../validation/checklist';
+import { DOCUMENT_FIELDS } from '../validation/document';
+import { DRONE_FIELDS } from '../validation/drone';
+import { optional } from '../validation/fields';
+import { OPERATOR_FIELDS } from '../validation/operator';
+import { FORMAT_VERSION, type Manifest } from './format';
+
+const INSTANT = /^(.{10})T((?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d)(?:\.(\d+))?Z$/;
+
+/** Built on demand, which keeps it out of the app's start. */
+export function manifestSchema(): Joi.ObjectSchema<Manifest> {
+  const uuid = Joi.string().pattern(
+    /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i,
+  );
+  const id = uuid.required();
+  const whole = Joi.number().strict().integer().required();
+  const size = whole.min(1).max(MAX_FILE_BYTES);
+  // A stored file's name is made of it.
+  const sha256 = Joi.string()
+    .pattern(/^[0-9a-f]{64}$/)
+    .required();
+
+  // Always stored with milliseconds, so that instants compare as text.
+  const instant = Joi.string().custom((value: string, helpers) => {
+    const [, day = '', time, fraction = ''] = INSTANT.exec(value) ?? [];
+    return isCalendarDate(day)
+      ? `${day}T${time}.${fraction.padEnd(3, '0').slice(0, 3)}Z`
+      : helpers.error('any.invalid');
+  });
+  const stamp = instant.required();
+
+  const listOf = (fields: Joi.SchemaMap) =>
+    Joi.array().items(Joi.object(fields)).required();
+  const rowsOf = (fields: Joi.SchemaMap) =>
+    listOf({ id, ...fields }).unique('id');
+
+  return Joi.object<Manifest>({
+    formatVersion: Joi.valid(FORMAT_VERSION).required(),
+    createdAt: stamp,
+    appSchemaVersion: whole.min(1),
+    records: Joi.object({
+      drones: rowsOf({ ...DRONE_FIELDS, createdAt: stamp, updatedAt: stamp }),
+      documents: rowsOf({
+        ...DOCUMENT_FIELDS,
+        // A code point takes up to two of the units that joi counts.
+        fileName: Joi.string()
+          .max(2 * MAX_FILE_NAME)
+          .required(),
+        mimeType: Joi.valid(...Object.keys(FILE_EXTENSIONS)).required(),
+        fileSize: size,
+        fileHash: sha256,
+        createdAt: stamp,
+        updatedAt: stamp,
+      }),
+      operatorId: optional(
+        Joi.object({ id, ...OPERATOR_FIELDS, updatedAt: stamp }),
+      ),
+      templates: rowsOf({ name: checklistName, createdAt: stamp }),
+      items: rowsOf({
+        templateId: id,
+        position: whole.min(0),
+        text: checklistItemText,
+      }),
+      runs: rowsOf({
+        templateId: id,
+        droneId: optional(uuid),
+        startedAt: stamp,
+        completedAt: optional(instant),
+        checkedItemIds: Joi.array().items(uuid).unique().required(),
+      }),
+    }).required(),
+    files: listOf({ fileName: Joi.string().required(), sha256, size })
+      .unique('fileName')
+      .unique('sha256'),
+  }).prefs({ stripUnknown: { objects: true } });
+}

@@ -1,0 +1,112 @@
+import { utf8fromString, utf8toStringLoose } from '@exodus/bytes/utf8.js';
+
+// POSIX ustar headers. The tar libraries take each file's bytes through JavaScript, and most also
+// need TextDecoder or Node's streams, which Hermes lacks.
+
+export const BLOCK = 512;
+/** The two zero blocks that end an archive. */
+export const END_BYTES = 2 * BLOCK;
+
+/** Where each field starts and ends. */
+const FIELDS = {
+  name: [0, 100],
+  mode: [100, 108],
+  owner: [108, 116],
+  group: [116, 124],
+  size: [124, 136],
+  modified: [136, 148],
+  checksum: [148, 156],
+  kind: [156, 157],
+  magic: [257, 263],
+  version: [263, 265],
+  prefix: [345, 500],
+} as const;
+
+type Field = keyof typeof FIELDS;
+
+const MAGIC = 'ustar';
+const SPACE = 0x20;
+
+export type TarHeader = { name: string; size: number; isFile: boolean };
+
+export const paddingAfter = (size: number): number =>
+  (BLOCK - (size % BLOCK)) % BLOCK;
+
+/** An entry's length in the archive, with its header and padding. */
+export const entryBytes = (size: number): number =>
+  BLOCK + size + paddingAfter(size);
+
+/** The checksum's own field counts as spaces. */
+function checksumOf(block: Uint8Array): number {
+  const [start, end] = FIELDS.checksum;
+  let sum = (end - start) * SPACE;
+  for (let at = 0; at < start; at++) {
+    sum += block[at]!;
+  }
+  for (let at = end; at < BLOCK; at++) {
+    sum += block[at]!;
+  }
+  return sum;
+}
+
+/** `name` is ASCII of at most 100 characters, and `modified` is in seconds since 1970. */
+export function encodeHeader(
+  name: string,
+  size: number,
+  modified: number,
+): Uint8Array {
+  const block = new Uint8Array(BLOCK);
+  const put = (field: Field, text: string) =>
+    block.set(utf8fromString(text), FIELDS[field][0]);
+  const putOctal = (field: Field, value: number) => {
+    const [start, end] = FIELDS[field];
+    put(field, value.toString(8).padStart(end - start - 1, '0'));
+  };
+  put('name', name);
+  putOctal('mode', 0o644);
+  putOctal('owner', 0);
+  putOctal('group', 0);
+  putOctal('size', size);
+  putOctal('modified', modified);
+  put('kind', '0');
+  put('magic', MAGIC);
+  put('version', '00');
+  putOctal('checksum', checksumOf(block));
+  return block;
+}
+
+function textIn(block: Uint8Array, field: Field): string {
+  const bytes = block.subarray(FIELDS[field][0], FIELDS[field][1]);
+  const end = bytes.indexOf(0);
+  return utf8toStringLoose(end < 0 ? bytes : bytes.subarray(0, end));
+}
+
+function octalIn(block: Uint8Array, field: Field): number {
+  const digits = textIn(block, field).trim();
+  return /^[0-7]+$/.test(digits) ? parseInt(digits, 8) : NaN;
+}
+
+/** Null unless the block is a whole and sound header. */
+export function decodeHeader(block: Uint8Array): TarHeader | null {
+  const size = octalIn(block, 'size');
+  if (Number.isNaN(size) || octalIn(block, 'checksum') !== checksumOf(block)) {
+    return null;
+  }
+  // GNU's own format has another magic, and keeps other things where the prefix would be.
+  const prefix = textIn(block, 'magic') === MAGIC && textIn(block, 'prefix');
+  const name = textIn(block, 'name');
+  return {
+    name: prefix ? `${prefix}/${name}` : name,
+    size,
+    isFile: ['0', ''].includes(textIn(block, 'kind')),
+  };
+}
+
+/** Whether bytes that are not a sound header still look like the start of one for `name`. */
+export function resemblesHeader(bytes: Uint8Array, name: string): boolean {
+  const found = textIn(bytes, 'name');
+  return (
+    textIn(bytes, 'magic').startsWith(MAGIC) ||
+    found === name.slice(0, bytes.length)
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Typography from '../../components/common/Typography';
+import { useAnnouncement } from '../../components/common/useAnnouncement';
+import { useThemedStyles, type Theme } from '../../theme';
+
+type Props = { label: string; fraction: number };
+
+export default function ProgressBar({ label, fraction }: Props) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(makeStyles);
+  const percent = Math.floor(fraction * 100);
+  useAnnouncement(label);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.progress}
+    >
+      <View style={styles.words}>
+        <Typography variant="label">{label}</Typography>
+        <Typography variant="caption" color="inkMuted">
+          {t('backup.percent', { percent })}
+        </Typography>
+      </View>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${percent}%` }]} />
+      </View>
+    </View>
+  );
+}
+
+const makeStyles = ({ colors, radius, space }: Theme) =>
+  StyleSheet.create({
+    progress: { gap: space.sm },
+    words: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      columnGap: space.sm,
+    },
+    track: {
+      height: space.sm,
+      overflow: 'hidden',
+      borderRadius: radius.pill,
+      backgroundColor: colors.outline,
+    },
+    fill: { flex: 1, backgroundColor: colors.accent },
+  });
