@@ -19,9 +19,10 @@ export default function SwitchRow({
   onChange,
   disabled,
 }: Props) {
-  const { colors } = useActiveTheme();
-  // The browser's switch has its own attributes for these.
-  const browserOnly = { activeThumbColor: colors.onAccent };
+  const { colors, mode } = useActiveTheme();
+  const thumb = mode === 'dark' ? colors.ink : colors.onAccent;
+  // The browser's switch has its own attribute for this.
+  const browserOnly = { activeThumbColor: thumb };
   return (
     <Tappable
       role="switch"
@@ -37,7 +38,7 @@ export default function SwitchRow({
             value={value}
             trackColor={{ false: colors.inkMuted, true: colors.accent }}
             ios_backgroundColor={colors.inkMuted}
-            thumbColor={colors.onAccent}
+            thumbColor={thumb}
             {...browserOnly}
           />
         </View>

@@ -17,6 +17,9 @@ import ControlHeader from './ControlHeader';
 import InspectedRow from './InspectedRow';
 import { useAllFilesCheck } from './useAllFilesCheck';
 
+/** With no document to focus, a keyboard could not scroll the list. */
+const FOCUSABLE = { tabIndex: 0 };
+
 export default function ControlModeScreen({
   navigation,
 }: StackProps<'ControlMode'>) {
@@ -78,6 +81,7 @@ export default function ControlModeScreen({
   return (
     <Page title={t('control.title')} back={false}>
       <PageList
+        {...FOCUSABLE}
         data={rows}
         renderRow={row => <InspectedRow row={row} />}
         header={<ControlHeader />}

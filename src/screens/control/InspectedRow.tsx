@@ -9,7 +9,7 @@ import StatusPill from '../../components/business/StatusPill';
 import Panel from '../../components/common/Panel';
 import Typography from '../../components/common/Typography';
 import type { InspectionRow } from '../../rules/inspectionList';
-import { useThemedStyles, type Theme } from '../../theme';
+import { useLargeText, useThemedStyles, type Theme } from '../../theme';
 import type { StackNavigation } from '../../types/routes';
 import ConnectedSummary from '../shared/ConnectedSummary';
 
@@ -27,6 +27,7 @@ function InspectedRow({ row }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const styles = useThemedStyles(makeStyles);
+  const largeText = useLargeText();
 
   if (row.kind === 'document') {
     const documentId = row.rated.document.id;
@@ -42,7 +43,7 @@ function InspectedRow({ row }: Props) {
   const drone = row.kind === 'drone' ? row.drone : undefined;
   return (
     <View style={styles.heading}>
-      <Typography variant="display" heading={2}>
+      <Typography variant={largeText ? 'title' : 'display'} heading={2}>
         {drone?.name ?? t('control.unassigned')}
       </Typography>
       {drone?.registrationMark ? (

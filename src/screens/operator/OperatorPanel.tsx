@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import OperatorQr from '../../components/business/OperatorQr';
 import Panel from '../../components/common/Panel';
 import Typography from '../../components/common/Typography';
+import { useLargeText } from '../../theme';
 import type { OperatorId } from '../../types/records';
 import OperatorStatus from './OperatorStatus';
 
@@ -9,10 +10,11 @@ type Props = { operator: OperatorId };
 
 /** The ID as it is held out to someone: its code, its text and its status. */
 export default function OperatorPanel({ operator }: Props) {
+  const largeText = useLargeText();
   return (
     <Panel style={styles.panel}>
       <OperatorQr idText={operator.idText} />
-      <Typography variant="display" mono centered>
+      <Typography variant={largeText ? 'section' : 'display'} mono centered>
         {operator.idText}
       </Typography>
       <OperatorStatus operator={operator} large />
