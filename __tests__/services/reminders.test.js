@@ -1,5 +1,6 @@
 import { notifications } from '@notifee/react-native';
 import { device } from '../../src/device';
+import { backUp, restore } from '../support/backups';
 import {
   freshPhone,
   idle,
@@ -223,6 +224,16 @@ describe.each(PLATFORMS)('reminders on %s', platform => {
     await reminders.setEnabled(true);
     await planned();
     expect(times()).toHaveLength(2);
+  });
+
+  test('a restore on a new phone asks for permission and sets the reminders', async () => {
+    await add(40);
+    const archive = await backUp(wallet);
+    freshPhone({ platform });
+    await restart();
+    await restore(wallet, archive);
+    await planned();
+    expect([notifications.prompts, times()]).toEqual([1, ['2027-03-20T08:00']]);
   });
 
   test('09:00 local holds across a daylight-saving change', async () => {
