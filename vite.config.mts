@@ -1,5 +1,5 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig, transformWithEsbuild, type Plugin } from 'vite';
+import { defineConfig, loadEnv, transformWithEsbuild, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { viteStaticCopy } from 'vite-plugin-static-copy';
 
@@ -12,29 +12,38 @@ const TWINS_FIRST = [
 
 const PDF_RESOURCES = ['cmaps', 'iccs', 'standard_fonts', 'wasm'];
 
-const CONTENT_POLICY = [
-  "default-src 'self'",
-  "script-src 'self' 'wasm-unsafe-eval'",
-  // react-native-web writes its styles at run time.
-  "style-src 'self' 'unsafe-inline'",
-  "img-src 'self' blob: data:",
-  "font-src 'self' data:",
-  "connect-src 'self' blob:",
-  "object-src 'none'",
-  "base-uri 'none'",
-  "form-action 'none'",
-].join('; ');
+const DSN_SETTING = 'SENTRY_DSN';
+
+/** The one other host that the page may reach, and only in a build that names one. */
+function diagnosticsSource(mode: string): string {
+  const dsn = loadEnv(mode, process.cwd(), DSN_SETTING)[DSN_SETTING];
+  return dsn ? ` ${new URL(dsn).origin}` : '';
+}
+
+const policyFor = (mode: string) =>
+  [
+    "default-src 'self'",
+    "script-src 'self' 'wasm-unsafe-eval'",
+    // react-native-web writes its styles at run time.
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' blob: data:",
+    "font-src 'self' data:",
+    `connect-src 'self' blob:${diagnosticsSource(mode)}`,
+    "object-src 'none'",
+    "base-uri 'none'",
+    "form-action 'none'",
+  ].join('; ');
 
 /** For the build only, because the development server injects inline scripts. */
-const contentPolicy: Plugin = {
+const contentPolicy = (policy: string): Plugin => ({
   name: 'content-policy',
   apply: 'build',
   transformIndexHtml: html =>
     html.replace(
       '<title>',
-      `<meta http-equiv="Content-Security-Policy" content="${CONTENT_POLICY}" />\n    <title>`,
+      `<meta http-equiv="Content-Security-Policy" content="${policy}" />\n    <title>`,
     ),
-};
+});
 
 /** react-native-qrcode-svg ships JSX in `.js` files. */
 const qrCodeJsx: Plugin = {
@@ -49,10 +58,11 @@ const qrCodeJsx: Plugin = {
 
 export default defineConfig(({ mode }) => ({
   base: './',
+  envPrefix: DSN_SETTING,
   plugins: [
     qrCodeJsx,
     react(),
-    contentPolicy,
+    contentPolicy(policyFor(mode)),
     viteStaticCopy({
       silent: true,
       targets: PDF_RESOURCES.map(folder => ({

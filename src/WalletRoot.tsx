@@ -3,15 +3,31 @@ import { Provider } from 'react-redux';
 import { openWallet, type Wallet } from './bootstrap';
 import ErrorBoundary from './components/common/ErrorBoundary';
 import { device } from './device';
+import { diagnostics } from './diagnostics';
+import DiagnosticsDelivery from './DiagnosticsDelivery';
 import WalletGate from './navigation/WalletGate';
 import FailureScreen from './screens/start/FailureScreen';
 import OpeningScreen from './screens/start/OpeningScreen';
-import { ServicesContext } from './store/hooks';
+import { ServicesContext, useWallet } from './store/hooks';
 import { errorCodeOf, type ErrorCode } from './types/errors';
 
-const crashScreen = (retry: () => void) => (
-  <FailureScreen code="crashed" onRetry={retry} />
+/** It sends too, or a wallet that never reaches Home would never be heard of. */
+const failureScreen = (code: ErrorCode, retry: () => void) => (
+  <>
+    <FailureScreen code={code} onRetry={retry} />
+    <DiagnosticsDelivery />
+  </>
 );
+
+const crashScreen = (retry: () => void) => failureScreen('crashed', retry);
+
+function DeliveryFromHome() {
+  const inSight = useWallet(
+    ({ surroundings }) =>
+      surroundings.disclaimerAccepted && !surroundings.lock.locked,
+  );
+  return inSight ? <DiagnosticsDelivery /> : null;
+}
 
 /** Opens the wallet, and shows it or the reason that it will not open. */
 export default function WalletRoot() {
@@ -20,10 +36,11 @@ export default function WalletRoot() {
 
   useEffect(() => {
     setOutcome(undefined);
-    const opening = openWallet(device);
-    opening.then(setOutcome, error =>
-      setOutcome(errorCodeOf(error, 'databaseUnreadable')),
-    );
+    const opening = openWallet(device, diagnostics.report);
+    opening.then(setOutcome, error => {
+      diagnostics.report(error);
+      setOutcome(errorCodeOf(error, 'databaseUnreadable'));
+    });
     return () => {
       opening.then(
         wallet => wallet.close(),
@@ -32,19 +49,26 @@ export default function WalletRoot() {
     };
   }, [tries]);
 
-  if (outcome === undefined) {
-    return <OpeningScreen />;
-  }
-  if (typeof outcome === 'string') {
-    return <FailureScreen code={outcome} onRetry={() => setTries(tries + 1)} />;
-  }
-  return (
-    <Provider store={outcome.store}>
-      <ServicesContext value={outcome.services}>
-        <ErrorBoundary onError={outcome.services.report} fallback={crashScreen}>
+  function content() {
+    if (outcome === undefined) {
+      return <OpeningScreen />;
+    }
+    if (typeof outcome === 'string') {
+      return failureScreen(outcome, () => setTries(tries + 1));
+    }
+    return (
+      <Provider store={outcome.store}>
+        <ServicesContext value={outcome.services}>
           <WalletGate />
-        </ErrorBoundary>
-      </ServicesContext>
-    </Provider>
+          <DeliveryFromHome />
+        </ServicesContext>
+      </Provider>
+    );
+  }
+
+  return (
+    <ErrorBoundary onError={diagnostics.report} fallback={crashScreen}>
+      {content()}
+    </ErrorBoundary>
   );
 }

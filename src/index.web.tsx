@@ -1,3 +1,4 @@
+import './reportUncaught';
 import { createRoot } from 'react-dom/client';
 import App from '../App';
 import { keepAppOffline } from './device/web/offlineCopy';

@@ -1,6 +1,7 @@
 import { freshPhone } from '../handset';
 import { network, refuseNetwork } from '../phone/network';
 import { discardPhone } from '../phone/phone';
+import { testServers } from './testServers';
 
 jest.mock('react-native/Libraries/AppState/AppState', () =>
   require('../phone/appState'),
@@ -12,7 +13,11 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
 // React Native defines it at start, and joi needs it.
 global.self = global;
 
-global.fetch = async url => refuseNetwork(url);
+const realFetch = global.fetch;
+global.fetch = async (url, options) =>
+  [...testServers].some(origin => String(url).startsWith(`${origin}/`))
+    ? realFetch(url, options)
+    : refuseNetwork(url);
 global.WebSocket = function WebSocket(url) {
   refuseNetwork(url);
 };

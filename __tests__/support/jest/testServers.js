@@ -1,0 +1,2 @@
+/** The origins of the loopback servers that the running test started. `fetch` reaches nothing else. */
+export const testServers = new Set();
