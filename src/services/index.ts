@@ -1,4 +1,5 @@
 import type { Settings } from '../types/records';
+import { createAbout } from './about';
 import { createBackup } from './backup';
 import { createChecklists } from './checklists';
 import type { ServiceContext } from './context';
@@ -25,6 +26,7 @@ export function createServices(
     vault,
     intake,
     today,
+    about: createAbout(context),
     disclaimer: createDisclaimer(context),
     drones: createDrones(context),
     documents: createDocuments(context, vault, intake),

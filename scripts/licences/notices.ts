@@ -1,0 +1,84 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { LicenceFile } from '../../src/types/licences';
+import { shippedPackages, type InstalledPackage } from './packages';
+
+export const LICENCES_FILE = 'assets/licences.json';
+
+const NOTICE_FILE = /^(licen[cs]e|notice|copying)(?!.*\.js$)/i;
+
+const FONTS = {
+  Inter: 'Inter-OFL.txt',
+  'JetBrains Mono': 'JetBrainsMono-OFL.txt',
+};
+
+/** Folders whose contents ship under notices of their own. */
+const EMBEDDED: Record<string, string[]> = {
+  'pdfjs-dist': ['cmaps', 'iccs', 'standard_fonts', 'wasm'],
+};
+
+/** Joins lines that were wrapped for a terminal, and leaves out rules drawn in characters. */
+const readNotice = (file: string) =>
+  readFileSync(file, 'utf8')
+    .replace(/^[ \t]*[-=*_]{3,}[ \t]*\r?$/gm, '')
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
+    .filter(Boolean)
+    .join('\n\n');
+
+function textOf({ name, folder, license, author }: InstalledPackage): string {
+  const texts = ['.', ...(EMBEDDED[name] ?? [])].flatMap(part =>
+    readdirSync(join(folder, part))
+      .filter(file => NOTICE_FILE.test(file))
+      .sort()
+      .map(file => readNotice(join(folder, part, file))),
+  );
+  if (texts.length > 0) {
+    return texts.join('\n\n');
+  }
+  if (!license) {
+    throw new Error(`${name} states no licence`);
+  }
+  // The package has no licence file, so this gives what its manifest says.
+  const by = typeof author === 'object' ? author.name : author;
+  return [
+    `License: ${license}`,
+    by && `Author: ${by.replace(/\s*[<(].*/, '')}`,
+    `https://spdx.org/licenses/${license}.html`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** The notices of the fonts and of the installed packages that ship. */
+export function collectLicences(root: string): LicenceFile {
+  const fonts = Object.entries(FONTS).map(([name, file]) => ({
+    name,
+    version: null,
+    licence: 'OFL-1.1',
+    text: readNotice(join(root, 'assets/fonts', file)),
+  }));
+  const libraries = new Map(
+    shippedPackages(root).map(installed => [
+      `${installed.name.replace('@', '')} ${installed.version}`,
+      {
+        name: installed.name,
+        version: installed.version,
+        licence: installed.license ?? null,
+        text: textOf(installed),
+      },
+    ]),
+  );
+  const notices = [
+    ...fonts,
+    ...[...libraries].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, n]) => n),
+  ];
+  const texts = [...new Set(notices.map(({ text }) => text))];
+  return {
+    notices: notices.map(({ text, ...notice }) => ({
+      ...notice,
+      textIndex: texts.indexOf(text),
+    })),
+    texts,
+  };
+}

@@ -1,0 +1,9 @@
+export type LicenceNotice = {
+  name: string;
+  version: string | null;
+  licence: string | null;
+  textIndex: number;
+};
+
+/** `assets/licences.json`, which `npm run licences` writes. Packages with one text share it. */
+export type LicenceFile = { notices: LicenceNotice[]; texts: string[] };
