@@ -1,5 +1,5 @@
 import type { Area, FileStore } from '../types/device';
-import { askBytesWorker } from './web/bytes';
+import { askBytesWorker, explainFullDisk } from './web/bytes';
 import {
   fileAt,
   folderOf,
@@ -34,7 +34,9 @@ export const files: FileStore = {
   },
 
   append: (path, pieces) =>
-    askBytesWorker(worker => worker.append(path, pieces)),
+    askBytesWorker(worker => worker.append(path, pieces)).catch(
+      explainFullDisk,
+    ),
 
   async move(from, to) {
     const { area, name } = splitPath(to);

@@ -1,5 +1,5 @@
 import type { PickedArchive, PickedFile, Pickers } from '../types/device';
-import { askBytesWorker } from './web/bytes';
+import { askBytesWorker, explainFullDisk } from './web/bytes';
 import { readRange } from './web/opfs';
 
 const PHOTOS = 'image/jpeg,image/png,image/heic,image/heif,.heic,.heif';
@@ -24,7 +24,7 @@ function asArchive(file: File): PickedArchive {
     copyRange: (start, length, target) =>
       askBytesWorker(worker =>
         worker.write(file.slice(start, start + length), target),
-      ),
+      ).catch(explainFullDisk),
     dispose,
   };
 }

@@ -1,6 +1,7 @@
 import { createHash } from 'crypto';
 import fs from 'fs';
 import path from 'path';
+import process from 'process';
 import { chunksOf, disk, DISK_BYTES, writeChunks } from '../phone/disk';
 import { nativeCall, step } from '../phone/faults';
 import { refuseNetwork } from '../phone/network';
@@ -23,6 +24,9 @@ const readable = file =>
   !isIos() && file.startsWith('content://')
     ? fileOfContentUri(file)
     : plain(file);
+
+/** Android hashes, appends and slices off the JavaScript thread. Only the benchmark lends threads for that. */
+const threads = () => process.blobUtilThreads;
 
 function existing(file, code = 'ENOENT') {
   return fs.existsSync(file) ? file : fail(code, `No such file '${file}'`);
@@ -60,7 +64,9 @@ function writeFromFile(file, source, append) {
 function write(file, data, encoding, append) {
   fs.mkdirSync(path.dirname(file), { recursive: true });
   if (encoding === 'uri') {
-    return writeFromFile(file, data, append);
+    return (
+      threads()?.copy(data, file, append) ?? writeFromFile(file, data, append)
+    );
   }
   const bytes = Buffer.from(data, encoding);
   disk.bytesThroughJs += bytes.length;
@@ -142,6 +148,9 @@ const fileSystem = {
 
   hash: (file, algorithm) =>
     step(`hash ${file}`, () => {
+      if (threads()) {
+        return threads().hash(file);
+      }
       const hash = createHash(algorithm);
       for (const chunk of chunksOf(existing(readable(file)))) {
         hash.update(chunk);
@@ -159,6 +168,9 @@ const fileSystem = {
           existing(plain(source));
         }
         const from = existing(readable(source));
+        if (threads()) {
+          return threads().slice(from, target, Math.trunc(start), end);
+        }
         const chunks = chunksOf(from, Math.trunc(start), end);
         if (!writeChunks(plain(target), chunks) && !isIos()) {
           noSpace();

@@ -1,3 +1,4 @@
+import { WalletError } from '../../types/errors';
 import type { BytesWorker } from './bytes.worker';
 import { connect } from './remote';
 
@@ -5,3 +6,10 @@ import { connect } from './remote';
 export const askBytesWorker = connect<BytesWorker>(
   new Worker(new URL('./bytes.worker.ts', import.meta.url), { type: 'module' }),
 );
+
+/** Chromium's estimate of free space is padded for privacy, so a full disk may show only when a write fails. */
+export function explainFullDisk(error: Error): never {
+  throw error.name === 'QuotaExceededError'
+    ? new WalletError('noSpace', error)
+    : error;
+}

@@ -52,7 +52,7 @@ async function writeFrom(
   for await (const chunk of chunksOf(source)) {
     // A full disk can show as a wrong count instead of an error.
     if (output.write(chunk, { at }) !== chunk.byteLength) {
-      throw new Error('The file was not written in full');
+      throw new DOMException('The disk is full', 'QuotaExceededError');
     }
     at += chunk.byteLength;
   }

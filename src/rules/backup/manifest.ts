@@ -1,6 +1,6 @@
-import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { MAX_CHECKLIST_ITEMS } from '../../constants';
 import { WalletError } from '../../types/errors';
+import { fromUtf8, toUtf8 } from '../../utils/utf8';
 import { itemsByTemplate } from './checklistItems';
 import {
   countEntries,
@@ -14,7 +14,7 @@ import { manifestSchema } from './manifestSchema';
 /** Refuses to write what `decodeManifest` would refuse as too large. */
 export function encodeManifest(manifest: Manifest): Uint8Array {
   if (countEntries(manifest) <= MAX_ENTRIES) {
-    const bytes = utf8fromStringLoose(JSON.stringify(manifest));
+    const bytes = toUtf8(JSON.stringify(manifest));
     if (bytes.length <= MAX_MANIFEST_BYTES) {
       return bytes;
     }
@@ -47,7 +47,7 @@ function holdsTogether({ records, files }: Manifest): boolean {
 // The errors of the parser and of joi quote the user's text, so they are not passed on.
 function parse(bytes: Uint8Array): Partial<Record<keyof Manifest, unknown>> {
   try {
-    return JSON.parse(utf8toString(bytes)) ?? {};
+    return JSON.parse(fromUtf8(bytes)) ?? {};
   } catch {
     throw new WalletError('archiveDamaged');
   }

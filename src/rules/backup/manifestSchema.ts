@@ -14,8 +14,7 @@ import { FORMAT_VERSION, type Manifest } from './format';
 
 const INSTANT = /^(.{10})T((?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d)(?:\.(\d+))?Z$/;
 
-/** Built on demand, which keeps it out of the app's start. */
-export function manifestSchema(): Joi.ObjectSchema<Manifest> {
+function buildSchema(): Joi.ObjectSchema<Manifest> {
   const uuid = Joi.string().pattern(
     /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i,
   );
@@ -81,3 +80,8 @@ export function manifestSchema(): Joi.ObjectSchema<Manifest> {
       .unique('sha256'),
   }).prefs({ stripUnknown: { objects: true } });
 }
+
+let schema: Joi.ObjectSchema<Manifest> | undefined;
+
+/** Built on demand, which keeps it out of the app's start. */
+export const manifestSchema = () => (schema ??= buildSchema());

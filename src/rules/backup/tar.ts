@@ -1,4 +1,4 @@
-import { utf8fromString, utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { fromAnyBytes, toUtf8 } from '../../utils/utf8';
 
 // POSIX ustar headers. The tar libraries take each file's bytes through JavaScript, and most also
 // need TextDecoder or Node's streams, which Hermes lacks.
@@ -57,7 +57,7 @@ export function encodeHeader(
 ): Uint8Array {
   const block = new Uint8Array(BLOCK);
   const put = (field: Field, text: string) =>
-    block.set(utf8fromString(text), FIELDS[field][0]);
+    block.set(toUtf8(text), FIELDS[field][0]);
   const putOctal = (field: Field, value: number) => {
     const [start, end] = FIELDS[field];
     put(field, value.toString(8).padStart(end - start - 1, '0'));
@@ -78,7 +78,7 @@ export function encodeHeader(
 function textIn(block: Uint8Array, field: Field): string {
   const bytes = block.subarray(FIELDS[field][0], FIELDS[field][1]);
   const end = bytes.indexOf(0);
-  return utf8toStringLoose(end < 0 ? bytes : bytes.subarray(0, end));
+  return fromAnyBytes(end < 0 ? bytes : bytes.subarray(0, end));
 }
 
 function octalIn(block: Uint8Array, field: Field): number {

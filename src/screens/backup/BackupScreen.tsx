@@ -10,19 +10,19 @@ import { useAnnouncement } from '../../components/common/useAnnouncement';
 import { useCloseWarning } from '../../components/form/useCloseWarning';
 import Page from '../../components/page/Page';
 import PageFooter from '../../components/page/PageFooter';
-import PageList from '../../components/page/PageList';
 import type { BackupReport } from '../../services/backup';
-import { useServices, useWallet } from '../../store/hooks';
+import { useWallet } from '../../store/hooks';
 import { useAttempt } from '../shared/useAttempt';
-import NamedRow from './NamedRow';
 import ProgressBar from './ProgressBar';
+import ReportList from './ReportList';
+import { useBackupService } from './useBackupService';
 import { useLocalDate } from './useLocalDate';
 import { useProgress } from './useProgress';
 
 export default function BackupScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { backup } = useServices();
+  const backup = useBackupService();
   const { attempt } = useAttempt();
   const { progress, follow, cancel } = useProgress<'building' | 'saving'>();
   const localDate = useLocalDate();
@@ -90,15 +90,11 @@ export default function BackupScreen() {
 
   return (
     <Page title={t('backup.title')}>
-      <PageList
-        // A new list starts at the top, where the outcome is told.
-        key={report ? 'saved' : 'unsaved'}
-        data={skipped}
-        keyExtractor={({ id }) => id}
+      <ReportList
+        topic={report}
         header={header}
-        renderRow={({ title, fileName }) => (
-          <NamedRow name={title} detail={fileName} />
-        )}
+        rows={skipped}
+        describe={({ title, fileName }) => [title, fileName]}
       />
       <PageFooter>
         {progress ? (

@@ -1,11 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/common/ListRow';
 import Notice from '../../components/common/Notice';
 import RowGroup from '../../components/common/RowGroup';
 import { useAnnouncement } from '../../components/common/useAnnouncement';
-import PageList from '../../components/page/PageList';
 import type { RestoreSummary } from '../../rules/backup/restorePlan';
-import NamedRow from './NamedRow';
+import ReportList from './ReportList';
 import { useLocalDate } from './useLocalDate';
 
 type Props = { summary: RestoreSummary; tense: 'preview' | 'result' };
@@ -13,8 +13,8 @@ type Props = { summary: RestoreSummary; tense: 'preview' | 'result' };
 const KINDS = ['drones', 'documents', 'templates', 'runs', 'files'] as const;
 const FATES = ['added', 'copied', 'skipped'] as const;
 
-/** What a restore will do, or did. */
-export default function RestoreReport({ summary, tense }: Props) {
+/** What a restore will do, or did. Progress does not redraw it. */
+function RestoreReport({ summary, tense }: Props) {
   const { t } = useTranslation();
   const localDate = useLocalDate();
   const { tallies, copies, operatorId, repaired } = summary;
@@ -91,12 +91,13 @@ export default function RestoreReport({ summary, tense }: Props) {
   );
 
   return (
-    <PageList
-      data={copies}
+    <ReportList
+      topic={tense}
       header={header}
-      renderRow={({ kind, name }) => (
-        <NamedRow name={name} detail={t(`backup.restore.kinds.${kind}`)} />
-      )}
+      rows={copies}
+      describe={({ kind, name }) => [name, t(`backup.restore.kinds.${kind}`)]}
     />
   );
 }
+
+export default memo(RestoreReport);

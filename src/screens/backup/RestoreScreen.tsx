@@ -52,10 +52,9 @@ export default function RestoreScreen() {
   return (
     <Page title={t('backup.restore.title')}>
       {shown ? (
-        // A new list starts at the top, where the outcome is told.
-        <RestoreReport key={shown.tense} {...shown} />
+        <RestoreReport {...shown} />
       ) : (
-        <PageScroll>
+        <PageScroll tabIndex={0}>
           <BlankSlate
             glyph={ArchiveRestore}
             title={t('backup.restore.heading')}

@@ -3,15 +3,15 @@ import { useEffect, useRef, useState } from 'react';
 import { useCloseWarning } from '../../components/form/useCloseWarning';
 import type { RestoreSummary } from '../../rules/backup/restorePlan';
 import type { CheckedBackup } from '../../services/backup';
-import { useServices } from '../../store/hooks';
 import { useAttempt } from '../shared/useAttempt';
+import { useBackupService } from './useBackupService';
 import { useProgress } from './useProgress';
 
 type Shown = { summary: RestoreSummary; tense: 'preview' | 'result' };
 
 /** The steps of a restore. Leaving the screen before adding removes whatever was staged. */
 export function useRestore() {
-  const { backup } = useServices();
+  const backup = useBackupService();
   const { attempt, busy } = useAttempt();
   const { progress, follow, cancel } = useProgress<'checking' | 'adding'>();
   const [shown, setShown] = useState<Shown | null>(null);
