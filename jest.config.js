@@ -6,7 +6,7 @@ const SHIPPED_UNCOMPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
-  '@sentry/react-native',
+  '@sentry',
   'immer',
   'react-redux',
   'uuid',

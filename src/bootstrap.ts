@@ -13,7 +13,7 @@ export async function openWallet(
   report: (error: unknown) => void = () => undefined,
 ): Promise<Wallet> {
   const database = await connect(await device.openDatabase());
-  const contents = await database.read(readContents);
+  const contents = await database.read(from => readContents(from, 'shown'));
   const services = createServices(
     { device, database, report },
     contents.settings,

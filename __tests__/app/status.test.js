@@ -185,35 +185,41 @@ describe('a wallet with one document in each status', () => {
   });
 });
 
-test("a drone's card has its worst status over the breakdown, or No documents", async () => {
-  const FLEET = {
-    Bare: [[], 'No documents'],
-    Fine: [[100], 'Valid', '1 valid'],
-    Open: [[100, null], 'Validity not confirmed', '1 not confirmed, 1 valid'],
-    Soon: [[null, 5], 'Expiring', '1 expiring, 1 not confirmed'],
-    Late: [[100, -1, 200, 5], 'Expired', '1 expired, 1 expiring, 2 valid'],
-    Lost: [[-1, 300], 'File missing', '1 file missing, 1 expired'],
-  };
-  await launchWith(async wallet => {
-    let last;
-    for (const [name, [expiries]] of Object.entries(FLEET)) {
-      const { id } = await wallet.addDrone({ name });
-      for (const days of expiries) {
-        last = await wallet.addDocument({
-          title: `${name} ${days}`,
-          droneId: id,
-          expiryDate: days && inDays(days),
-        });
+test.each([
+  [[], false, ['No documents']],
+  [[100], false, ['Valid', '1 valid']],
+  [[100, null], false, ['Validity not confirmed', '1 not confirmed, 1 valid']],
+  [[null, 5], false, ['Expiring', '1 expiring, 1 not confirmed']],
+  [[100, -1, 200, 5], false, ['Expired', '1 expired, 1 expiring, 2 valid']],
+  [[-1, 300], true, ['File missing', '1 file missing, 1 expired']],
+])(
+  "a drone's card has its own worst status over the breakdown: days left %j, last file lost %j",
+  async (expiries, lost, status) => {
+    await launchWith(async wallet => {
+      let last;
+      for (const [name, daysLeft] of [
+        ['Neighbour', [-9]],
+        ['Scout', expiries],
+      ]) {
+        const { id } = await wallet.addDrone({ name });
+        for (const days of daysLeft) {
+          last = await wallet.addDocument({
+            title: `${name} ${days}`,
+            droneId: id,
+            expiryDate: days && inDays(days),
+          });
+        }
       }
-    }
-    loseFileOf(last);
-  });
-  for (const [name, [, ...status]] of Object.entries(FLEET)) {
-    expect(
-      textsIn(name).filter(text => BADGE.test(text) || /^\d/.test(text)),
-    ).toEqual(status);
-  }
-});
+      if (lost) {
+        loseFileOf(last);
+      }
+    });
+    const statusOn = name =>
+      textsIn(name).filter(text => BADGE.test(text) || /^\d/.test(text));
+    expect(statusOn('Scout')).toEqual(status);
+    expect(statusOn('Neighbour')).toEqual(['Expired', '1 expired']);
+  },
+);
 
 test('a long list draws only its first rows', async () => {
   await launchWith(async wallet => {

@@ -1,4 +1,4 @@
-import { showTimestamp } from '../../src/rules/timestamps';
+import { showTimestamp } from '../../src/rules/calendar';
 import { checklistForm } from '../../src/rules/validation/checklist';
 
 const draft = (name, texts) => ({

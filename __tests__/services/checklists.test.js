@@ -142,3 +142,16 @@ test.each([
   await expect(work()).rejects.toThrow('I/O error');
   expect([onDisk(), wallet.records()]).toEqual(before);
 });
+
+test('a start loads the last 20 runs of each checklist, and the others stay stored', async () => {
+  const other = await addChecklist(wallet, 'Landing', ['Motors off']);
+  const oldest = await checklists.startRun(other.id, null);
+  const started = [];
+  for (let minute = 10; minute < 35; minute += 1) {
+    setTime(`2027-03-10T12:${minute}:00Z`);
+    started.unshift((await checklists.startRun(list.id, null)).id);
+  }
+  const { runs } = (await startWallet()).records();
+  expect(runs.map(run => run.id)).toEqual([...started.slice(0, 20), oldest.id]);
+  expect(rowsOf('CHECKLIST_RUNS')).toHaveLength(26);
+});

@@ -35,15 +35,18 @@ export interface Database {
   onCommit: Subscribe<WalletChange>;
 }
 
-export async function readContents(from: Readers): Promise<WalletContents> {
+export async function readContents(
+  from: Readers,
+  rows: 'all' | 'shown' = 'all',
+): Promise<WalletContents> {
   return {
-    drones: await from.drones.all(),
-    documents: await from.documents.all(),
-    operatorIds: await from.operatorIds.all(),
-    templates: await from.templates.all(),
-    items: await from.items.all(),
-    runs: await from.runs.all(),
-    reminders: await from.reminders.all(),
+    drones: await from.drones[rows](),
+    documents: await from.documents[rows](),
+    operatorIds: await from.operatorIds[rows](),
+    templates: await from.templates[rows](),
+    items: await from.items[rows](),
+    runs: await from.runs[rows](),
+    reminders: await from.reminders[rows](),
     settings: await from.settings.get(),
   };
 }

@@ -34,6 +34,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       updatedAt TEXT NOT NULL
     )`,
     'CREATE INDEX DOCUMENTS_BY_DRONE ON DOCUMENTS (droneId)',
+    'CREATE INDEX DOCUMENTS_BY_EXPIRY ON DOCUMENTS (expiryDate IS NULL, expiryDate, createdAt, id)',
     'CREATE INDEX DOCUMENTS_BY_HASH ON DOCUMENTS (fileHash)',
     `CREATE TABLE OPERATOR_IDS (
       id TEXT PRIMARY KEY NOT NULL,
@@ -62,7 +63,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       completedAt TEXT,
       checkedItemIds TEXT NOT NULL
     )`,
-    'CREATE INDEX CHECKLIST_RUNS_BY_TEMPLATE ON CHECKLIST_RUNS (templateId)',
+    'CREATE INDEX CHECKLIST_RUNS_BY_TEMPLATE ON CHECKLIST_RUNS (templateId, startedAt DESC, id)',
     'CREATE INDEX CHECKLIST_RUNS_BY_DRONE ON CHECKLIST_RUNS (droneId)',
     `CREATE TABLE REMINDERS (
       id TEXT PRIMARY KEY NOT NULL,

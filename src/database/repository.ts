@@ -2,12 +2,16 @@ import type { SqlConnection, SqlValue } from '../types/device';
 
 export type TableOf<R> = {
   name: string;
+  /** The clause behind `shown`, where it differs from `all`. */
+  shown?: string;
   /** Columns are named as the record's fields. A `json` column holds an array as JSON text. */
   columns: Record<keyof R, 'plain' | 'json'>;
 };
 
 export interface Repository<R> {
   all(): Promise<R[]>;
+  /** The rows that a screen can show, which are all that start-up needs. */
+  shown(): Promise<R[]>;
   get(id: string): Promise<R | undefined>;
   /** The rows whose column holds any of the values. */
   where(column: keyof R & string, values: readonly string[]): Promise<R[]>;
@@ -23,7 +27,7 @@ const ANY_OF = 'IN (SELECT value FROM json_each(?))';
 
 export function createRepository<R extends { id: string }>(
   sql: SqlConnection,
-  { name, columns }: TableOf<R>,
+  { name, columns, shown = '' }: TableOf<R>,
   onWrite: (id: string, row: R | null) => void,
 ): Repository<R> {
   const fields = Object.keys(columns) as (keyof R & string)[];
@@ -37,9 +41,9 @@ export function createRepository<R extends { id: string }>(
     .map(field => `${field} = excluded.${field}`);
 
   // One JSON text crosses from the engine far faster than a value for each cell.
-  async function select(condition: string, params: SqlValue[]): Promise<R[]> {
+  async function select(clause: string, params: SqlValue[]): Promise<R[]> {
     const [result] = await sql.execute(
-      `SELECT json_group_array(json_object(${pairs.join()})) AS found FROM ${name} ${condition}`,
+      `SELECT json_group_array(json_object(${pairs.join()})) AS found FROM (SELECT * FROM ${name} ${clause})`,
       params,
     );
     return JSON.parse(String(result?.found));
@@ -52,6 +56,7 @@ export function createRepository<R extends { id: string }>(
 
   return {
     all: () => select('', []),
+    shown: () => select(shown, []),
     get: async id => (await select('WHERE id = ?', [id]))[0],
     where: (column, values) =>
       select(`WHERE ${column} ${ANY_OF}`, [JSON.stringify(values)]),

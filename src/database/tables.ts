@@ -1,3 +1,4 @@
+import { RUNS_LISTED } from '../constants';
 import type { Collection, FileFacts, RecordOf } from '../types/records';
 import type { TableOf } from './repository';
 
@@ -19,6 +20,8 @@ export const TABLES: { [C in Collection]: TableOf<RecordOf[C]> } = {
   },
   documents: {
     name: 'DOCUMENTS',
+    // For speed only: the store sorts them, and rows from this index leave it nothing to move.
+    shown: 'ORDER BY expiryDate IS NULL, expiryDate, createdAt, id',
     columns: {
       id: 'plain',
       droneId: 'plain',
@@ -61,6 +64,14 @@ export const TABLES: { [C in Collection]: TableOf<RecordOf[C]> } = {
   },
   runs: {
     name: 'CHECKLIST_RUNS',
+    // Runs pile up with every flight. None is ever deleted alone, so an older one never returns to a list.
+    shown: `WHERE id IN (
+      SELECT run.id FROM CHECKLIST_TEMPLATES AS template CROSS JOIN CHECKLIST_RUNS AS run
+      WHERE run.id IN (
+        SELECT id FROM CHECKLIST_RUNS WHERE templateId = template.id
+        ORDER BY startedAt DESC, id LIMIT ${RUNS_LISTED}
+      )
+    )`,
     columns: {
       id: 'plain',
       templateId: 'plain',

@@ -17,14 +17,13 @@ onNewPhone(() => {
   disk.bytesThroughJs = 0;
 });
 
+const buffer = Buffer.allocUnsafe(CHUNK_BYTES);
+
 /** Yields one reused buffer, so that memory stays bounded. */
 export function* chunksOf(file, start = 0, end = Infinity) {
   const handle = fs.openSync(file, 'r');
   try {
     const stop = Math.min(end, fs.fstatSync(handle).size);
-    const buffer = Buffer.allocUnsafe(
-      Math.max(0, Math.min(CHUNK_BYTES, stop - start)),
-    );
     for (let at = start; at < stop; at += buffer.length) {
       const length = Math.min(buffer.length, stop - at);
       yield buffer.subarray(0, fs.readSync(handle, buffer, 0, length, at));

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Silenced } from './useAnnouncement';
 
 type Props = {
   active: boolean;
@@ -13,6 +14,7 @@ const UNSEEN = { opacity: 0, visibility: 'hidden' };
 
 /** While active, its content stays mounted but cannot be touched, focused or read aloud. */
 export default function Inert({ active, unseen, children }: Props) {
+  const silenced = useContext(Silenced) || Boolean(active && unseen);
   return (
     // `inert` is the browser's own attribute; a phone ignores it.
     <View
@@ -25,7 +27,7 @@ export default function Inert({ active, unseen, children }: Props) {
         active && unseen && UNSEEN,
       ]}
     >
-      {children}
+      <Silenced value={silenced}>{children}</Silenced>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { progressOf } from '../../rules/runProgress';
-import { showTimestamp } from '../../rules/timestamps';
+import { showTimestamp } from '../../rules/calendar';
 import { useWallet } from '../../store/hooks';
 import { selectItemsOf } from '../../store/selectors/checklists';
 import { selectDrone } from '../../store/selectors/drones';

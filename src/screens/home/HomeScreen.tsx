@@ -28,6 +28,8 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>) {
     <Page tab title={t('common.appName')}>
       <PageList
         data={search.found}
+        // Under the hero, a phone has room for no more.
+        initialNumToRender={4}
         renderRow={drone => <DroneCard drone={drone} />}
         header={
           <>

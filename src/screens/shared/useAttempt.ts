@@ -28,7 +28,8 @@ export function useAttempt() {
       try {
         await work();
       } catch (error) {
-        if (!(error instanceof WalletError)) {
+        // A refusal is no fault of the app, unless a failure lies behind it.
+        if (!(error instanceof WalletError) || error.origin) {
           report(error);
         }
         const code = errorCodeOf(error, otherwise);
