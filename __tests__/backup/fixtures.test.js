@@ -7,7 +7,7 @@ import {
   extract,
   restore,
 } from '../support/backups';
-import { databaseFile } from '../support/storage';
+import { databaseFile, withDatabase } from '../support/storage';
 import { startWallet } from '../support/wallet';
 
 // Both files were written by release 1.0.0, from the same wallet. Never write them again: add new ones beside them.
@@ -49,6 +49,21 @@ test('the version 1 database opens, and its backup only puts the files back', as
   expect((await restore(wallet, ARCHIVE)).repaired).toBe(3);
   expect({ ...backedUpState(), files: [] }).toEqual(before);
   expectFixtureWallet(wallet);
+});
+
+test('the version 1 database migrates to the schema of a new install', async () => {
+  const schema = () =>
+    withDatabase(database => [
+      ...database
+        .prepare('SELECT sql FROM sqlite_master ORDER BY name')
+        .pluck()
+        .all(),
+    ]);
+  fs.writeFileSync(databaseFile(), fixture('version-1.sqlite'));
+  await startWallet();
+  const migrated = schema();
+  await emptyWallet();
+  expect(migrated).toEqual(schema());
 });
 
 test('a copy gets the id that release 1.0.0 gave it', async () => {
