@@ -70,12 +70,12 @@ test.each([
   expect(iso(fireAt)).toBe(at);
 });
 
-test('a document expired for 30 days gets a reminder, and one for 31 does not', () => {
-  expect(plan([paper('a', -30), paper('b', -31), paper('c', null)])).toEqual([
-    expect.objectContaining({
-      deadline: expect.objectContaining({ id: 'a' }),
-      expired: true,
-    }),
+test('an expired document gets a reminder, however old, and an undated one does not', () => {
+  expect(
+    plan([paper('a', -1), paper('b', -900), paper('c', null)]),
+  ).toMatchObject([
+    { deadline: { id: 'b' }, expired: true },
+    { deadline: { id: 'a' }, expired: true },
   ]);
 });
 
@@ -109,7 +109,7 @@ test('the plan is the nearest 60 of what dating every document would give', () =
           ]),
       );
       const expected = entries
-        .filter(([days, , delivered]) => days >= -30 && !delivered)
+        .filter(([, , delivered]) => !delivered)
         .map(([days, lead]) => Math.max(days - lead, 1))
         .sort((a, b) => a - b)
         .slice(0, 60)
@@ -137,7 +137,6 @@ describe("a document's outlook", () => {
     [{ kind: 'scheduled', date }, dated, row, {}],
     [{ kind: 'past', date }, dated, { ...row, state: 'delivered' }, off],
     [{ kind: 'undated' }, paper(1, null), row, {}],
-    [{ kind: 'longExpired' }, paper(1, -31), undefined, {}],
     [{ kind: 'off' }, dated, row, off],
     [{ kind: 'notAllowed' }, dated, row, { permission: 'denied' }],
     [{ kind: 'failed' }, dated, undefined, { failed: true }],
@@ -149,7 +148,6 @@ describe("a document's outlook", () => {
         settings: { defaultLeadDays: 30, remindersEnabled: true },
         permission: 'granted',
         failed: false,
-        today: TODAY,
         timeZone: BERLIN,
         scheduledCount: 1,
         ...circumstances,

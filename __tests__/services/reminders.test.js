@@ -278,8 +278,15 @@ describe.each(PLATFORMS)('reminders on %s', platform => {
     expect(new Set(notifications.pending().map(({ id }) => id)).size).toBe(30);
   });
 
-  test('hundreds of long-expired documents get none and crowd out none', async () => {
-    await addMany([...range(-400, 200), 400]);
+  test('an expired document is reminded of once, also when the default lead changes', async () => {
+    await addMany([-400, 400]);
+    expect(titles()).toEqual(['-400', '400']);
+    quit();
+    setTime(`${inDays(2)}T11:00:00Z`);
+    await restart();
+    await wallet.services.reminders.setDefaultLeadDays(31);
+    await planned();
+    expect(notifications.shown()).toHaveLength(1);
     expect(titles()).toEqual(['400']);
   });
 

@@ -6,26 +6,18 @@ import type {
   WalletDocument,
 } from '../types/records';
 import type { ReminderState } from '../types/reminders';
-import { dayIn, dayNumber } from './calendar';
-import { deadlineOf, isLongExpired, isSetFor } from './reminderPlan';
+import { dayIn } from './calendar';
+import { deadlineOf, isSetFor } from './reminderPlan';
 
 /** When a document's reminder fires, or why it has none. */
 export type ReminderOutlook =
   | { kind: 'scheduled' | 'past'; date: CalendarDate }
   | {
-      kind:
-        | 'undated'
-        | 'longExpired'
-        | 'off'
-        | 'notAllowed'
-        | 'failed'
-        | 'queued'
-        | 'setting';
+      kind: 'undated' | 'off' | 'notAllowed' | 'failed' | 'queued' | 'setting';
     };
 
 type Circumstances = Pick<ReminderState, 'permission' | 'failed'> & {
   settings: Settings;
-  today: CalendarDate;
   timeZone: string;
   scheduledCount: number;
 };
@@ -46,9 +38,6 @@ export function reminderOutlook(
 
   if (row?.state === 'delivered') {
     return { kind: 'past', date: dateOf(row) };
-  }
-  if (isLongExpired(deadline, dayNumber(at.today))) {
-    return { kind: 'longExpired' };
   }
   if (!settings.remindersEnabled) {
     return { kind: 'off' };

@@ -3,9 +3,6 @@ import type { CalendarDate, Reminder, WalletDocument } from '../types/records';
 import { compareCodeUnits } from '../utils/sortedRows';
 import { dateOfDay, dayIn, dayNumber, instantIn } from './calendar';
 
-/** A document that expired longer ago than this is an archive: it gets no reminder. */
-export const OVERDUE_DAYS = 30;
-
 /** A dated document, with the day on which its lead begins. */
 export type Deadline = {
   id: string;
@@ -37,16 +34,18 @@ export function deadlineOf(
 export const byDueDay = (a: Deadline, b: Deadline): number =>
   a.dueDay - b.dueDay || compareCodeUnits(a.id, b.id);
 
-/** One reminder per document, expiry date and lead: a row for other ones says nothing about these. */
+/**
+ * One reminder per document, expiry date and lead: a row for other ones says nothing about these.
+ * One set for after the expiry date stands for every lead, or a new default would repeat them all.
+ */
 export const isSetFor = (row: Reminder, deadline: Deadline): boolean =>
-  row.expiryDate === deadline.expiryDate && row.leadDays === deadline.leadDays;
+  row.expiryDate === deadline.expiryDate &&
+  (row.leadDays === deadline.leadDays ||
+    row.fireAt > `${row.expiryDate}T23:59`);
 
 export const hasFired = (row: Reminder, now: number): boolean =>
   row.state === 'delivered' ||
   (row.state === 'scheduled' && Date.parse(row.fireAt) <= now);
-
-export const isLongExpired = (deadline: Deadline, today: number): boolean =>
-  deadline.dueDay + deadline.leadDays < today - OVERDUE_DAYS;
 
 /** Reading a zone's rules is slow on Hermes, and each plan asks for the same mornings. */
 const mornings = new Map<string, number>();
@@ -74,9 +73,6 @@ export function planReminders(
   for (const deadline of deadlines) {
     if (deadline.dueDay > firstDay && found.length >= MAX_PENDING_REMINDERS) {
       break;
-    }
-    if (isLongExpired(deadline, today)) {
-      continue;
     }
     const row = rows.get(deadline.id);
     if (!(row && isSetFor(row, deadline) && hasFired(row, now))) {

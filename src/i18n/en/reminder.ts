@@ -44,7 +44,6 @@ export const reminder = {
     past: 'Was due on {{date}}',
     setting: 'Being set',
     undated: 'None: there is no expiry date',
-    longExpired: 'None: it expired over {{days}} days ago',
     off: 'None: reminders are turned off in Settings',
     notAllowed: 'None: notifications are not allowed',
     failed: 'None: it could not be set',

@@ -3,7 +3,6 @@ import { shallowEqual } from 'react-redux';
 import FactGrid from '../../components/common/FactGrid';
 import Typography from '../../components/common/Typography';
 import { showDate } from '../../rules/calendar';
-import { OVERDUE_DAYS } from '../../rules/reminderPlan';
 import { useServices, useWallet } from '../../store/hooks';
 import { selectReminderOutlook } from '../../store/selectors/reminders';
 import type { WalletDocument } from '../../types/records';
@@ -22,7 +21,6 @@ export default function DocumentReminder({ document }: Props) {
   const { kind } = outlook;
   const value = t(`reminder.outlook.${kind}`, {
     date: 'date' in outlook ? showDate(outlook.date) : '',
-    days: OVERDUE_DAYS,
   });
   return (
     <>

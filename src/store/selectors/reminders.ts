@@ -22,14 +22,13 @@ export function selectReminderOutlook(
   state: WalletState,
   document: WalletDocument,
 ): ReminderOutlook {
-  const { today, timeZone, reminders } = state.surroundings;
+  const { timeZone, reminders } = state.surroundings;
   return reminderOutlook(
     document,
     selectRowsByDocument(state).get(document.id),
     {
       ...reminders,
       settings: state.records.settings,
-      today,
       timeZone,
       scheduledCount: selectScheduledCount(state),
     },
