@@ -1,5 +1,6 @@
 import {
   useId,
+  useState,
   type CSSProperties,
   type Ref,
   type SyntheticEvent,
@@ -21,6 +22,7 @@ export default function DateField({
 }: DateFieldProps) {
   const { colors, fonts, mode, radius, space, text: type } = useActiveTheme();
   const noteId = useId();
+  const [focused, setFocused] = useState(false);
   // The browser orders day and month by its own language, so the date is repeated in letters.
   const hint = isCalendarDate(value) ? showDate(value) : text.hint;
 
@@ -45,7 +47,7 @@ export default function DateField({
   };
 
   return (
-    <FieldFrame {...text} hint={hint} noteId={noteId}>
+    <FieldFrame {...text} hint={hint} noteId={noteId} active={focused}>
       <input
         ref={ref as Ref<HTMLInputElement>}
         type="date"
@@ -57,7 +59,9 @@ export default function DateField({
         }
         value={value === INCOMPLETE ? '' : value}
         onChange={take}
+        onFocus={() => setFocused(true)}
         onBlur={event => {
+          setFocused(false);
           take(event);
           onBlur?.();
         }}

@@ -19,7 +19,7 @@ type Props = FieldText & {
   noteId?: string;
   /** While true, the whole field with its note is kept in view. */
   active?: boolean;
-  /** Each time it grows, the field is brought into view once. */
+  /** Each time it grows, the field is brought into view, and kept there while it has an error. */
   summons?: number;
   children: ReactNode;
 };
@@ -42,15 +42,11 @@ export default function FieldFrame({
   const urgent = error ?? warning;
   const note = urgent ?? hint;
   useAnnouncement(urgent && `${label}: ${urgent}`);
+  const wanted = active || Boolean(summons && error);
   useEffect(
-    () => (active && frame.current ? keepInView(frame.current) : undefined),
-    [active, keepInView, note],
+    () => (wanted && frame.current ? keepInView(frame.current) : undefined),
+    [wanted, summons, keepInView, note],
   );
-  useEffect(() => {
-    if (summons && frame.current) {
-      keepInView(frame.current)();
-    }
-  }, [summons, keepInView]);
 
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>

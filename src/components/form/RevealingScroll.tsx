@@ -18,6 +18,7 @@ export default function RevealingScroll({ children }: Props) {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const kept = useRef<View>(null);
+  const dragged = useRef(false);
   const sight = useRef({ top: 0, height: 0 });
 
   const reveal = useCallback(() => {
@@ -27,15 +28,15 @@ export default function RevealingScroll({ children }: Props) {
     kept.current?.measureLayout(content.current, (_x, top, _width, height) => {
       const showingBottom = top + height + 2 * gutter - sight.current.height;
       const y = Math.min(top, Math.max(sight.current.top, showingBottom));
-      if (y !== sight.current.top) {
-        scroll.current?.scrollTo({ y });
-      }
+      // At once, and even to the same place: the last scroll event may be behind the real position.
+      scroll.current?.scrollTo({ y, animated: false });
     });
   }, [gutter]);
 
   const keepInView = useCallback<KeepInView>(
     view => {
       kept.current = view;
+      dragged.current = false;
       reveal();
       return () => {
         if (kept.current === view) {
@@ -53,6 +54,11 @@ export default function RevealingScroll({ children }: Props) {
       onScroll={({ nativeEvent }) => {
         sight.current.top = nativeEvent.contentOffset.y;
       }}
+      onScrollBeginDrag={() => {
+        dragged.current = true;
+      }}
+      // Errors that appear above the field push it down. A user who scrolled away is left there.
+      onContentSizeChange={() => !dragged.current && reveal()}
       onLayout={({ nativeEvent }) => {
         sight.current.height = nativeEvent.layout.height;
         reveal();
