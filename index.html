@@ -58,6 +58,7 @@
         --page: #f5f7fa;
         --bezel: #0f172a;
         --focus: #2563eb;
+        --danger: #d32222;
         --scrollbar: #7d8fa9;
       }
       @media (prefers-color-scheme: dark) {
@@ -66,6 +67,7 @@
           --page: #060b18;
           --bezel: #232f4b;
           --focus: #00d4ff;
+          --danger: #ff6b6b;
           --scrollbar: #586991;
         }
       }
@@ -103,6 +105,9 @@
         outline: 2px solid var(--focus);
         outline-offset: -2px;
       }
+      #root [aria-invalid='true']:focus-visible {
+        outline-color: var(--danger);
+      }
       #root :focus-visible:not(input, textarea) {
         box-shadow: inset 0 0 0 4px var(--page);
       }
@@ -121,7 +126,7 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <main id="root"></main>
     <script type="module" src="/src/index.web.tsx"></script>
   </body>
 </html>

@@ -29,6 +29,15 @@ export default function ChoiceBox({
   ref,
 }: Props) {
   const styles = useThemedStyles(makeFieldStyles);
+  // A browser presses buttons and radios with Space, but not this role.
+  const browserKeys = {
+    onKeyDown(event: { key?: string; preventDefault(): void }) {
+      if (event.key === ' ') {
+        event.preventDefault();
+        onPress();
+      }
+    },
+  };
   return (
     <Tappable
       ref={ref}
@@ -38,6 +47,7 @@ export default function ChoiceBox({
       // A browser reads the value from the text inside.
       aria-valuetext={Platform.OS === 'web' ? undefined : shown ?? placeholder}
       onPress={() => onPress()}
+      {...(Platform.OS === 'web' && (browserKeys as object))}
       style={[styles.box, styles.row, invalid && styles.invalid]}
     >
       <View style={styles.grow}>

@@ -8,6 +8,7 @@ import {
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Inert from '../common/Inert';
 import Sheet from './Sheet';
+import { useFocusReturn } from './useFocusReturn';
 
 type Content<T> = (close: (result?: T) => void) => ReactNode;
 
@@ -61,6 +62,7 @@ export default function SheetHost({ suspended, children }: Props) {
   );
 
   const front = suspended ? undefined : waiting[0];
+  useFocusReturn(front !== undefined);
   return (
     <SheetContext value={present}>
       <View style={styles.host}>
