@@ -6,9 +6,10 @@ import { describeFile } from './describeFile';
 
 type Props = { document: WalletDocument };
 
+/** Leaves out the expiry date, which stands beside the status above it. */
 export default function DocumentFacts({ document }: Props) {
   const { t } = useTranslation();
-  const { issuer, referenceNumber, issueDate, expiryDate } = document;
+  const { issuer, referenceNumber, issueDate } = document;
   return (
     <FactGrid
       facts={[
@@ -21,10 +22,6 @@ export default function DocumentFacts({ document }: Props) {
         {
           label: t('document.fields.issueDate'),
           value: issueDate && showDate(issueDate),
-        },
-        {
-          label: t('document.fields.expiryDate'),
-          value: expiryDate && showDate(expiryDate),
         },
         {
           label: t('document.fields.file'),

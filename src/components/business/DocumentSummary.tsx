@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useThemedStyles, type Theme } from '../../theme';
+import { useLargeText, useThemedStyles, type Theme } from '../../theme';
 import type { CalendarDate, RatedDocument } from '../../types/records';
 import Typography from '../common/Typography';
 import StatusLine from './StatusLine';
@@ -9,6 +9,8 @@ export type DocumentSummaryProps = RatedDocument & {
   droneName: string | undefined;
   today: CalendarDate;
   large?: boolean;
+  /** Leaves out the type and the drone, where the headings above already name them. */
+  brief?: boolean;
 };
 
 /** What every row and the viewer say of a document: title, type, drone, status and date. */
@@ -18,9 +20,11 @@ export default function DocumentSummary({
   droneName,
   today,
   large,
+  brief,
 }: DocumentSummaryProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(makeStyles);
+  const stacked = useLargeText();
   const variant = large ? 'fact' : 'meta';
   return (
     <View style={styles.summary}>
@@ -28,17 +32,21 @@ export default function DocumentSummary({
         <Typography variant={large ? 'title' : 'action'}>
           {document.title}
         </Typography>
-        <View style={styles.meta}>
-          <Typography variant={variant} color="inkMuted">
-            {t(`document.types.${document.type}`)}
-          </Typography>
-          <Typography aria-hidden variant={variant} color="inkMuted">
-            ·
-          </Typography>
-          <Typography variant={variant} color="inkMuted">
-            {droneName ?? t('drone.none')}
-          </Typography>
-        </View>
+        {!brief && (
+          <View style={!stacked && styles.meta}>
+            <Typography variant={variant} color="inkMuted">
+              {t(`document.types.${document.type}`)}
+            </Typography>
+            {!stacked && (
+              <Typography aria-hidden variant={variant} color="inkMuted">
+                ·
+              </Typography>
+            )}
+            <Typography variant={variant} color="inkMuted">
+              {droneName ?? t('drone.none')}
+            </Typography>
+          </View>
+        )}
       </View>
       <StatusLine
         paper={document}

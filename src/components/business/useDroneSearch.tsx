@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SEARCH_FROM_DRONES } from '../../constants';
 import { searchDrones } from '../../rules/droneMatching';
+import { useLargeText } from '../../theme';
 import type { Drone } from '../../types/records';
 import BlankSlate from '../common/BlankSlate';
 import TextField from '../form/TextField';
@@ -11,6 +12,8 @@ import TextField from '../form/TextField';
 export function useDroneSearch(drones: readonly Drone[]) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  // A placeholder cannot wrap.
+  const hintAs = useLargeText() ? 'hint' : 'placeholder';
   const offered = drones.length >= SEARCH_FROM_DRONES;
   const found = useMemo(
     () => (offered ? searchDrones(drones, query) : drones),
@@ -21,7 +24,7 @@ export function useDroneSearch(drones: readonly Drone[]) {
     field: offered && (
       <TextField
         label={t('drone.search')}
-        placeholder={t('drone.searchHint')}
+        {...{ [hintAs]: t('drone.searchHint') }}
         value={query}
         onChangeText={setQuery}
         enterKeyHint="search"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useThemedStyles, type Theme } from '../../theme';
+import { useLargeText, useThemedStyles, type Theme } from '../../theme';
 import LineIcon, { type Glyph } from './LineIcon';
 import Panel from './Panel';
 import Typography from './Typography';
@@ -22,12 +22,19 @@ export default function BlankSlate({
   children,
 }: Props) {
   const styles = useThemedStyles(makeStyles);
+  const largeText = useLargeText();
   return (
     <Panel style={styles.slate}>
-      <View style={styles.emblem}>
-        <LineIcon glyph={glyph} size={30} color="accentInk" />
-      </View>
-      <Typography variant="title" heading={heading} centered>
+      {!largeText && (
+        <View style={styles.emblem}>
+          <LineIcon glyph={glyph} size={30} color="accentInk" />
+        </View>
+      )}
+      <Typography
+        variant={largeText ? 'action' : 'title'}
+        heading={heading}
+        centered
+      >
         {title}
       </Typography>
       {message ? (

@@ -16,6 +16,7 @@ export type ButtonKind =
   | 'outline'
   | 'destructive'
   | 'quiet'
+  | 'flush'
   | 'banner';
 
 type Props = {
@@ -32,6 +33,7 @@ const LETTERING: Record<ButtonKind, [TextVariant, keyof Palette]> = {
   outline: ['link', 'accentInk'],
   destructive: ['link', 'danger'],
   quiet: ['link', 'accentInk'],
+  flush: ['link', 'accentInk'],
   banner: ['action', 'onBannerAccent'],
 };
 
@@ -79,7 +81,6 @@ const makeStyles = ({ colors, radius, space }: Theme) =>
     main: {
       minHeight: 54,
       borderRadius: radius.button,
-      paddingHorizontal: space.xl,
       backgroundColor: colors.accent,
     },
     banner: {
@@ -100,4 +101,6 @@ const makeStyles = ({ colors, radius, space }: Theme) =>
       backgroundColor: colors.surface,
     },
     quiet: { gap: space.xs },
+    // Lines up with its heading, also when it wraps under it.
+    flush: { gap: space.xs, paddingHorizontal: 0 },
   });

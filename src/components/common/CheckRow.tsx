@@ -4,7 +4,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useThemedStyles, type Theme } from '../../theme';
+import { useLargeText, useThemedStyles, type Theme } from '../../theme';
 import LineIcon from './LineIcon';
 import Tappable from './Tappable';
 
@@ -23,6 +23,7 @@ type Props = {
 /** A card that is ticked or chosen as a whole. */
 export default function CheckRow({ role, checked, onPress, children }: Props) {
   const styles = useThemedStyles(makeStyles);
+  const largeText = useLargeText();
   return (
     <Tappable
       role={role}
@@ -32,6 +33,7 @@ export default function CheckRow({ role, checked, onPress, children }: Props) {
     >
       <LineIcon
         glyph={MARKS[role][checked ? 'on' : 'off']}
+        size={largeText ? 30 : 22}
         color={checked ? 'accentInk' : 'inkMuted'}
       />
       <View style={styles.content}>{children}</View>

@@ -24,6 +24,13 @@ export default function ListRow({
 }: Props) {
   const styles = useThemedStyles(makeStyles);
   const largeText = useLargeText();
+  const note = hint ? (
+    <Typography variant="meta" color="inkMuted">
+      {hint}
+    </Typography>
+  ) : null;
+  // Beside a control, large text would be left a word or two per line.
+  const hintBelow = largeText && Boolean(children);
   const content = (
     <>
       {glyph && !largeText && (
@@ -31,13 +38,10 @@ export default function ListRow({
       )}
       <View style={styles.words}>
         <Typography>{label}</Typography>
-        {hint ? (
-          <Typography variant="meta" color="inkMuted">
-            {hint}
-          </Typography>
-        ) : null}
+        {!hintBelow && note}
       </View>
       {children ?? (onPress && <LineIcon glyph={ChevronRight} size={18} />)}
+      {hintBelow && note && <View style={styles.below}>{note}</View>}
     </>
   );
   return onPress ? (
@@ -53,10 +57,13 @@ const makeStyles = ({ space }: Theme) =>
   StyleSheet.create({
     row: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
-      gap: space.md,
+      columnGap: space.md,
+      rowGap: space.xs,
       paddingHorizontal: space.lg,
       paddingVertical: 14,
     },
+    below: { width: '100%' },
     words: { flex: 1, gap: 2 },
   });

@@ -24,7 +24,8 @@ const makeStyles = ({ space }: Theme) =>
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
-      paddingLeft: space.xs,
+      columnGap: space.md,
+      paddingHorizontal: space.xs,
     },
     alone: { paddingTop: space.xs },
   });

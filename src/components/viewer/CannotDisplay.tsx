@@ -1,18 +1,18 @@
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useThemedStyles, type Theme } from '../../theme';
 import LineIcon from '../common/LineIcon';
 import Typography from '../common/Typography';
 
-export default function CannotDisplay() {
-  const { t } = useTranslation();
+type Props = { message: string };
+
+export default function CannotDisplay({ message }: Props) {
   const styles = useThemedStyles(makeStyles);
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
       <LineIcon glyph={FileQuestionMark} size={40} />
       <Typography role="alert" variant="strong" centered>
-        {t('viewer.cannotDisplay')}
+        {message}
       </Typography>
     </ScrollView>
   );

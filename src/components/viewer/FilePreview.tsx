@@ -6,10 +6,21 @@ import CannotDisplay from './CannotDisplay';
 import ImageReader from './ImageReader';
 import PdfReader from './PdfReader';
 
-type Props = { uri: string; mimeType: MimeType; label: string };
+type Props = {
+  uri: string;
+  mimeType: MimeType;
+  label: string;
+  /** Shown in place of a file that cannot be drawn. */
+  failureText: string;
+};
 
 /** Shows a stored file, and fills its parent. */
-export default function FilePreview({ uri, mimeType, label }: Props) {
+export default function FilePreview({
+  uri,
+  mimeType,
+  label,
+  failureText,
+}: Props) {
   const styles = useThemedStyles(makeStyles);
   const [failedUri, setFailedUri] = useState<string>();
   const onFail = useCallback(() => setFailedUri(uri), [uri]);
@@ -18,7 +29,7 @@ export default function FilePreview({ uri, mimeType, label }: Props) {
   return (
     <View style={styles.preview}>
       {failedUri === uri ? (
-        <CannotDisplay />
+        <CannotDisplay message={failureText} />
       ) : (
         <Reader key={uri} uri={uri} label={label} onFail={onFail} />
       )}

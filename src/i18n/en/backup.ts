@@ -22,7 +22,7 @@ export const backup = {
     title_one: '{{count}} file was skipped',
     title_other: '{{count}} files were skipped',
     message:
-      'These documents are in the backup without their file, which is missing or damaged. Keep any earlier backup: it may still hold the file.',
+      'Each document below is in the backup without its file, which is missing or damaged. Keep any earlier backup: it may still hold the file.',
   },
   restore: {
     title: 'Restore',

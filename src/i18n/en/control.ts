@@ -12,6 +12,8 @@ export const control = {
     message: 'No status is shown until they have been checked.',
   },
   fileMissing: 'The record is here, but its file is not on this device.',
+  cannotDisplay:
+    'Cannot display this file. The operator can share it outside control mode.',
   exit: 'Hold to exit',
   exitAction: 'Exit control mode',
 } as const;

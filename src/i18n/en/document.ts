@@ -35,8 +35,8 @@ export const document = {
     file: 'File',
   },
   fileLine: '{{name}} ({{type}}, {{size}})',
-  kilobytes: '{{size}} KB',
-  megabytes: '{{size}} MB',
+  kilobytes: '{{size}}\u00a0KB',
+  megabytes: '{{size}}\u00a0MB',
   hints: {
     undated: 'Without one, the document reads "Validity not confirmed".',
     lead_one: 'Leave empty for your default, {{count}} day before expiry.',
@@ -56,7 +56,7 @@ export const document = {
   checkDates: {
     title: 'Check the dates',
     message:
-      'This is a different file from the one that the record had. Its dates have not changed, so check that they match the new file.',
+      "This is a different file from the one that the record had. Check that the record's dates match the new file.",
     edit: 'Edit dates',
     keep: 'Dates are right',
   },

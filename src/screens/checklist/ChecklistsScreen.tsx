@@ -30,7 +30,7 @@ export default function ChecklistsScreen({
           templates.length > 0 && (
             <SectionHeading
               title={t('checklist.count', { count: templates.length })}
-              action={<Button kind="quiet" {...add} />}
+              action={<Button kind="flush" {...add} />}
             />
           )
         }

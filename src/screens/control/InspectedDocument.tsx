@@ -17,7 +17,7 @@ export default function InspectedDocument(rated: RatedDocument) {
     return <Waiting label={t('document.checking')} />;
   }
   if (rated.status !== 'file_missing') {
-    return <DocumentPanes {...rated} large />;
+    return <DocumentPanes {...rated} inspected />;
   }
   return (
     <PageScroll tabIndex={0}>

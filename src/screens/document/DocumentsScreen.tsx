@@ -59,23 +59,23 @@ export default function DocumentsScreen({
         keyExtractor={keyOfListed}
         renderRow={row => <DocumentRow {...row} />}
         header={
-          <>
-            <ChipGroup
-              label={t('document.filters')}
-              options={FILTERS.map(value => ({
-                value,
-                label: t(`status.filter.${value}`),
-              }))}
-              value={filter}
-              onChange={setFilter}
-            />
-            {rated.length > 0 && (
+          rated.length > 0 && (
+            <>
+              <ChipGroup
+                label={t('document.filters')}
+                options={FILTERS.map(value => ({
+                  value,
+                  label: t(`status.filter.${value}`),
+                }))}
+                value={filter}
+                onChange={setFilter}
+              />
               <SectionHeading
                 title={t('document.count', { count: shown.length })}
-                action={<Button kind="quiet" {...add} />}
+                action={<Button kind="flush" {...add} />}
               />
-            )}
-          </>
+            </>
+          )
         }
         blank={
           rated.length === 0 ? (

@@ -6,6 +6,7 @@ import Button from '../../components/common/Button';
 import Panel from '../../components/common/Panel';
 import type { FileSource } from '../../services/intake';
 import type { RatedDocument } from '../../types/records';
+import DocumentReminder from '../reminder/DocumentReminder';
 import ConnectedSummary from '../shared/ConnectedSummary';
 
 type Props = RatedDocument & { onPick: (source: FileSource) => void };
@@ -32,6 +33,7 @@ export default function FileRepair({ onPick, ...rated }: Props) {
       <Panel>
         <ConnectedSummary {...rated} />
         <DocumentFacts document={rated.document} />
+        <DocumentReminder document={rated.document} />
       </Panel>
     </>
   );

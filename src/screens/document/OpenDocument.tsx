@@ -56,7 +56,6 @@ export default function OpenDocument(rated: RatedDocument) {
       <Page title={t('document.repair.title')} action={edit}>
         <PageScroll>
           <FileRepair {...rated} onPick={replace} />
-          <DocumentReminder document={document} />
           <LinkActions document={document} />
           {deletion}
         </PageScroll>

@@ -39,7 +39,7 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>) {
             {drones.length > 0 && (
               <SectionHeading
                 title={t('home.drones')}
-                action={<Button kind="quiet" {...add} />}
+                action={<Button kind="flush" {...add} />}
               />
             )}
             {search.field}

@@ -11,17 +11,30 @@ import type { RatedDocument } from '../../types/records';
 import ConnectedSummary from './ConnectedSummary';
 import StoredFileView from './StoredFileView';
 
-type Props = RatedDocument & { large?: boolean; children?: ReactNode };
+type Props = RatedDocument & {
+  /** In control mode, where it is read at arm's length and cannot be shared. */
+  inspected?: boolean;
+  children?: ReactNode;
+};
 
 /** The file above and its details below. Each scrolls by itself, so zooming never fights the page. */
-export default function DocumentPanes({ children, ...rated }: Props) {
+export default function DocumentPanes({
+  inspected,
+  children,
+  ...rated
+}: Props) {
   const { t } = useTranslation();
   const styles = useThemedStyles(makeStyles);
   const [detailed, setDetailed] = useState(true);
   return (
     <>
       <View style={styles.file}>
-        <StoredFileView document={rated.document} />
+        <StoredFileView
+          document={rated.document}
+          failureText={t(
+            inspected ? 'control.cannotDisplay' : 'viewer.cannotDisplay',
+          )}
+        />
       </View>
       <View style={[styles.details, detailed && styles.open]}>
         <Button
@@ -32,7 +45,7 @@ export default function DocumentPanes({ children, ...rated }: Props) {
         />
         {detailed && (
           <PageScroll tabIndex={0} contentContainerStyle={styles.content}>
-            <ConnectedSummary {...rated} />
+            <ConnectedSummary {...rated} large={inspected} />
             <DocumentFacts document={rated.document} />
             {children}
           </PageScroll>

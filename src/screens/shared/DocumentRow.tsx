@@ -5,7 +5,9 @@ import type { RatedDocument } from '../../types/records';
 import type { StackNavigation } from '../../types/routes';
 import ConnectedSummary from './ConnectedSummary';
 
-function DocumentRow({ document, status }: RatedDocument) {
+type Props = RatedDocument & { brief?: boolean };
+
+function DocumentRow({ document, status, brief }: Props) {
   const navigation = useNavigation<StackNavigation>();
   return (
     <Panel
@@ -13,7 +15,7 @@ function DocumentRow({ document, status }: RatedDocument) {
         navigation.navigate('DocumentViewer', { documentId: document.id })
       }
     >
-      <ConnectedSummary document={document} status={status} />
+      <ConnectedSummary document={document} status={status} brief={brief} />
     </Panel>
   );
 }

@@ -5,11 +5,12 @@ import FilePreview from '../../components/viewer/FilePreview';
 import { useServices } from '../../store/hooks';
 import type { WalletDocument } from '../../types/records';
 
-type Props = { document: WalletDocument };
+type Props = { document: WalletDocument; failureText: string };
 
 /** Draws a document's stored file. */
 export default function StoredFileView({
   document: { fileHash, mimeType, title },
+  failureText,
 }: Props) {
   const { t } = useTranslation();
   const { documents, vault, report } = useServices();
@@ -40,6 +41,7 @@ export default function StoredFileView({
       uri={located.uri}
       mimeType={mimeType}
       label={title}
+      failureText={failureText}
     />
   ) : (
     <Waiting label={t('document.checking')} />
