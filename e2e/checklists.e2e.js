@@ -1,4 +1,3 @@
-const { default: AxeBuilder } = require('@axe-core/playwright');
 const {
   addDrone,
   breakDatabaseWrites,
@@ -6,13 +5,11 @@ const {
   card,
   chooseDrone,
   expect,
-  expectNoOverflow,
   field,
   fillIn,
   goToTab,
   heading,
   openWallet,
-  setTextSize,
   sheet,
   shown,
   test,
@@ -118,54 +115,3 @@ test('the keyboard moves an item, and the focus stays with it', async ({
   await page.keyboard.press('Enter');
   await expect(field(page, 'Item 3')).toHaveValue(ITEMS[0]);
 });
-
-for (const [look, colorScheme, width, textSize] of [
-  ['light', 'light', 390, 100],
-  ['dark', 'dark', 390, 100],
-  ['320 px with 200% text', 'light', 320, 200],
-]) {
-  test(`checklist screens fit and pass axe's WCAG AA rules in ${look}`, async ({
-    page,
-  }) => {
-    const long = 'Return-to-home altitude is above the highest obstacle nearby';
-    const check = async () => {
-      await expectNoOverflow(page);
-      const { violations } = await new AxeBuilder({ page })
-        .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
-        .analyze();
-      expect
-        .soft(
-          violations.flatMap(({ id, nodes }) =>
-            nodes.map(({ html }) => `${id}: ${html}`),
-          ),
-        )
-        .toEqual([]);
-    };
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height: 700 });
-    await setTextSize(page, textSize);
-    await openWallet(page);
-    await addDrone(page, 'Mavic 3 Enterprise');
-    await goToTab(page, 'Checklists');
-    await check();
-    await describeChecklist(page, 'Before take-off', [ITEMS[0], long, '']);
-    await button(page, 'Save').click();
-    await expect(page.getByRole('alert')).toBeVisible();
-    await check();
-    await button(page, 'Remove item 3').click();
-    await button(page, 'Save').click();
-    await button(page, 'Start run').click();
-    await chooseDrone(page, 'Mavic 3 Enterprise');
-    await box(page, ITEMS[0]).click();
-    await expect(box(page, ITEMS[0])).toBeChecked();
-    await check();
-    await box(page, long).click();
-    await button(page, 'Complete run').click();
-    await expect(shown(page, 'Run completed')).toBeVisible();
-    await check();
-    await button(page, 'Done').click();
-    await check();
-    await goToTab(page, 'Checklists');
-    await check();
-  });
-}

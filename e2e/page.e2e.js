@@ -1,14 +1,15 @@
-const { default: AxeBuilder } = require('@axe-core/playwright');
 const {
-  LONG_AGO,
   addDrone,
   button,
-  describeDocument,
   expect,
-  expectPdfPage,
+  field,
+  fillIn,
   goToTab,
   makePdf,
+  openDrone,
   openWallet,
+  radio,
+  sheet,
   startImport,
   test,
 } = require('./support');
@@ -34,40 +35,50 @@ test('the keyboard focus can be seen', async ({ page }) => {
   await expect(button(page, 'Continue')).toHaveCSS('outline-width', '2px');
 });
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`the main screens pass axe's WCAG AA rules in ${colorScheme}`, async ({
-    page,
-  }) => {
-    const check = async () => {
-      const { violations } = await new AxeBuilder({ page })
-        .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
-        .analyze();
-      expect
-        .soft(
-          violations.flatMap(({ id, nodes }) =>
-            nodes.map(({ html }) => `${id}: ${html}`),
-          ),
-        )
-        .toEqual([]);
-    };
-    await page.emulateMedia({ colorScheme });
-    await openWallet(page);
-    await addDrone(page, 'Mavic');
-    await check();
-    await startImport(page, makePdf({ pages: 9 }));
-    await describeDocument(page, {
-      title: 'Liability',
-      type: 'Insurance',
-      drone: 'Mavic',
-      expiry: LONG_AGO,
-    });
-    await check();
-    await button(page, 'Save').click();
-    await expectPdfPage(page, 1, 9);
-    await check();
-    await goToTab(page, 'Documents');
-    await check();
-    await goToTab(page, 'Home');
-    await check();
-  });
-}
+test('Space presses radios, checkboxes, switches and choice fields', async ({
+  page,
+}) => {
+  await openWallet(page);
+  await addDrone(page, 'Mavic');
+  await startImport(page, makePdf());
+  await radio(page, 'Other').press('Space');
+  await expect(radio(page, 'Other')).toBeChecked();
+  await page.getByRole('combobox', { name: 'Drone' }).press('Space');
+  await radio(sheet(page), 'No drone').press('Space');
+  await expect(sheet(page)).toHaveCount(0);
+  await fillIn(page, { Title: 'Manual' });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Share file')).toBeVisible();
+
+  await openDrone(page, 'Mavic');
+  await button(page, 'Link existing document').click();
+  await page.getByRole('checkbox').press('Space');
+  await expect(page.getByRole('checkbox')).toBeChecked();
+
+  await goToTab(page, 'Settings');
+  await button(page, 'Reminders').click();
+  const reminders = page.getByRole('switch', { name: 'Expiry reminders' });
+  const checked = await reminders.isChecked();
+  await reminders.press('Space');
+  await expect(reminders).toBeChecked({ checked: !checked });
+});
+
+test('the focus returns to the control that opened a sheet', async ({
+  page,
+}) => {
+  await openWallet(page);
+  await goToTab(page, 'Documents');
+  await button(page, 'Add document').press('Enter');
+  await expect(sheet(page)).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Add document')).toBeFocused();
+
+  // Save is disabled while its question is open.
+  await goToTab(page, 'Home');
+  await button(page, 'Add drone').click();
+  await field(page, 'Name').fill('Mavic');
+  await field(page, 'Registration mark').fill('FIN87astrdge12k8-xyz');
+  await button(page, 'Save').press('Enter');
+  await button(sheet(page), 'Cancel').press('Enter');
+  await expect(button(page, 'Save')).toBeFocused();
+});

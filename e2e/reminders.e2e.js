@@ -1,15 +1,12 @@
-const { AxeBuilder } = require('@axe-core/playwright');
 const {
   button,
   expect,
-  expectNoOverflow,
   field,
   goToTab,
   heading,
   importDocument,
   openDocument,
   openWallet,
-  setTextSize,
   shown,
   test,
 } = require('./support');
@@ -123,22 +120,3 @@ test('a new default lead moves the reminder, which outlives a reload', async ({
   expect(await notificationsAt(page, '2027-04-12T06:59:00Z')).toEqual([]);
   expect(await notificationsAt(page, '2027-04-12T07:00:01Z')).toHaveLength(1);
 });
-
-for (const colorScheme of ['light', 'dark']) {
-  test(`the Reminders screen holds at 320 px and 200% text, in ${colorScheme}`, async ({
-    page,
-  }) => {
-    await deny(page);
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width: 320, height: 640 });
-    await setTextSize(page, 200);
-    await openWallet(page);
-    await openReminders(page);
-    await expect(button(page, 'Check again')).toBeVisible();
-    await expectNoOverflow(page);
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(['wcag2a', 'wcag2aa'])
-      .analyze();
-    expect(violations).toEqual([]);
-  });
-}

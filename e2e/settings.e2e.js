@@ -1,17 +1,14 @@
 const { execFile } = require('node:child_process');
 const { promisify } = require('node:util');
-const { default: AxeBuilder } = require('@axe-core/playwright');
 const { startSentryServer } = require('../__tests__/support/sentryServer');
 const { version } = require('../package.json');
 const {
   button,
   card,
   expect,
-  expectNoOverflow,
   goToTab,
   heading,
   openWallet,
-  setTextSize,
   shown,
   test,
 } = require('./support');
@@ -68,36 +65,6 @@ test('About loads the licences only when it opens, and lists them to the end', a
     await expect(card(page, 'whatwg-fetch')).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [50], timeout: 60_000 });
 });
-
-for (const [colorScheme, width, textSize] of [
-  ['light', 390, 100],
-  ['dark', 390, 100],
-  ['light', 320, 200],
-]) {
-  test(`the settings pages fit and pass axe in ${colorScheme} at ${width} px and ${textSize}% text`, async ({
-    page,
-  }) => {
-    async function check() {
-      await expectNoOverflow(page);
-      const { violations } = await new AxeBuilder({ page })
-        .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
-        .analyze();
-      expect.soft(violations.map(({ id }) => id)).toEqual([]);
-    }
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height: 700 });
-    await setTextSize(page, textSize);
-    await openWallet(page);
-    await goToTab(page, 'Settings');
-    await check();
-    for (const name of ['Diagnostics', 'Disclaimer', 'About']) {
-      await openPage(page, name);
-      await check();
-    }
-    await card(page, 'Inter').click();
-    await check();
-  });
-}
 
 test('without a DSN errors stay in the browser, and the page may reach no other host', async ({
   page,

@@ -3,12 +3,14 @@ const fs = require('node:fs/promises');
 const { test } = require('@playwright/test');
 const { PNG } = require('pngjs');
 
-/** A PDF for the file chooser. Each page has a blue band, `text` and its number; `padding` adds bytes. */
+/** A PDF for the file chooser. Each page has a blue band, `text` and its number, or what `draw` gives; `padding` adds bytes. */
 function makePdf({
   name = 'policy.pdf',
   text = 'Policy',
   pages = 1,
   padding = 0,
+  draw = page =>
+    `0.1 0.3 0.8 rg 0 762 595 80 re f 0 g BT /F 32 Tf 48 700 Td (${text}, sheet ${page}) Tj ET`,
 } = {}) {
   const numbers = Array.from({ length: pages }, (_, index) => index + 1);
   const stream = body =>
@@ -23,9 +25,7 @@ function makePdf({
       `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Resources << /Font << /F 3 0 R >> >> /Contents ${
         3 + 2 * page
       } 0 R >>`,
-      stream(
-        `0.1 0.3 0.8 rg 0 762 595 80 re f 0 g BT /F 32 Tf 48 700 Td (${text}, sheet ${page}) Tj ET`,
-      ),
+      stream(draw(page)),
     ]),
     stream(' '.repeat(padding)),
   ];
