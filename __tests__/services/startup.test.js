@@ -1,5 +1,6 @@
 import fs from 'fs';
 import { SCHEMA_VERSION } from '../../src/database/migrations';
+import { device } from '../../src/device';
 import { freshPhone, inDays, quit } from '../support/handset';
 import { disk } from '../support/phone/disk';
 import { faults } from '../support/phone/faults';
@@ -116,6 +117,17 @@ describe.each(PLATFORMS)('starting on %s', platform => {
       await wallet.addDocument({ title });
     }
     expect(await stepsOfStart()).toEqual(withOne);
+  });
+
+  test('SQLite needs no temporary folder, which Android 11 and 12 do not give it', async () => {
+    let sql;
+    await startWallet({
+      openDatabase: async () => (sql = await device.openDatabase()),
+    });
+    const IN_MEMORY = 2;
+    expect(await sql.execute('PRAGMA temp_store')).toEqual([
+      { temp_store: IN_MEMORY },
+    ]);
   });
 
   test('foreign keys are on', async () => {

@@ -54,6 +54,8 @@ export async function readContents(
 export async function connect(sql: SqlConnection): Promise<Database> {
   // No key cascades: every changed row passes through a repository, so `onCommit` misses none.
   await sql.execute('PRAGMA foreign_keys = ON');
+  // Up to Android 12 SQLite finds no temporary folder, and a large restore would spill its journal there.
+  await sql.execute('PRAGMA temp_store = MEMORY');
   await migrate(sql);
 
   const inTurn = createSerialQueue();
