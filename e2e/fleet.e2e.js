@@ -74,9 +74,9 @@ for (const percent of [100, 200]) {
     await page.setViewportSize({ width: 320, height: 640 });
     await setTextSize(page, percent);
     await openWallet(page);
-    await expect(shown(page, 'Add your first drone')).toHaveCSS(
+    await expect(shown(page, /^Give it a name/)).toHaveCSS(
       'font-size',
-      `${(18 * percent) / 100}px`,
+      `${(15 * percent) / 100}px`,
     );
 
     for (const name of ODD_NAMES) {

@@ -69,8 +69,7 @@ test('a delete that fails half way is explained and changes nothing', async () =
   await tap('Quad', 'Delete drone', 'Delete');
   expect(pageTitle()).toBe('Could not save');
   await tap('Close');
-  // The drone's page lists only what is still linked to it.
-  expect(textsIn('Cover')).toContain('Valid');
+  expect(textsIn('Cover')).toContain('Quad');
   expect(walletOnDisk()).toEqual(before);
 });
 

@@ -51,7 +51,7 @@ test('a drone shows its documents grouped by type, each with badge and date', as
   ).toEqual(['Drone', 'Insurance', 'Registration']);
   expect(texts(TITLES)).toEqual(['Cover', 'Card']);
   expect(textsIn('Card')).toEqual(
-    expect.arrayContaining(['Expired', 'Expired on 9 Mar 2027']),
+    expect.arrayContaining(['Quad', 'Expired', 'Expired on 9 Mar 2027']),
   );
   expect(texts()).not.toContain(NO_INSURANCE);
 });

@@ -9,8 +9,6 @@ export type DocumentSummaryProps = RatedDocument & {
   droneName: string | undefined;
   today: CalendarDate;
   large?: boolean;
-  /** Leaves out the type and the drone, where the headings above already name them. */
-  brief?: boolean;
 };
 
 /** What every row and the viewer say of a document: title, type, drone, status and date. */
@@ -20,7 +18,6 @@ export default function DocumentSummary({
   droneName,
   today,
   large,
-  brief,
 }: DocumentSummaryProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(makeStyles);
@@ -32,21 +29,19 @@ export default function DocumentSummary({
         <Typography variant={large ? 'title' : 'action'}>
           {document.title}
         </Typography>
-        {!brief && (
-          <View style={!stacked && styles.meta}>
-            <Typography variant={variant} color="inkMuted">
-              {t(`document.types.${document.type}`)}
+        <View style={!stacked && styles.meta}>
+          <Typography variant={variant} color="inkMuted">
+            {t(`document.types.${document.type}`)}
+          </Typography>
+          {!stacked && (
+            <Typography aria-hidden variant={variant} color="inkMuted">
+              ·
             </Typography>
-            {!stacked && (
-              <Typography aria-hidden variant={variant} color="inkMuted">
-                ·
-              </Typography>
-            )}
-            <Typography variant={variant} color="inkMuted">
-              {droneName ?? t('drone.none')}
-            </Typography>
-          </View>
-        )}
+          )}
+          <Typography variant={variant} color="inkMuted">
+            {droneName ?? t('drone.none')}
+          </Typography>
+        </View>
       </View>
       <StatusLine
         paper={document}

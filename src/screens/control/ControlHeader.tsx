@@ -7,6 +7,7 @@ import { showDate } from '../../rules/calendar';
 import { useWallet } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/documents';
 import { selectOperator } from '../../store/selectors/operator';
+import { useLargeText } from '../../theme';
 import OperatorPanel from '../operator/OperatorPanel';
 
 /** Needs no document, so it is on screen while the files are still being checked. */
@@ -14,12 +15,13 @@ function ControlHeader() {
   const { t } = useTranslation();
   const operator = useWallet(selectOperator);
   const today = useWallet(selectToday);
+  const largeText = useLargeText();
   return (
     <>
       <SectionHeading
         title={t('operator.title')}
         action={
-          <Typography variant="strong">
+          <Typography variant={largeText ? 'chip' : 'strong'}>
             {t('control.today', { date: showDate(today) })}
           </Typography>
         }

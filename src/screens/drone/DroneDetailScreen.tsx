@@ -80,7 +80,7 @@ export default function DroneDetailScreen({
             typeof row === 'string' ? (
               <SectionHeading title={row} />
             ) : (
-              <DocumentRow {...row} brief />
+              <DocumentRow {...row} />
             )
           }
           header={

@@ -4,7 +4,7 @@ import { selectToday } from '../../store/selectors/documents';
 import { selectDrone } from '../../store/selectors/drones';
 import type { RatedDocument } from '../../types/records';
 
-type Props = RatedDocument & { large?: boolean; brief?: boolean };
+type Props = RatedDocument & { large?: boolean };
 
 /** A document's summary, with its drone's name and today's date from the store. */
 export default function ConnectedSummary(props: Props) {

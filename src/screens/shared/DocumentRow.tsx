@@ -5,9 +5,7 @@ import type { RatedDocument } from '../../types/records';
 import type { StackNavigation } from '../../types/routes';
 import ConnectedSummary from './ConnectedSummary';
 
-type Props = RatedDocument & { brief?: boolean };
-
-function DocumentRow({ document, status, brief }: Props) {
+function DocumentRow({ document, status }: RatedDocument) {
   const navigation = useNavigation<StackNavigation>();
   return (
     <Panel
@@ -15,7 +13,7 @@ function DocumentRow({ document, status, brief }: Props) {
         navigation.navigate('DocumentViewer', { documentId: document.id })
       }
     >
-      <ConnectedSummary document={document} status={status} brief={brief} />
+      <ConnectedSummary document={document} status={status} />
     </Panel>
   );
 }
