@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { keychain } from 'react-native-keychain';
 import { device } from '../../src/device';
+import * as InspectedDocument from '../../src/screens/control/InspectedDocument';
 import {
   control,
   launchWith,
@@ -130,6 +131,21 @@ describe.each(PLATFORMS)('on %s', platform => {
     await tap('Unlock');
     expect(keychain.prompts).toBe(1);
     expect(pageTitle()).toBe('Drone Wallet');
+  });
+
+  test('a crash in it leads to the lock, not to Home', async () => {
+    await launchWithLock(seed);
+    await tap('Control Mode');
+    const spies = [
+      jest.spyOn(console, 'error').mockImplementation(() => {}),
+      jest.spyOn(InspectedDocument, 'default').mockImplementation(() => {
+        throw new RangeError('x');
+      }),
+    ];
+    await tap('Old policy');
+    spies.forEach(spy => spy.mockRestore());
+    await tap('Try again');
+    expect(pageTitle()).toBe('Drone Wallet is locked');
   });
 
   test('a long absence locks it, at the usual brightness, and unlocking returns to it', async () => {

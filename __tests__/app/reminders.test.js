@@ -142,6 +142,15 @@ describe.each(PLATFORMS)('on %s', platform => {
       expect(inSight('Add your first drone')).toBe(true);
     });
 
+    test("stays in the document's own form, so that it is never edited twice over", async () => {
+      await launchWithPolicy();
+      await tap('Documents', 'Policy', 'Edit');
+      await fill({ Issuer: 'Half typed' });
+      await tapReminder({ inBackground: true });
+      expect(pageTitle()).toBe('Edit document');
+      expect(field('Issuer').props.value).toBe('Half typed');
+    });
+
     test('waits behind the lock', async () => {
       await launchWithPolicy(({ services }) => services.lock.turnOn('Turn on'));
       keychain.answer = 'E_AUTH_CANCELED';

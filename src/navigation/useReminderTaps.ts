@@ -30,21 +30,25 @@ export function useReminderTaps(
     function open(): void {
       if (
         !navigation.isReady() ||
-        reminders.current().tappedDocumentId !== documentId ||
-        navigation
-          .getRootState()
-          ?.routes.some(({ name }) => name === 'ControlMode')
+        reminders.current().tappedDocumentId !== documentId
       ) {
         return;
       }
+      const routes = navigation.getRootState()?.routes ?? [];
+      if (routes.some(({ name }) => name === 'ControlMode')) {
+        return;
+      }
       reminders.tapHandled();
-      const front = navigation.getCurrentRoute();
+      // Over its own form it could be edited twice, and the older form would then undo the newer one.
+      const alreadyOpen = routes.some(
+        ({ name, params = {} }, index) =>
+          'documentId' in params &&
+          params.documentId === documentId &&
+          (name === 'DocumentEditor' || index === routes.length - 1),
+      );
       if (!exists) {
         tell(t('reminder.gone.title'), t('reminder.gone.message'));
-      } else if (
-        front?.name !== 'DocumentViewer' ||
-        front.params.documentId !== documentId
-      ) {
+      } else if (!alreadyOpen) {
         // Pushed, so that Back returns to whatever was open, a half-filled form included.
         navigation.dispatch(
           StackActions.push('DocumentViewer', { documentId }),

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, useThemedStyles, type Theme } from '../../theme';
+import TapShield from '../common/TapShield';
 
 type Props = {
   label: string;
@@ -83,6 +84,7 @@ export default function Sheet({ label, onDismiss, children }: Props) {
           {children}
         </View>
       </Animated.View>
+      <TapShield />
     </KeyboardAvoidingView>
   );
 }

@@ -91,14 +91,14 @@ export const backup = {
       copies_one: '{{count}} record was added as a copy',
       copies_other: '{{count}} records were added as copies',
       copiesMessage:
-        'Both versions are in your wallet. Check which is right and delete the other.',
+        'Both versions are in your wallet. Check the dates of any document among them, and delete the one that is wrong.',
       repaired_one: '{{count}} document got its file back',
       repaired_other: '{{count}} documents got their files back',
     },
     withoutFile: {
       title_one: '{{count}} document has no file in this backup',
       title_other: '{{count}} documents have no file in this backup',
-      message: 'The status is “File missing” until you choose the file.',
+      message: 'The status is "File missing" until you choose the file.',
     },
     leftUnassigned: {
       title_one: '{{count}} document stays unassigned',

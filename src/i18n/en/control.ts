@@ -6,11 +6,6 @@ export const control = {
   noOperatorId: 'No operator ID is saved',
   unassigned: 'Operator and unassigned documents',
   empty: 'No drones or documents are saved',
-  checking: 'Checking the files',
-  checkFailed: {
-    title: 'Could not check the files',
-    message: 'No status is shown until they have been checked.',
-  },
   fileMissing: 'The record is here, but its file is not on this device.',
   cannotDisplay:
     'Cannot display this file. The operator can share it outside control mode.',

@@ -11,6 +11,8 @@ export const document = {
   source: {
     message:
       'A PDF, JPEG, PNG or HEIC file of up to 50 MB. A copy is kept on this device.',
+    replacing:
+      'The file that you choose takes the place of this one, which cannot be brought back. To keep both, add the new one as another document.',
     file: 'Choose file',
     photo: 'Photo library',
     copying: 'Copying the file',
@@ -48,7 +50,11 @@ export const document = {
     droneRequired: 'Choose a drone',
     expiryBeforeIssue: 'Expiry must not be before the issue date',
   },
-  checking: 'Checking the file',
+  check: {
+    one: { running: 'Checking the file', failed: 'Could not check the file' },
+    all: { running: 'Checking the files', failed: 'Could not check the files' },
+    noStatus: 'No status is shown until the check succeeds.',
+  },
   enlarge: 'Hide details',
   shrink: 'Show details',
   share: 'Share file',

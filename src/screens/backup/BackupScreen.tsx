@@ -96,7 +96,7 @@ export default function BackupScreen() {
         rows={skipped}
         describe={({ title, fileName }) => [title, fileName]}
       />
-      <PageFooter>
+      <PageFooter step={progress?.stage ?? (report ? 'saved' : undefined)}>
         {progress ? (
           <>
             <ProgressBar

@@ -62,7 +62,9 @@ export default function RestoreScreen() {
           />
         </PageScroll>
       )}
-      <PageFooter>{actions()}</PageFooter>
+      <PageFooter step={progress?.stage ?? shown?.tense}>
+        {actions()}
+      </PageFooter>
     </Page>
   );
 }

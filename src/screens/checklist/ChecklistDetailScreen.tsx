@@ -89,7 +89,7 @@ export default function ChecklistDetailScreen({
           onPress={remove}
         />
       </PageScroll>
-      <PageFooter>
+      <PageFooter step="start">
         <Button label={t('checklist.run.start')} onPress={start} />
       </PageFooter>
     </Page>

@@ -29,7 +29,7 @@ export default function CompletedRun({ run, children }: Props) {
         </Panel>
         {children}
       </PageScroll>
-      <PageFooter>
+      <PageFooter step="completed">
         <Button label={t('common.done')} onPress={navigation.goBack} />
       </PageFooter>
     </>

@@ -1,10 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/common/Button';
 import HoldButton from '../../components/common/HoldButton';
 import Notice from '../../components/common/Notice';
-import Waiting from '../../components/common/Waiting';
 import Page from '../../components/page/Page';
 import PageFooter from '../../components/page/PageFooter';
 import PageList from '../../components/page/PageList';
@@ -13,9 +11,9 @@ import { useServices, useWallet } from '../../store/hooks';
 import { selectRatedByDrone } from '../../store/selectors/documents';
 import { selectDrones } from '../../store/selectors/drones';
 import type { StackProps } from '../../types/routes';
+import { useFileCheck } from '../shared/useFileCheck';
 import ControlHeader from './ControlHeader';
 import InspectedRow from './InspectedRow';
-import { useAllFilesCheck } from './useAllFilesCheck';
 
 /** With no document to focus, a keyboard could not scroll the list. */
 const FOCUSABLE = { tabIndex: 0 };
@@ -28,10 +26,11 @@ export default function ControlModeScreen({
   const locked = useWallet(state => state.surroundings.lock.locked);
   const drones = useWallet(selectDrones);
   const byDrone = useWallet(selectRatedByDrone);
-  const check = useAllFilesCheck();
+  const unchecked = useFileCheck();
+  const checked = unchecked === null;
   const rows = useMemo(
-    () => (check.state === 'done' ? inspectionList(drones, byDrone) : []),
-    [byDrone, check.state, drones],
+    () => (checked ? inspectionList(drones, byDrone) : []),
+    [byDrone, checked, drones],
   );
 
   // This screen stays mounted under its viewer, which so stays bright too.
@@ -64,20 +63,6 @@ export default function ControlModeScreen({
     navigation.popToTop();
   }
 
-  const blank = {
-    running: <Waiting label={t('control.checking')} />,
-    done: <Notice tone="info" title={t('control.empty')} />,
-    failed: (
-      <Notice
-        tone="danger"
-        title={t('control.checkFailed.title')}
-        message={t('control.checkFailed.message')}
-      >
-        <Button kind="outline" label={t('common.retry')} onPress={check.run} />
-      </Notice>
-    ),
-  };
-
   return (
     <Page title={t('control.title')} back={false}>
       <PageList
@@ -85,7 +70,7 @@ export default function ControlModeScreen({
         data={rows}
         renderRow={row => <InspectedRow row={row} />}
         header={<ControlHeader />}
-        blank={blank[check.state]}
+        blank={unchecked ?? <Notice tone="info" title={t('control.empty')} />}
       />
       <PageFooter>
         <HoldButton

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import DocumentFacts from '../../components/business/DocumentFacts';
 import Notice from '../../components/common/Notice';
 import Panel from '../../components/common/Panel';
-import Waiting from '../../components/common/Waiting';
 import PageScroll from '../../components/page/PageScroll';
 import type { RatedDocument } from '../../types/records';
 import ConnectedSummary from '../shared/ConnectedSummary';
@@ -12,9 +11,9 @@ import { useFileCheck } from '../shared/useFileCheck';
 /** A file and its record, with no way to change or share either. */
 export default function InspectedDocument(rated: RatedDocument) {
   const { t } = useTranslation();
-  const checked = useFileCheck(rated.document);
-  if (!checked) {
-    return <Waiting label={t('document.checking')} />;
+  const unchecked = useFileCheck(rated.document);
+  if (unchecked) {
+    return <PageScroll>{unchecked}</PageScroll>;
   }
   if (rated.status !== 'file_missing') {
     return <DocumentPanes {...rated} inspected />;

@@ -5,7 +5,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
 import IconButton from '../../components/common/IconButton';
-import Waiting from '../../components/common/Waiting';
 import Page from '../../components/page/Page';
 import PageScroll from '../../components/page/PageScroll';
 import type { RatedDocument } from '../../types/records';
@@ -22,13 +21,13 @@ export default function OpenDocument(rated: RatedDocument) {
   const { document, status } = rated;
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
-  const checked = useFileCheck(document);
+  const unchecked = useFileCheck(document);
   const { share, replace, remove } = useFileActions(document);
 
-  if (!checked) {
+  if (unchecked) {
     return (
       <Page title={t('document.viewerTitle')}>
-        <Waiting label={t('document.checking')} />
+        <PageScroll>{unchecked}</PageScroll>
       </Page>
     );
   }

@@ -43,7 +43,7 @@ export function useFileActions(document: WalletDocument) {
       attempt(async () => {
         const staged = await (source
           ? stageFrom(source)
-          : askAndStage(t('document.replace')));
+          : askAndStage(t('document.replace'), t('document.source.replacing')));
         if (
           staged &&
           (

@@ -17,10 +17,13 @@ export function useFileChoice() {
     return picked && during(t('document.source.copying'), intake.stage(picked));
   }
 
-  async function askAndStage(title: string): Promise<StagedFile | null> {
+  async function askAndStage(
+    title: string,
+    message: string,
+  ): Promise<StagedFile | null> {
     const source = await ask<FileSource>({
       title,
-      message: t('document.source.message'),
+      message,
       choices: [
         { answer: 'file', label: t('document.source.file'), glyph: FolderOpen },
         {

@@ -12,7 +12,10 @@ export function useImport(droneId?: string): () => void {
   const { attempt } = useAttempt();
   return () =>
     attempt(async () => {
-      const staged = await askAndStage(t('document.add'));
+      const staged = await askAndStage(
+        t('document.add'),
+        t('document.source.message'),
+      );
       if (staged) {
         navigation.navigate('DocumentEditor', { staged, droneId });
       }

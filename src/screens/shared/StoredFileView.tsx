@@ -44,6 +44,6 @@ export default function StoredFileView({
       failureText={failureText}
     />
   ) : (
-    <Waiting label={t('document.checking')} />
+    <Waiting label={t('document.check.one.running')} />
   );
 }

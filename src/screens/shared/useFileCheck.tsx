@@ -1,0 +1,46 @@
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/common/Button';
+import Notice from '../../components/common/Notice';
+import Waiting from '../../components/common/Waiting';
+import { useServices } from '../../store/hooks';
+import type { WalletDocument } from '../../types/records';
+
+/**
+ * Looks for a document's file, or for every file, when a screen opens. Until that has succeeded it
+ * gives what to show in place of any status, and then null.
+ */
+export function useFileCheck(document?: WalletDocument): ReactElement | null {
+  const { t } = useTranslation();
+  const { vault, report } = useServices();
+  const [state, setState] = useState<'running' | 'done' | 'failed'>('running');
+  // As on opening: a file that replaces it has just been hashed.
+  const [file] = useState(document);
+
+  const run = useCallback(() => {
+    setState('running');
+    (file ? vault.checkOne(file) : vault.checkAll()).then(
+      () => setState('done'),
+      error => {
+        report(error);
+        setState('failed');
+      },
+    );
+  }, [file, report, vault]);
+
+  useEffect(run, [run]);
+
+  const words = `document.check.${file ? 'one' : 'all'}` as const;
+  if (state === 'failed') {
+    return (
+      <Notice
+        tone="danger"
+        title={t(`${words}.failed`)}
+        message={t('document.check.noStatus')}
+      >
+        <Button kind="outline" label={t('common.retry')} onPress={run} />
+      </Notice>
+    );
+  }
+  return state === 'running' ? <Waiting label={t(`${words}.running`)} /> : null;
+}
