@@ -56,12 +56,16 @@ export const files: FileStore = {
   },
 
   async move(from, to) {
+    const source = absolutePath(from);
+    const target = absolutePath(to);
     // iOS will not overwrite, and `to` must not go unless something can take its place.
-    if (!(await fs.exists(absolutePath(from)))) {
-      throw new Error('The file to move is absent');
+    if (await fs.exists(target)) {
+      if (!(await fs.exists(source))) {
+        throw new Error('The file to move is absent');
+      }
+      await fs.unlink(target);
     }
-    await removeIfPresent(absolutePath(to));
-    await fs.mv(absolutePath(from), absolutePath(to));
+    await fs.mv(source, target);
   },
 
   remove: path => removeIfPresent(absolutePath(path)),

@@ -4,6 +4,7 @@ import {
   fileAt,
   folderOf,
   handleOf,
+  inFolder,
   readRange,
   splitPath,
   unlessAbsent,
@@ -41,12 +42,12 @@ export const files: FileStore = {
   async move(from, to) {
     const { area, name } = splitPath(to);
     const source = await handleOf(from);
-    await source.move(await folderOf(area, { create: true }), name);
+    await inFolder(area, folder => source.move(folder, name), { create: true });
   },
 
   async remove(path) {
     const { area, name } = splitPath(path);
-    await unlessAbsent(folderOf(area).then(folder => folder.removeEntry(name)));
+    await unlessAbsent(inFolder(area, folder => folder.removeEntry(name)));
   },
 
   async locate(path) {

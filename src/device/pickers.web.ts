@@ -1,6 +1,6 @@
 import type { PickedArchive, PickedFile, Pickers } from '../types/device';
 import { askBytesWorker, explainFullDisk } from './web/bytes';
-import { readRange } from './web/opfs';
+import { createReadAhead, READ_AHEAD_BYTES } from './web/readAhead';
 
 const PHOTOS = 'image/jpeg,image/png,image/heic,image/heif,.heic,.heif';
 
@@ -18,13 +18,20 @@ function describe(file: File): PickedFile {
 }
 
 function asArchive(file: File): PickedArchive {
+  const read = createReadAhead(file);
   return {
     size: file.size,
-    read: (start, length) => readRange(file, start, length),
-    copyRange: (start, length, target) =>
-      askBytesWorker(worker =>
-        worker.write(file.slice(start, start + length), target),
-      ).catch(explainFullDisk),
+    read,
+    async copyRange(start, length, target) {
+      // A small file has mostly been read along with its header.
+      const source =
+        length < READ_AHEAD_BYTES
+          ? await read(start, length)
+          : file.slice(start, start + length);
+      await askBytesWorker(worker => worker.write(source, target)).catch(
+        explainFullDisk,
+      );
+    },
     dispose,
   };
 }

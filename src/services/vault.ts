@@ -3,7 +3,7 @@ import type { NotedFile } from '../database/tables';
 import { storedName, storedPath } from '../rules/fileNames';
 import type { WalletPath } from '../types/device';
 import type { FileFacts } from '../types/records';
-import { inBatches } from '../utils/batches';
+import { forEachOverlapping } from '../utils/batches';
 import { createSerialQueue } from '../utils/serialQueue';
 import { createSignal } from '../utils/signal';
 import type { ServiceContext } from './context';
@@ -15,6 +15,9 @@ export type Arrival = Content & { path: WalletPath };
 
 /** Notes, in the same transaction, that a record stops using a file. */
 type Release = (file: Content) => Promise<void>;
+
+/** From this many arrivals on, one listing of the folder costs less than asking after each. */
+const MANY_ARRIVALS = 32;
 
 const noteOf = ({ fileHash, mimeType }: Content): NotedFile => ({
   id: storedName({ fileHash, mimeType }),
@@ -84,9 +87,15 @@ export function createVault({
   async function survey(arrivals: readonly Arrival[]) {
     const fresh: Arrival[] = [];
     const mending: Arrival[] = [];
-    await inBatches(arrivals, async arrival => {
+    const listed =
+      arrivals.length >= MANY_ARRIVALS &&
+      new Set(await files.list('documents'));
+    await forEachOverlapping(arrivals, async arrival => {
       const place = storedPath(arrival);
-      if ((await files.size(place)) === null) {
+      const isFree = listed
+        ? !listed.has(storedName(arrival))
+        : (await files.size(place)) === null;
+      if (isFree) {
         fresh.push(arrival);
       } else if ((await files.sha256(place)) !== arrival.fileHash) {
         mending.push(arrival);
@@ -115,7 +124,7 @@ export function createVault({
       if (fresh.length > 0) {
         await database.write(tx => tx.notedFiles.put(fresh.map(noteOf)));
       }
-      await inBatches(fresh, async arrival => {
+      await forEachOverlapping(fresh, async arrival => {
         await files.move(arrival.path, storedPath(arrival));
         placed.push(arrival);
         onPlaced?.(placed.length);

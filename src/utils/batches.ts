@@ -22,19 +22,76 @@ export function batchesOf<T>(
   return batches;
 }
 
-/** Works on a batch at a time. It rejects only once nothing is under way, so cleaning up never races the work. */
-export async function inBatches<T>(
-  items: readonly T[],
-  work: (item: T) => Promise<void>,
-  bytesOf?: (item: T) => number,
-): Promise<void> {
-  for (const batch of batchesOf(items, bytesOf)) {
-    const failures: unknown[] = [];
-    await Promise.all(
-      batch.map(item => work(item).catch(error => failures.push(error))),
-    );
+/** The most bytes of these sizes that `overlapping` can have under way. */
+export const mostAtOnce = (sizes: readonly number[]): number =>
+  Math.min(
+    sizes.reduce((sum, size) => sum + size, 0),
+    sizes.reduce((most, size) => Math.max(most, size), BATCH_BYTES),
+  );
+
+/** Waits for room, starts the job and resolves without waiting for it. Rejects once any job has failed. */
+export type StartJob = (
+  job: () => Promise<void>,
+  bytes?: number,
+) => Promise<void>;
+
+/**
+ * Keeps up to a batch's worth of jobs under way while `feed` starts them, one after another.
+ * It settles only once nothing is under way, so cleaning up never races the work.
+ */
+export async function overlapping<T>(
+  feed: (start: StartJob) => Promise<T>,
+): Promise<T> {
+  const failures: unknown[] = [];
+  let jobs = 0;
+  let held = 0;
+  let wake = () => {};
+  const oneEnded = () =>
+    new Promise<void>(resolve => {
+      wake = resolve;
+    });
+
+  const start: StartJob = async (job, bytes = 0) => {
+    while (jobs > 0 && (jobs === BATCH_ITEMS || held + bytes > BATCH_BYTES)) {
+      await oneEnded();
+    }
     if (failures.length > 0) {
       throw failures[0];
     }
+    const running = job();
+    jobs += 1;
+    held += bytes;
+    const end = () => {
+      jobs -= 1;
+      held -= bytes;
+      wake();
+    };
+    running.then(end, error => {
+      failures.push(error);
+      end();
+    });
+  };
+
+  let result: T;
+  try {
+    result = await feed(start);
+  } finally {
+    while (jobs > 0) {
+      await oneEnded();
+    }
   }
+  if (failures.length > 0) {
+    throw failures[0];
+  }
+  return result;
 }
+
+export const forEachOverlapping = <T>(
+  items: readonly T[],
+  work: (item: T) => Promise<void>,
+): Promise<void> =>
+  overlapping(async start => {
+    for (const item of items) {
+      await start(() => work(item));
+    }
+  });

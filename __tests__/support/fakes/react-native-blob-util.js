@@ -25,8 +25,14 @@ const readable = file =>
     ? fileOfContentUri(file)
     : plain(file);
 
-/** Android hashes, appends and slices off the JavaScript thread. Only the benchmark lends threads for that. */
+/** The library works off the JavaScript thread. Only the benchmark lends threads for that. */
 const threads = () => process.blobUtilThreads;
+
+/** A short call runs here, but only after what its native thread was already given. */
+const inTurn =
+  (run, { pooled = false } = {}) =>
+  () =>
+    threads()?.turn(pooled).then(run) ?? run();
 
 function existing(file, code = 'ENOENT') {
   return fs.existsSync(file) ? file : fail(code, `No such file '${file}'`);
@@ -70,7 +76,10 @@ function write(file, data, encoding, append) {
   }
   const bytes = Buffer.from(data, encoding);
   disk.bytesThroughJs += bytes.length;
-  return writeChunks(file, [bytes], { append }) ? bytes.length : noSpace();
+  return inTurn(
+    () => (writeChunks(file, [bytes], { append }) ? bytes.length : noSpace()),
+    { pooled: true },
+  )();
 }
 
 const fileSystem = {
@@ -84,7 +93,7 @@ const fileSystem = {
   },
 
   // Not a step: it has no way to fail and changes nothing.
-  exists: file => nativeCall(() => fs.existsSync(plain(file))),
+  exists: file => nativeCall(inTurn(() => fs.existsSync(plain(file)))),
 
   mkdir: folder =>
     step(`mkdir ${folder}`, () => {
@@ -102,24 +111,30 @@ const fileSystem = {
     step(`ls ${folder}`, () => [...fs.readdirSync(existing(plain(folder)))]),
 
   stat: file =>
-    step(`stat ${file}`, () => {
-      const stats = fs.statSync(existing(plain(file), null));
-      return {
-        filename: path.basename(file),
-        path: plain(file),
-        size: stats.size,
-        type: stats.isDirectory() ? 'directory' : 'file',
-        lastModified: Math.floor(stats.mtimeMs),
-      };
-    }),
+    step(
+      `stat ${file}`,
+      inTurn(() => {
+        const stats = fs.statSync(existing(plain(file), null));
+        return {
+          filename: path.basename(file),
+          path: plain(file),
+          size: stats.size,
+          type: stats.isDirectory() ? 'directory' : 'file',
+          lastModified: Math.floor(stats.mtimeMs),
+        };
+      }),
+    ),
 
   unlink: file =>
-    step(`unlink ${file}`, () => {
-      if (!isIos()) {
-        existing(plain(file), 'EUNSPECIFIED');
-      }
-      fs.rmSync(plain(file), { recursive: true, force: true });
-    }),
+    step(
+      `unlink ${file}`,
+      inTurn(() => {
+        if (!isIos()) {
+          existing(plain(file), 'EUNSPECIFIED');
+        }
+        fs.rmSync(plain(file), { recursive: true, force: true });
+      }),
+    ),
 
   cp: (source, target) =>
     step(
@@ -137,11 +152,11 @@ const fileSystem = {
   mv: (source, target) =>
     step(
       `mv ${source} ${target}`,
-      () => {
+      inTurn(() => {
         const from = existing(plain(source), 'EUNSPECIFIED');
         refuseOverwriteOnIos(target);
         fs.renameSync(from, plain(target));
-      },
+      }),
       // Android deletes the target before it renames.
       () => isIos() || fs.rmSync(plain(target), { force: true }),
     ),
@@ -181,11 +196,17 @@ const fileSystem = {
     ),
 
   readFile: (file, encoding = 'utf8') =>
-    step(`readFile ${file}`, () => {
-      const bytes = fs.readFileSync(existing(readable(file)));
-      disk.bytesThroughJs += bytes.length;
-      return bytes.toString(encoding);
-    }),
+    step(
+      `readFile ${file}`,
+      inTurn(
+        () => {
+          const bytes = fs.readFileSync(existing(readable(file)));
+          disk.bytesThroughJs += bytes.length;
+          return bytes.toString(encoding);
+        },
+        { pooled: true },
+      ),
+    ),
 
   writeFile: (file, data, encoding = 'utf8') =>
     step(`writeFile ${file}`, () => write(file, data, encoding, false)),

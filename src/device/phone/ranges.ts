@@ -25,6 +25,10 @@ export async function copyRange(
   await expectSize(target, length);
 }
 
+/** Counted, because each new id is a native call that blocks. */
+let rangesRead = 0;
+let runId: string | undefined;
+
 /** The library reads only whole files, so the range is first cut out natively. */
 export async function readRange(
   source: string,
@@ -34,7 +38,8 @@ export async function readRange(
   if (length <= 0) {
     return new Uint8Array();
   }
-  const range = absolutePath(`staging/${newId()}.range`);
+  runId ??= newId();
+  const range = absolutePath(`staging/${runId}-${++rangesRead}.range`);
   try {
     await slice(source, start, length, range);
     const bytes = toByteArray(await fs.readFile(range, 'base64'));
@@ -42,8 +47,10 @@ export async function readRange(
     if (bytes.length !== length) {
       throw new Error('The range was cut short');
     }
+    await fs.unlink(range);
     return bytes;
-  } finally {
+  } catch (error) {
     await removeIfPresent(range);
+    throw error;
   }
 }

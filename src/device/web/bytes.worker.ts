@@ -2,13 +2,19 @@ import { expose } from 'comlink';
 import { createSHA256 } from 'hash-wasm';
 import { MAX_FILE_BYTES } from '../../constants';
 import type { Piece, WalletPath } from '../../types/device';
-import { fileAt, handleOf } from './opfs';
+import { fileAt, handleOf, readRange } from './opfs';
 
 const CHUNK_BYTES = 8 * 1024 * 1024;
 
-async function* chunksOf(blob: Blob): AsyncGenerator<ArrayBuffer> {
-  for (let start = 0; start < blob.size; start += CHUNK_BYTES) {
-    yield blob.slice(start, start + CHUNK_BYTES).arrayBuffer();
+type Source = Blob | Uint8Array;
+
+async function* chunksOf(source: Source): AsyncGenerator<Uint8Array> {
+  if (!(source instanceof Blob)) {
+    yield source;
+    return;
+  }
+  for (let start = 0; start < source.size; start += CHUNK_BYTES) {
+    yield readRange(source, start, CHUNK_BYTES);
   }
 }
 
@@ -25,17 +31,23 @@ async function hashAtOnce(blob: Blob): Promise<string> {
 async function hashInChunks(blob: Blob): Promise<string> {
   const hasher = await createSHA256();
   for await (const chunk of chunksOf(blob)) {
-    hasher.update(new Uint8Array(chunk));
+    hasher.update(chunk);
   }
   return hasher.digest('hex');
 }
+
+/** Chromium never answers `createSyncAccessHandle` if the file's handle is garbage-collected meanwhile. */
+const opening = new Set<FileSystemFileHandle>();
 
 async function withOutput(
   target: WalletPath,
   work: (output: FileSystemSyncAccessHandle) => Promise<void>,
 ): Promise<void> {
   const handle = await handleOf(target, { create: true });
-  const output = await handle.createSyncAccessHandle();
+  opening.add(handle);
+  const output = await handle
+    .createSyncAccessHandle()
+    .finally(() => opening.delete(handle));
   try {
     await work(output);
   } finally {
@@ -46,7 +58,7 @@ async function withOutput(
 async function writeFrom(
   start: number,
   output: FileSystemSyncAccessHandle,
-  source: Blob,
+  source: Source,
 ): Promise<void> {
   let at = start;
   for await (const chunk of chunksOf(source)) {
@@ -70,7 +82,7 @@ async function partOf(piece: Piece): Promise<BlobPart> {
 }
 
 const bytesWorker = {
-  write: (source: Blob, target: WalletPath): Promise<void> =>
+  write: (source: Source, target: WalletPath): Promise<void> =>
     withOutput(target, async output => {
       output.truncate(0);
       await writeFrom(0, output, source);

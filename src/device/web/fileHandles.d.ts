@@ -1,6 +1,6 @@
 /** The parts of the origin's private file system that TypeScript's DOM types lack. */
 interface FileSystemSyncAccessHandle {
-  write(bytes: ArrayBuffer, options: { at: number }): number;
+  write(bytes: Uint8Array, options: { at: number }): number;
   getSize(): number;
   truncate(size: number): void;
   flush(): void;

@@ -1,11 +1,35 @@
 import type { Area, WalletPath } from '../../types/device';
 
+const isAbsence = (error: unknown): boolean =>
+  error instanceof DOMException && error.name === 'NotFoundError';
+
+/** A handle stands for a path, so it stays good when its folder is removed and made again. */
+const folders = new Map<Area, FileSystemDirectoryHandle>();
+
 export async function folderOf(
   area: Area,
   options?: FileSystemGetDirectoryOptions,
 ): Promise<FileSystemDirectoryHandle> {
   const root = await navigator.storage.getDirectory();
-  return root.getDirectoryHandle(area, options);
+  const folder = await root.getDirectoryHandle(area, options);
+  folders.set(area, folder);
+  return folder;
+}
+
+/** Spares two trips to the browser's process for each file. With `create`, a folder that has gone is made again. */
+export async function inFolder<T>(
+  area: Area,
+  work: (folder: FileSystemDirectoryHandle) => Promise<T>,
+  options?: FileSystemGetDirectoryOptions,
+): Promise<T> {
+  try {
+    return await work(folders.get(area) ?? (await folderOf(area, options)));
+  } catch (error) {
+    if (options?.create && isAbsence(error)) {
+      return work(await folderOf(area, options));
+    }
+    throw error;
+  }
 }
 
 export function splitPath(path: WalletPath): { area: Area; name: string } {
@@ -18,7 +42,7 @@ export async function handleOf(
   options?: FileSystemGetFileOptions,
 ): Promise<FileSystemFileHandle> {
   const { area, name } = splitPath(path);
-  return (await folderOf(area, options)).getFileHandle(name, options);
+  return inFolder(area, folder => folder.getFileHandle(name, options), options);
 }
 
 /** A reference to the bytes on disk; nothing is read yet. */
@@ -39,7 +63,7 @@ export async function unlessAbsent<T>(work: Promise<T>): Promise<T | null> {
   try {
     return await work;
   } catch (error) {
-    if (error instanceof DOMException && error.name === 'NotFoundError') {
+    if (isAbsence(error)) {
       return null;
     }
     throw error;

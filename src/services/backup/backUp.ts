@@ -8,7 +8,7 @@ import { storedPath } from '../../rules/fileNames';
 import type { FileStore, WalletPath } from '../../types/device';
 import { WalletError } from '../../types/errors';
 import type { WalletDocument } from '../../types/records';
-import { inBatches } from '../../utils/batches';
+import { forEachOverlapping } from '../../utils/batches';
 import { timestampOf, type ServiceContext } from '../context';
 import { requireSpace } from './space';
 import { stopIfCancelled, type Watch } from './watch';
@@ -30,10 +30,13 @@ async function filesHeld(
   watch: Watch,
 ): Promise<HeldFile[]> {
   const sizes = new Map<WalletPath, number | null>();
-  await inBatches([...new Set(documents.map(storedPath))], async path => {
-    stopIfCancelled(watch);
-    sizes.set(path, await files.size(path));
-  });
+  await forEachOverlapping(
+    [...new Set(documents.map(storedPath))],
+    async path => {
+      stopIfCancelled(watch);
+      sizes.set(path, await files.size(path));
+    },
+  );
   return documents.flatMap(document => {
     const size = sizes.get(storedPath(document));
     return size ? [{ document, size }] : [];

@@ -1,7 +1,6 @@
 import {
   MANIFEST_NAME,
   MAX_ENTRIES,
-  type ListedFile,
   type Manifest,
 } from '../../rules/backup/format';
 import { decodeManifest } from '../../rules/backup/manifest';
@@ -66,60 +65,63 @@ export async function readManifest(archive: PickedArchive, watch: Watch) {
   return { manifest, filesStart };
 }
 
-/** Walks the headers to the end. Entries that the manifest does not list, such as folders, are passed over. */
-async function walk(
-  archive: PickedArchive,
-  start: number,
-  listed: ReadonlyMap<string, ListedFile>,
-  watch: Watch,
-): Promise<Map<string, ArchivedFile>> {
-  const found = new Map<string, ArchivedFile>();
-  for (let at = start, count = 0; count <= MAX_ENTRIES; count++) {
-    stopIfCancelled(watch);
-    requireLength(archive, at + END_BYTES);
-    const length = Math.min(BLOCK + LEADING_BYTES, archive.size - at);
-    const bytes = await archive.read(at, length);
-    if (bytes.subarray(0, END_BYTES).every(byte => byte === 0)) {
-      return found;
+/** By hash, the types that the documents give their files. */
+function claimedTypes({ records }: Manifest): Map<string, MimeType[]> {
+  const claims = new Map<string, MimeType[]>();
+  for (const { fileHash, mimeType } of records.documents) {
+    const types = claims.get(fileHash) ?? [];
+    if (!types.includes(mimeType)) {
+      claims.set(fileHash, [...types, mimeType]);
     }
-    const header = decodeHeader(bytes);
-    if (!header) {
-      throw new WalletError('archiveDamaged');
-    }
-    const file = header.isFile && listed.get(header.name);
-    if (file) {
-      const { sha256: fileHash, size } = file;
-      if (header.size !== size || found.has(fileHash)) {
-        throw new WalletError('archiveDamaged');
-      }
-      // As on import, only a PDF can have content that is not recognised.
-      const mimeType =
-        fileTypeOf(bytes.subarray(BLOCK, BLOCK + size), NO_CLAIMS) ??
-        'application/pdf';
-      found.set(fileHash, { fileHash, mimeType, size, start: at + BLOCK });
-      watch.onProgress?.(found.size / listed.size);
-    }
-    at += entryBytes(header.size);
   }
-  throw new WalletError('archiveTooLarge');
+  return claims;
 }
 
-/** Finds every listed file. Names only match entries to the manifest, and are never used as paths. */
+/**
+ * Walks the headers to the end, and hands on each listed file as it is found. Other entries, such as
+ * folders, are passed over. Names only match entries to the manifest, and are never used as paths.
+ */
 export async function locateFiles(
   archive: PickedArchive,
   { manifest, filesStart }: { manifest: Manifest; filesStart: number },
   watch: Watch,
+  onFound?: (file: ArchivedFile) => Promise<void>,
 ): Promise<ArchivedFile[]> {
   const listed = new Map(manifest.files.map(file => [file.fileName, file]));
-  const found = await walk(archive, filesStart, listed, watch);
-  if (
-    found.size !== listed.size ||
-    manifest.records.documents.some(
-      ({ fileHash, mimeType }) =>
-        (found.get(fileHash)?.mimeType ?? mimeType) !== mimeType,
-    )
-  ) {
-    throw new WalletError('archiveDamaged');
+  const claims = claimedTypes(manifest);
+  const found = new Map<string, ArchivedFile>();
+  for (let at = filesStart, count = 0; count <= MAX_ENTRIES; count++) {
+    stopIfCancelled(watch);
+    requireLength(archive, at + END_BYTES);
+    const length = Math.min(BLOCK + LEADING_BYTES, archive.size - at);
+    const bytes = await archive.read(at, length);
+    const header = decodeHeader(bytes);
+    if (!header) {
+      const ended = bytes.subarray(0, END_BYTES).every(byte => byte === 0);
+      if (!ended || found.size !== listed.size) {
+        throw new WalletError('archiveDamaged');
+      }
+      return [...found.values()];
+    }
+    const entry = header.isFile && listed.get(header.name);
+    if (entry) {
+      const { sha256: fileHash, size } = entry;
+      // As on import, only a PDF can have content that is not recognised.
+      const mimeType =
+        fileTypeOf(bytes.subarray(BLOCK, BLOCK + size), NO_CLAIMS) ??
+        'application/pdf';
+      if (
+        header.size !== size ||
+        found.has(fileHash) ||
+        claims.get(fileHash)?.some(claimed => claimed !== mimeType)
+      ) {
+        throw new WalletError('archiveDamaged');
+      }
+      const file = { fileHash, mimeType, size, start: at + BLOCK };
+      found.set(fileHash, file);
+      await onFound?.(file);
+    }
+    at += entryBytes(header.size);
   }
-  return [...found.values()];
+  throw new WalletError('archiveTooLarge');
 }

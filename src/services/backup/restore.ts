@@ -22,14 +22,6 @@ export type CheckedBackup = {
   discard(): Promise<void>;
 };
 
-/** The part of the progress that reading the headers stands for. */
-const HEADERS_SHARE = 0.1;
-
-const between = (watch: Watch, from: number, to: number): Watch => ({
-  ...watch,
-  onProgress: fraction => watch.onProgress?.(from + fraction * (to - from)),
-});
-
 /** Changes nothing in the wallet, and leaves nothing behind when it rejects. */
 export async function checkBackup(
   context: ServiceContext,
@@ -54,14 +46,11 @@ export async function checkBackup(
     await requireSpace(device.files, 0);
     const opening = await readManifest(archive, watch);
     const { manifest } = opening;
-    const archived = await locateFiles(
-      archive,
-      opening,
-      between(watch, 0, HEADERS_SHARE),
+    const used = new Map(
+      manifest.records.documents.map(row => [row.fileHash, row]),
     );
-    const used = new Set(manifest.records.documents.map(row => row.fileHash));
     const wanted = new Set(
-      archived.map(file => file.fileHash).filter(hash => used.has(hash)),
+      manifest.files.map(file => file.sha256).filter(hash => used.has(hash)),
     );
     const staging = createUnpacking(context, archive, wanted);
     discardStaged = staging.discard;
@@ -72,6 +61,17 @@ export async function checkBackup(
       isStored: document => stored.has(storedName(document)),
     });
 
+    const storedBefore = await storedNow();
+    const archived = await staging.unpack(
+      manifest.files.map(({ sha256, size }) => {
+        const user = used.get(sha256);
+        return { size, isStored: !!user && storedBefore.has(storedName(user)) };
+      }),
+      storedBefore,
+      onFound => locateFiles(archive, opening, watch, onFound),
+      watch,
+    );
+
     const add: CheckedBackup['add'] = async onProgress => {
       // The wallet may have changed since the preview, so files are looked for and the plan is made again.
       const stored = await storedNow();
@@ -81,7 +81,16 @@ export async function checkBackup(
           !staging.arrivals.has(file.fileHash) &&
           !stored.has(storedName(file)),
       );
-      await staging.unpack(gone, stored, {});
+      await staging.unpack(
+        gone.map(({ size }) => ({ size, isStored: false })),
+        stored,
+        async onFound => {
+          for (const file of gone) {
+            await onFound(file);
+          }
+        },
+        {},
+      );
       const arrivals = [...staging.arrivals.values()];
       return vault.commit(
         arrivals,
@@ -100,12 +109,10 @@ export async function checkBackup(
       );
     };
 
-    const stored = await storedNow();
-    await staging.unpack(archived, stored, between(watch, HEADERS_SHARE, 1));
     const wallet = await database.read(readContents);
     stopIfCancelled(watch);
     return {
-      preview: planRestore(manifest, wallet, survey(stored)).summary,
+      preview: planRestore(manifest, wallet, survey(storedBefore)).summary,
       add: onProgress => add(onProgress).finally(discard),
       discard,
     };

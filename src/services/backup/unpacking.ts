@@ -1,17 +1,19 @@
 import { storedName, storedPath } from '../../rules/fileNames';
 import type { PickedArchive, WalletPath } from '../../types/device';
 import { WalletError } from '../../types/errors';
-import { batchesOf, inBatches } from '../../utils/batches';
+import {
+  forEachOverlapping,
+  mostAtOnce,
+  overlapping,
+} from '../../utils/batches';
 import type { ServiceContext } from '../context';
 import type { Arrival } from '../vault';
 import type { ArchivedFile } from './readArchive';
 import { requireSpace } from './space';
 import { progressThrough, stopIfCancelled, type Watch } from './watch';
 
-const sizeOf = ({ size }: ArchivedFile): number => size;
-
-const bytesIn = (files: readonly ArchivedFile[]): number =>
-  files.reduce((sum, { size }) => sum + size, 0);
+/** A file that is still to be unpacked, and whether the wallet has one in its place. */
+type Expected = { size: number; isStored: boolean };
 
 /** Cuts files out of an archive into staging and checks them. Keeps those in `wanted` that the wallet lacks. */
 export function createUnpacking(
@@ -44,29 +46,31 @@ export function createUnpacking(
     /** By hash. */
     arrivals: arrivals as ReadonlyMap<string, Arrival>,
 
-    /** `stored` holds the names of the wallet's files. */
-    async unpack(
-      archived: readonly ArchivedFile[],
+    /** Unpacks the `expected` files while `find` hands them on. `stored` holds the names of the wallet's files. */
+    async unpack<T>(
+      expected: readonly Expected[],
       stored: ReadonlySet<string>,
+      find: (onFound: (file: ArchivedFile) => Promise<void>) => Promise<T>,
       watch: Watch,
-    ): Promise<void> {
-      const isStored = (file: ArchivedFile) => stored.has(storedName(file));
-      const passing = batchesOf(archived, sizeOf).reduce(
-        (most, batch) => Math.max(most, bytesIn(batch.filter(isStored))),
+    ): Promise<T> {
+      const staying = expected.reduce(
+        (sum, { size, isStored }) => (isStored ? sum : sum + size),
         0,
       );
-      const staying = bytesIn(archived.filter(file => !isStored(file)));
+      const passing = mostAtOnce(
+        expected.filter(file => file.isStored).map(file => file.size),
+      );
       await requireSpace(files, staying + passing);
 
-      const advance = progressThrough(archived, watch);
-      await inBatches(
-        archived,
-        async file => {
-          stopIfCancelled(watch);
-          await unpack(file, stored);
-          advance([file]);
-        },
-        sizeOf,
+      const advance = progressThrough(expected, watch);
+      return overlapping(start =>
+        find(file =>
+          start(async () => {
+            stopIfCancelled(watch);
+            await unpack(file, stored);
+            advance([file]);
+          }, file.size),
+        ),
       );
     },
 
@@ -75,7 +79,7 @@ export function createUnpacking(
       await files
         .list('staging')
         .then(names =>
-          inBatches(
+          forEachOverlapping(
             names.filter(name => name.startsWith(prefix)),
             name => files.remove(`staging/${name}`),
           ),
