@@ -41,6 +41,7 @@ export type StartJob = (
  */
 export async function overlapping<T>(
   feed: (start: StartJob) => Promise<T>,
+  maxBytes = BATCH_BYTES,
 ): Promise<T> {
   const failures: unknown[] = [];
   let jobs = 0;
@@ -52,7 +53,7 @@ export async function overlapping<T>(
     });
 
   const start: StartJob = async (job, bytes = 0) => {
-    while (jobs > 0 && (jobs === BATCH_ITEMS || held + bytes > BATCH_BYTES)) {
+    while (jobs > 0 && (jobs === BATCH_ITEMS || held + bytes > maxBytes)) {
       await oneEnded();
     }
     if (failures.length > 0) {

@@ -4,9 +4,12 @@ import { encodeManifest } from '../../rules/backup/manifest';
 import { encodeHeader, END_BYTES, paddingAfter } from '../../rules/backup/tar';
 import { storedPath } from '../../rules/fileNames';
 import type { FileStore, Piece, WalletPath } from '../../types/device';
-import { batchesOf } from '../../utils/batches';
+import { batchesOf, overlapping } from '../../utils/batches';
 import { gzipTo } from './gzip';
 import { progressThrough, stopIfCancelled, type Watch } from './watch';
+
+/** Hashes share their native threads with the copy, which is the slower and must not wait behind them all. */
+const HASHING_BYTES = 5 * 1024 * 1024;
 
 type Entry = { fileName: string; path: WalletPath; size: number };
 
@@ -80,7 +83,11 @@ export async function writeArchive(
         files
           .append(target, batch.flatMap(framing.entry))
           .catch(error => failures.push(error)),
-      ...batch.map(check),
+      overlapping(async start => {
+        for (const entry of batch) {
+          await start(() => check(entry), entry.size);
+        }
+      }, HASHING_BYTES),
     ]);
     // A file that cannot be read fails its copy too, and must not fail the backup.
     if (failures.length > 0 && unsound.size === 0) {
