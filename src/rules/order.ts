@@ -7,12 +7,12 @@ const collator = new Intl.Collator('en', {
 });
 
 /** "Drone 2" before "Drone 10", with letter case ignored. */
-export const compareNames = (a: string, b: string): number =>
+const compareNames = (a: string, b: string): number =>
   collator.compare(a, b);
 
 type Created = { id: string; createdAt: string };
 
-export function oldestFirst(a: Created, b: Created): number {
+function oldestFirst(a: Created, b: Created): number {
   return (
     compareCodeUnits(a.createdAt, b.createdAt) || compareCodeUnits(a.id, b.id)
   );

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { FILE_EXTENSIONS } from '../../constants';
 import type { FileFacts } from '../../types/records';
 
-export function describeSize(t: TFunction, bytes: number): string {
+function describeSize(t: TFunction, bytes: number): string {
   const kilobytes = Math.ceil(bytes / 1024);
   return kilobytes < 1024
     ? t('document.kilobytes', { size: kilobytes })

@@ -1,6 +1,6 @@
 <resources>
     <!-- From Android 12 the system draws the launcher icon on this colour. -->
-    <style name="LaunchTheme" parent="AppTheme">
+    <style name="LaunchTheme" parent="WalletTheme">
         <item name="android:windowSplashScreenBackground">@color/page</item>
     </style>
 </resources>
