@@ -77,7 +77,9 @@ async function driftFromFixture(page) {
 test.describe('in an open wallet', () => {
   test.beforeEach(({ page }) => openWallet(page));
 
-  test('8. Backup and restore round trip', async ({ page }) => {
+  test('acceptance check 8: backup and restore round trip', async ({
+    page,
+  }) => {
     const files = [makePdf({ pages: 2 }), makePng(), makePdf({ text: 'Old' })];
     await addDrone(page, 'Mavic');
     await addDrone(page, 'Anafi');
@@ -149,7 +151,7 @@ test.describe('in an open wallet', () => {
     await expect(lastBackup).toHaveText(date);
   });
 
-  test('9. Corrupt archive', async ({ page }) => {
+  test('acceptance check 9: corrupt archive', async ({ page }) => {
     await restoreBackup(page, FIXTURE);
     const before = await contentsOf(page);
     const whole = fs.readFileSync(buildBackup({ count: 3 }));

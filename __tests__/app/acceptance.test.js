@@ -25,10 +25,10 @@ import {
 } from '../support/storage';
 import { pdfFile } from '../support/wallet';
 
-describe.each(PLATFORMS)('acceptance on %s', platform => {
+describe.each(PLATFORMS)('on %s', platform => {
   beforeEach(() => freshPhone({ platform }));
 
-  test('1. Empty install', async () => {
+  test('acceptance check 1: empty install', async () => {
     await launchApp();
     expect(screen.getByText(/not a flight authorization/)).toBeOnTheScreen();
     expect(screen.getByText(/professional or legal checks/)).toBeOnTheScreen();
@@ -44,7 +44,7 @@ describe.each(PLATFORMS)('acceptance on %s', platform => {
     expect(texts()).toContain('Add your first drone');
   });
 
-  test('2. Insurance needs a drone', async () => {
+  test('acceptance check 2: insurance needs a drone', async () => {
     await launchWith();
     await tap('Documents');
     await startImport(pdfFile());
@@ -53,7 +53,7 @@ describe.each(PLATFORMS)('acceptance on %s', platform => {
     expect(rowsOf('DOCUMENTS')).toEqual([]);
   });
 
-  test('3. Undated document', async () => {
+  test('acceptance check 3: undated document', async () => {
     await launchWith(wallet => wallet.addDrone({ name: 'Quad' }));
     await tap('Quad');
     await startImport(
@@ -72,7 +72,7 @@ describe.each(PLATFORMS)('acceptance on %s', platform => {
     expect(textsIn('Quad')).toContain('Validity not confirmed');
   });
 
-  test('10. Missing file repair', async () => {
+  test('acceptance check 10: missing file repair', async () => {
     const policy = await launchWith(wallet =>
       wallet.addDocument({ expiryDate: inDays(100) }),
     );
@@ -89,7 +89,7 @@ describe.each(PLATFORMS)('acceptance on %s', platform => {
     expect(storedHashes()).toEqual([policy.fileHash]);
   });
 
-  test('12. Offline use', async () => {
+  test('acceptance check 12: offline use', async () => {
     const file = pdfFile('Cover', { pages: 3 });
     await launchApp();
     await tap('Continue', 'Add drone');

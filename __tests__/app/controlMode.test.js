@@ -62,7 +62,7 @@ const controlNames = () =>
 describe.each(PLATFORMS)('on %s', platform => {
   beforeEach(() => freshPhone({ platform }));
 
-  test('acceptance 4. Expired document in control mode', async () => {
+  test('acceptance check 4: expired document in control mode', async () => {
     await launchWith(seed);
     await tap('Control Mode');
     expect(textsIn('Old policy')).toEqual(

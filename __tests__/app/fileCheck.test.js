@@ -1,7 +1,10 @@
-import { launchWith, pageTitle, tap, texts } from '../support/app';
+import fs from 'fs';
+import { launchWith, pageTitle, pickFile, tap, texts } from '../support/app';
 import { inDays } from '../support/handset';
+import { stayAway } from '../support/inspection';
 import { faults } from '../support/phone/faults';
-import { loseFileOf } from '../support/storage';
+import { loseFileOf, storedFileOf } from '../support/storage';
+import { pdfFile } from '../support/wallet';
 
 const STATUS = /^(Valid|File missing)$/;
 
@@ -29,4 +32,22 @@ describe.each([
     expect(pageTitle()).toBe(repairTitle);
     expect(texts(STATUS)).toEqual(['File missing']);
   });
+});
+
+test('a stored file that was cut short reads File missing until it is picked again', async () => {
+  const document = await launchWith(wallet =>
+    wallet.addDocument({ title: 'Policy', expiryDate: inDays(100) }),
+  );
+  fs.truncateSync(storedFileOf(document), 10);
+  await tap('Documents', 'Policy');
+  await stayAway(5);
+  expect([pageTitle(), texts(STATUS)]).toEqual([
+    'Repair document',
+    ['File missing'],
+  ]);
+
+  await pickFile(pdfFile('Policy'));
+  await stayAway(5);
+  expect([pageTitle(), texts(STATUS)]).toEqual(['Document', ['Valid']]);
+  expect(fs.statSync(storedFileOf(document)).size).toBe(document.fileSize);
 });

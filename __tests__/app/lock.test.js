@@ -49,7 +49,7 @@ const savedAsOn = () =>
 describe.each(PLATFORMS)('on %s', platform => {
   beforeEach(() => freshPhone({ platform }));
 
-  test('acceptance 11. App lock', async () => {
+  test('acceptance check 11: app lock', async () => {
     await launchWith();
     await tap('Settings');
     expect(appSwitcher.blank).toBe(false);

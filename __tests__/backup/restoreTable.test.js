@@ -276,6 +276,16 @@ test('documents unassigned since their drone was deleted: brings the drone back 
   });
 });
 
+test('the summary also says so when the drone comes back as a copy', async () => {
+  const { id, name } = seeded.quad;
+  await services.drones.update(id, { ...seeded.quad, name: 'Renamed' });
+  await services.documents.remove(seeded.policy.id);
+  await restoreHere();
+  const copy = wallet.records().drones.find(drone => drone.name === name);
+  await services.drones.remove(copy.id);
+  expect((await restoreHere()).leftUnassigned).toBe(1);
+});
+
 test.each([
   { idText: 'OP-99999', expiryDate: null },
   { idText: 'OP-12345', expiryDate: inDays(9) },

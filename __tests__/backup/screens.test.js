@@ -45,10 +45,10 @@ const launchAfter = change =>
 
 const removeCard = ({ documents }, { card }) => documents.remove(card.id);
 
-describe.each(PLATFORMS)('acceptance on %s', platform => {
+describe.each(PLATFORMS)('on %s', platform => {
   beforeEach(() => freshPhone({ platform }));
 
-  test('8. Backup and restore round trip', async () => {
+  test('acceptance check 8: backup and restore round trip', async () => {
     await launchWith(fillWallet);
     const original = backedUpState();
     await tap('Settings', 'Backup');
@@ -88,7 +88,7 @@ describe.each(PLATFORMS)('acceptance on %s', platform => {
     expect(leftovers()).toEqual([]);
   });
 
-  test('9. Corrupt archive', async () => {
+  test('acceptance check 9: corrupt archive', async () => {
     const bytes = await launchAfter(removeCard);
     const before = backedUpState();
     await chooseBackup(bytes.subarray(0, bytes.length / 2));

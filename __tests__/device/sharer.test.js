@@ -12,6 +12,11 @@ const type = 'application/pdf';
 const bytes = makePdf('first');
 const share = (name = 'scan.pdf') => sharer.share('documents/a', name, type);
 
+const copies = () =>
+  [...fs.readdirSync(absolutePath('outbox'), { recursive: true })]
+    .filter(name => name.includes('/'))
+    .sort();
+
 describe.each(PLATFORMS)('sharer on %s', platform => {
   beforeEach(async () => {
     freshPhone({ platform });
@@ -24,15 +29,18 @@ describe.each(PLATFORMS)('sharer on %s', platform => {
     async name => {
       await share(name);
       expect(shareSheet.received).toEqual([{ name, type, bytes }]);
-      expect(await files.list('outbox')).toEqual([name]);
+      expect(copies()).toEqual([`a/${name}`]);
     },
   );
 
-  test('a second file with the same name is not mistaken for the first', async () => {
+  test('a second file with the same name leaves the first one for its reader', async () => {
     await share();
-    fs.writeFileSync(absolutePath('documents/a'), makePdf('second'));
-    await share();
+    fs.writeFileSync(absolutePath('documents/b'), makePdf('second'));
+    await sharer.share('documents/b', 'scan.pdf', type);
     expect(shareSheet.received[1].bytes).toEqual(makePdf('second'));
+    expect(
+      copies().map(copy => fs.readFileSync(absolutePath(`outbox/${copy}`))),
+    ).toEqual([bytes, makePdf('second')]);
   });
 
   test('works after the system emptied the cache', async () => {
@@ -52,6 +60,6 @@ describe.each(PLATFORMS)('sharer on %s', platform => {
     disk.free = 10;
     await expect(share()).rejects.toThrow();
     expect(shareSheet.received).toEqual([]);
-    expect(await files.list('outbox')).toEqual([]);
+    expect(copies()).toEqual([]);
   });
 });

@@ -1,15 +1,18 @@
 import { saveDocuments } from '@react-native-documents/picker';
 import Share from 'react-native-share';
-import type { Sharer } from '../types/device';
+import type { Sharer, WalletPath } from '../types/device';
 import { unlessDismissed } from './phone/dialogs';
 import { absolutePath, copyOver, ensureFolder, fileUri } from './phone/disk';
 
+const nameIn = (path: WalletPath) => path.slice(path.indexOf('/') + 1);
+
 export const sharer: Sharer = {
   async share(path, name, mimeType) {
-    // The system may empty the cache while the app runs.
-    await ensureFolder(absolutePath('outbox'));
     // The copy stays until the next start: on Android the other app reads it after `open` resolves.
-    const copy = absolutePath(`outbox/${name}`);
+    // So each stored file has a folder, or a second `scan.pdf` would be read in place of the first.
+    const folder = absolutePath(`outbox/${nameIn(path)}`);
+    await ensureFolder(folder);
+    const copy = `${folder}/${name}`;
     await copyOver(absolutePath(path), copy);
     await Share.open({
       url: fileUri(copy),
@@ -23,7 +26,7 @@ export const sharer: Sharer = {
     const saved = await unlessDismissed(
       saveDocuments({
         sourceUris: [fileUri(absolutePath(path))],
-        fileName: path.slice(path.indexOf('/') + 1),
+        fileName: nameIn(path),
         mimeType,
       }),
     );

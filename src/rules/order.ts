@@ -7,8 +7,7 @@ const collator = new Intl.Collator('en', {
 });
 
 /** "Drone 2" before "Drone 10", with letter case ignored. */
-const compareNames = (a: string, b: string): number =>
-  collator.compare(a, b);
+const compareNames = (a: string, b: string): number => collator.compare(a, b);
 
 type Created = { id: string; createdAt: string };
 

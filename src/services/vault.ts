@@ -38,6 +38,8 @@ export function createVault({
   const inTurn = createSerialQueue();
   const presenceChanged = createSignal<ReadonlySet<string>>();
   let present: ReadonlySet<string> = new Set();
+  /** Files found to have the wrong size, which a folder listing cannot tell. They count as missing. */
+  const damaged = new Set<string>();
 
   function publish(names: ReadonlySet<string>): void {
     present = names;
@@ -140,6 +142,7 @@ export function createVault({
       await withdraw(placed).catch(report);
       throw error;
     }
+    arrivals.forEach(arrival => damaged.delete(storedName(arrival)));
     mark(arrivals, true);
     // The change is stored. Whatever this leaves is still noted, and goes at the next start.
     await sweepNoted().catch(report);
@@ -161,7 +164,9 @@ export function createVault({
     /** Checks every stored file with one folder listing. */
     checkAll: (): Promise<void> =>
       inTurn(async () => {
-        const names = await files.list('documents');
+        const listed = await files.list('documents');
+        const names =
+          damaged.size > 0 ? listed.filter(name => !damaged.has(name)) : listed;
         if (
           names.length !== present.size ||
           !names.every(name => present.has(name))
@@ -170,10 +175,16 @@ export function createVault({
         }
       }),
 
-    checkOne: (file: Content): Promise<void> =>
-      inTurn(async () =>
-        mark([file], (await files.size(storedPath(file))) !== null),
-      ),
+    checkOne: (file: Content & Pick<FileFacts, 'fileSize'>): Promise<void> =>
+      inTurn(async () => {
+        const size = await files.size(storedPath(file));
+        if (size !== null && size !== file.fileSize) {
+          damaged.add(storedName(file));
+        } else {
+          damaged.delete(storedName(file));
+        }
+        mark([file], size === file.fileSize);
+      }),
 
     /** Removes what a killed run left. Only at start, before anything is staged. */
     async sweep(): Promise<void> {

@@ -18,7 +18,7 @@ export interface SqlConnection {
  */
 export type Area = 'documents' | 'staging' | 'outbox';
 
-/** Relative, because the app's folder moves when iOS updates it. Areas have no subfolders. */
+/** Relative, because the app's folder moves when iOS updates it. */
 export type WalletPath = `${Area}/${string}`;
 
 /** An address that the image and PDF views can load, until it is released. */
@@ -42,7 +42,7 @@ export interface FileStore {
   append(path: WalletPath, pieces: readonly Piece[]): Promise<void>;
   /** Replaces `to`. */
   move(from: WalletPath, to: WalletPath): Promise<void>;
-  /** Succeeds when the file is absent. */
+  /** Takes any name that `list` gives. Succeeds when it is absent. */
   remove(path: WalletPath): Promise<void>;
   locate(path: WalletPath): Promise<FileAddress>;
   /** The bytes that can still be stored. */

@@ -2,6 +2,7 @@ import { expose } from 'comlink';
 import { createSHA256 } from 'hash-wasm';
 import { MAX_FILE_BYTES } from '../../constants';
 import type { Piece, WalletPath } from '../../types/device';
+import './holdOpeningHandles';
 import { fileAt, handleOf, readRange } from './opfs';
 
 const CHUNK_BYTES = 8 * 1024 * 1024;
@@ -36,18 +37,12 @@ async function hashInChunks(blob: Blob): Promise<string> {
   return hasher.digest('hex');
 }
 
-/** Chromium never answers `createSyncAccessHandle` if the file's handle is garbage-collected meanwhile. */
-const opening = new Set<FileSystemFileHandle>();
-
 async function withOutput(
   target: WalletPath,
   work: (output: FileSystemSyncAccessHandle) => Promise<void>,
 ): Promise<void> {
   const handle = await handleOf(target, { create: true });
-  opening.add(handle);
-  const output = await handle
-    .createSyncAccessHandle()
-    .finally(() => opening.delete(handle));
+  const output = await handle.createSyncAccessHandle();
   try {
     await work(output);
   } finally {

@@ -5,6 +5,7 @@ import initSqlite, {
 } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 import type { SqlValue } from '../../types/device';
+import './holdOpeningHandles';
 
 /** After a reload, the browser takes a moment to stop the last worker and free its file handles. */
 const HANDLE_ATTEMPTS = 200;

@@ -126,7 +126,9 @@ export function planRestore(
   };
 
   const returning = new Set<string | null>(
-    withFate(drones, 'added').map(({ id }) => id),
+    drones
+      .filter(({ fate }) => fate !== 'skipped')
+      .map(({ record }) => record.id),
   );
   const unassigned = new Set(
     wallet.documents.filter(({ droneId }) => !droneId).map(({ id }) => id),
@@ -160,8 +162,8 @@ export function planRestore(
       withoutFile: additions.documents.filter(
         document => !wanted.has(document.fileHash) && !isStored(document),
       ).length,
-      leftUnassigned: backup.documents.filter(
-        ({ id, droneId }) => unassigned.has(id) && returning.has(droneId),
+      leftUnassigned: documents.filter(
+        ({ id, record }) => unassigned.has(id) && returning.has(record.droneId),
       ).length,
       changesWallet:
         lacking.size > 0 ||

@@ -9,7 +9,7 @@ type Props = { document: WalletDocument; failureText: string };
 
 /** Draws a document's stored file. */
 export default function StoredFileView({
-  document: { fileHash, mimeType, title },
+  document: { fileHash, fileSize, mimeType, title },
   failureText,
 }: Props) {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export default function StoredFileView({
   const [located, setLocated] = useState<{ fileHash: string; uri: string }>();
 
   useEffect(() => {
-    const file = { fileHash, mimeType };
+    const file = { fileHash, fileSize, mimeType };
     let wanted = true;
     const locating = documents.locate(file).then(
       address => {
@@ -33,7 +33,7 @@ export default function StoredFileView({
       wanted = false;
       locating.then(address => address?.release());
     };
-  }, [documents, fileHash, mimeType, report, vault]);
+  }, [documents, fileHash, fileSize, mimeType, report, vault]);
 
   return located?.fileHash === fileHash ? (
     <FilePreview
