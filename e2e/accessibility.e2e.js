@@ -69,6 +69,9 @@ async function openFarCard(page, title) {
     await page.mouse.wheel(0, 500);
     await settled(page);
     expect(await card(page, title).count()).toBe(1);
+    // Inside the loop, as the list may drop a row again that is still far out of sight.
+    await card(page, title).scrollIntoViewIfNeeded({ timeout: 2000 });
+    await expect(card(page, title)).toBeInViewport({ timeout: 2000 });
   }).toPass({ intervals: [0], timeout: 30_000 });
   await card(page, title).click();
 }
