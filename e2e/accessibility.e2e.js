@@ -15,7 +15,6 @@ const {
   loseStoredFiles,
   makePdf,
   makePng,
-  openDocument,
   openDrone,
   openWallet,
   pickFile,
@@ -25,6 +24,7 @@ const {
   shown,
   startImport,
   test,
+  retitleDocument,
 } = require('./support');
 const { auditScreen, findFaults, settled } = require('./support/audit');
 const { chooseBackup, createBackup } = require('./support/backups');
@@ -307,11 +307,7 @@ const TOURS = {
     await look(page, 'backup', 'The backup is not encrypted');
     await createBackup(page);
     await look(page, 'backup-saved', '1 file was skipped');
-    await openDocument(page, 'Hull insurance');
-    await button(page, 'Edit').click();
-    await fillIn(page, { Title: 'Hull cover' });
-    await button(page, 'Save').click();
-    await expect(button(page, 'Share file')).toBeVisible();
+    await retitleDocument(page, 'Hull insurance', 'Hull cover');
     await openDrone(page, 'Survey quad');
     await deleteDrone(page);
     await loseStoredFiles(page);

@@ -27,6 +27,7 @@ const {
   sheet,
   shown,
   test,
+  retitleDocument,
 } = require('./support');
 const {
   buildBackup,
@@ -64,11 +65,7 @@ async function contentsOf(page) {
 /** The fixture's wallet, with one change for each row of the restore table. */
 async function driftFromFixture(page) {
   await restoreBackup(page, FIXTURE);
-  await openDocument(page, '执照');
-  await button(page, 'Edit').click();
-  await fillIn(page, { Title: 'Licence' });
-  await button(page, 'Save').click();
-  await expect(button(page, 'Share file')).toBeVisible();
+  await retitleDocument(page, '执照', 'Licence');
   await openDrone(page, 'Quad');
   await deleteDrone(page);
   await loseStoredFiles(page);

@@ -142,6 +142,15 @@ async function deleteDrone(page) {
   await expect(tab(page, 'Home')).toBeVisible();
 }
 
+/** Ends in the viewer. */
+async function retitleDocument(page, title, newTitle) {
+  await openDocument(page, title);
+  await button(page, 'Edit').click();
+  await fillIn(page, { Title: newTitle });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Share file')).toBeVisible();
+}
+
 module.exports = {
   FAR_AHEAD,
   LONG_AGO,
@@ -158,6 +167,7 @@ module.exports = {
   openDrone,
   openWallet,
   pickFile,
+  retitleDocument,
   startImport,
   tab,
 };

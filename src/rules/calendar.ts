@@ -5,7 +5,7 @@ import type { CalendarDate, Timestamp } from '../types/records';
 dayjs.extend(utc);
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Four-digit years only, so that dates compare correctly as text. */
 export function isCalendarDate(text: string): boolean {

@@ -1,4 +1,4 @@
-import type { Drone, WalletDocument } from '../types/records';
+import type { ChecklistItem, Drone, WalletDocument } from '../types/records';
 import { compareCodeUnits } from '../utils/sortedRows';
 
 const collator = new Intl.Collator('en', {
@@ -30,4 +30,8 @@ export function byExpiry(a: WalletDocument, b: WalletDocument): number {
     (a.expiryDate !== null && a.expiryDate < b.expiryDate)
     ? -1
     : 1;
+}
+
+export function byPosition(a: ChecklistItem, b: ChecklistItem): number {
+  return a.position - b.position || compareCodeUnits(a.id, b.id);
 }

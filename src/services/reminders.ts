@@ -1,3 +1,4 @@
+import { DAY_MS } from '../rules/calendar';
 import type { Unsubscribe } from '../types/device';
 import type { WalletChange } from '../types/records';
 import type { ReminderState } from '../types/reminders';
@@ -12,7 +13,6 @@ import type { Today } from './today';
 const AFTER_START_MS = 500;
 /** Lets the system show a reminder before its place goes to the next. */
 const AFTER_FIRING_MS = 60_000;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const savesDatedDocument = ({ documents }: WalletChange) =>
   [...(documents?.values() ?? [])].some(document => document?.expiryDate);

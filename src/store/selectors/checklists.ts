@@ -4,6 +4,7 @@ import type {
   ChecklistRun,
   ChecklistTemplate,
 } from '../../types/records';
+import { groupBy } from '../../utils/groupBy';
 import type { WalletState } from '../store';
 import { memoized } from './memoized';
 
@@ -19,15 +20,8 @@ export const selectTemplate = (
 
 const selectItemsByTemplate = memoized(
   [(state: WalletState) => state.records.items],
-  items => {
-    const groups = new Map<string | undefined, ChecklistItem[]>();
-    items.forEach(item => {
-      const group = groups.get(item.templateId) ?? [];
-      group.push(item);
-      groups.set(item.templateId, group);
-    });
-    return groups;
-  },
+  items =>
+    groupBy<ChecklistItem, string | undefined>(items, item => item.templateId),
 );
 
 const NONE: readonly ChecklistItem[] = [];

@@ -2,6 +2,7 @@ import { storedName } from '../../rules/fileNames';
 import { needsDrone } from '../../rules/linking';
 import { statusDay, statusOf, tallyOf } from '../../rules/status';
 import type { RatedDocument } from '../../types/records';
+import { groupBy } from '../../utils/groupBy';
 import type { WalletState } from '../store';
 import { memoized } from './memoized';
 
@@ -40,18 +41,9 @@ export const selectRatedDocument = (
 export const selectTally = memoized([selectRated], tallyOf);
 
 /** Unassigned documents are under null. */
-export const selectRatedByDrone = memoized([selectRated], rated => {
-  const groups = new Map<string | null, RatedDocument[]>();
-  rated.forEach(entry => {
-    const group = groups.get(entry.document.droneId);
-    if (group) {
-      group.push(entry);
-    } else {
-      groups.set(entry.document.droneId, [entry]);
-    }
-  });
-  return groups;
-});
+export const selectRatedByDrone = memoized([selectRated], rated =>
+  groupBy(rated, ({ document }) => document.droneId),
+);
 
 const NONE: readonly RatedDocument[] = [];
 

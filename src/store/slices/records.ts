@@ -1,5 +1,5 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
-import { byExpiry, byName } from '../../rules/order';
+import { byExpiry, byName, byPosition } from '../../rules/order';
 import type {
   Collection,
   RecordOf,
@@ -21,7 +21,7 @@ const ORDERS: { [C in Collection]: Order<RecordOf[C]> } = {
   documents: byExpiry,
   operatorIds: byId,
   templates: byName,
-  items: (a, b) => a.position - b.position || byId(a, b),
+  items: byPosition,
   runs: (a, b) => compareCodeUnits(b.startedAt, a.startedAt) || byId(a, b),
   reminders: byId,
 };
