@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import { createHash } from 'crypto';
 import fs from 'fs';
 import path from 'path';
@@ -5,7 +6,7 @@ import process from 'process';
 import { chunksOf, disk, DISK_BYTES, writeChunks } from '../phone/disk';
 import { nativeCall, step } from '../phone/faults';
 import { refuseNetwork } from '../phone/network';
-import { phone } from '../phone/phone';
+import { onProcessEnd, phone } from '../phone/phone';
 import { fileOfContentUri } from '../phone/userFiles';
 
 const isIos = () => phone.os === 'ios';
@@ -38,6 +39,17 @@ function existing(file, code = 'ENOENT') {
   return fs.existsSync(file) ? file : fail(code, `No such file '${file}'`);
 }
 
+function factsOf(file) {
+  const stats = fs.statSync(file);
+  return {
+    filename: path.basename(file),
+    path: file,
+    size: stats.size,
+    type: stats.isDirectory() ? 'directory' : 'file',
+    lastModified: Math.floor(stats.mtimeMs),
+  };
+}
+
 function refuseOverwriteOnIos(target) {
   if (isIos() && fs.existsSync(target)) {
     fail('EUNSPECIFIED', 'An item with the same name already exists');
@@ -68,18 +80,28 @@ function writeFromFile(file, source, append) {
 }
 
 function write(file, data, encoding, append) {
+  if (threads()) {
+    return threads().write(file, data, encoding, append ? 'a' : 'w');
+  }
   fs.mkdirSync(path.dirname(file), { recursive: true });
   if (encoding === 'uri') {
-    return (
-      threads()?.copy(data, file, append) ?? writeFromFile(file, data, append)
-    );
+    return writeFromFile(file, data, append);
   }
   const bytes = Buffer.from(data, encoding);
   disk.bytesThroughJs += bytes.length;
-  return inTurn(
-    () => (writeChunks(file, [bytes], { append }) ? bytes.length : noSpace()),
-    { pooled: true },
-  )();
+  return writeChunks(file, [bytes], { append }) ? bytes.length : noSpace();
+}
+
+const beingAppended = new Set();
+onProcessEnd(() => beingAppended.clear());
+
+/** Android's pool would run two appends to one file in any order, or mix their bytes. */
+async function aloneOnAndroid(file, append) {
+  if (beingAppended.has(file) && !isIos()) {
+    throw new Error('Two appends to one file at once');
+  }
+  beingAppended.add(file);
+  return append().finally(() => beingAppended.delete(file));
 }
 
 const fileSystem = {
@@ -113,16 +135,18 @@ const fileSystem = {
   stat: file =>
     step(
       `stat ${file}`,
-      inTurn(() => {
-        const stats = fs.statSync(existing(plain(file), null));
-        return {
-          filename: path.basename(file),
-          path: plain(file),
-          size: stats.size,
-          type: stats.isDirectory() ? 'directory' : 'file',
-          lastModified: Math.floor(stats.mtimeMs),
-        };
-      }),
+      inTurn(() => factsOf(existing(plain(file), null))),
+    ),
+
+  // Unlike `stat`, it leaves sizes as the text that both platforms send.
+  lstat: folder =>
+    step(
+      `lstat ${folder}`,
+      inTurn(() =>
+        [...fs.readdirSync(existing(plain(folder), 'EUNSPECIFIED'))]
+          .map(name => factsOf(`${plain(folder)}/${name}`))
+          .map(facts => ({ ...facts, size: String(facts.size) })),
+      ),
     ),
 
   unlink: file =>
@@ -212,7 +236,9 @@ const fileSystem = {
     step(`writeFile ${file}`, () => write(file, data, encoding, false)),
 
   appendFile: (file, data, encoding = 'utf8') =>
-    step(`appendFile ${file}`, () => write(file, data, encoding, true)),
+    aloneOnAndroid(file, () =>
+      step(`appendFile ${file}`, () => write(file, data, encoding, true)),
+    ),
 
   df: () =>
     step('df', () =>

@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import fs from 'fs';
 import path from 'path';
 import { onNewPhone, phone } from './phone';
