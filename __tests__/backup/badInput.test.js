@@ -14,7 +14,7 @@ import {
 import { disk } from '../support/phone/disk';
 import { faults } from '../support/phone/faults';
 import { phone, PLATFORMS } from '../support/phone/phone';
-import { makePdf } from '../support/sampleBytes';
+import { makePdf, sha256 } from '../support/sampleBytes';
 import { leftovers } from '../support/storage';
 
 const MEGABYTE = 1024 * 1024;
@@ -36,6 +36,11 @@ const flipped = at => {
   return copy;
 };
 const firstFile = ({ files }, folder) => path.join(folder, files[0].fileName);
+const manyDrones = ({ drones }) =>
+  Array.from({ length: 100 }, (_, index) => ({
+    ...drones[0],
+    id: NO_SUCH_ID.slice(0, -3) + String(100 + index),
+  }));
 const hugeManifest = () =>
   gzipSync(Buffer.alloc(64 * MEGABYTE + 1, ' '), { level: 1 });
 
@@ -114,6 +119,25 @@ const REFUSED = {
     'an id used twice': edited(({ records }) =>
       records.drones.push(records.drones[0]),
     ),
+    'an id used twice, far apart': edited(({ records }) =>
+      records.drones.push(...manyDrones(records), records.drones[0]),
+    ),
+    'a bad record after many good ones': edited(({ records }) => {
+      records.drones.push(...manyDrones(records));
+      records.drones.at(-1).name = '';
+    }),
+    'a record that is null': edited(({ records }) => records.runs.push(null)),
+    'a list of records that is absent': edited(({ records }) => {
+      delete records.runs;
+    }),
+    'a tick that is no id': withField('runs', 'checkedItemIds', ['props']),
+    'a tick in a list of its own': withField('runs', 'checkedItemIds', [
+      [NO_SUCH_ID],
+    ]),
+    'a tick made twice': withField('runs', 'checkedItemIds', [
+      NO_SUCH_ID,
+      NO_SUCH_ID,
+    ]),
     '30 February': withField('documents', 'expiryDate', '2099-02-30'),
     'an unreal instant': withField(
       'drones',
@@ -181,6 +205,20 @@ describe.each(PLATFORMS)('on %s', platform => {
     }
   });
 
+  test('a disk that fills midway is not blamed on the archive', async () => {
+    const large = Buffer.concat([makePdf(), Buffer.alloc(17 * MEGABYTE)]);
+    await wallet.addDocument({ file: { name: 'a', bytes: large } });
+    const archive = await backUp(wallet);
+    const onProgress = () => {
+      disk.free = Math.min(disk.free, MEGABYTE);
+    };
+    const error = await check(wallet, archive, { watch: { onProgress } }).catch(
+      refusal => refusal,
+    );
+    expect(error.message).toMatch(/not written in full|No space left/);
+    expect(leftovers()).toEqual([]);
+  });
+
   test('a cancelled check and a discarded preview leave nothing', async () => {
     const before = backedUpState();
     const controller = new AbortController();
@@ -204,6 +242,18 @@ describe.each(PLATFORMS)('on %s', platform => {
         fs.writeFileSync(path.join(folder, 'files/.DS_Store'), 'x');
         records.documents.forEach(document => {
           document.createdAt = document.createdAt.replace('.000', '');
+        });
+      }),
+    ],
+    [
+      'with a listed file that no document uses',
+      edited(({ files }, folder) => {
+        const spare = makePdf('spare');
+        fs.writeFileSync(path.join(folder, 'files/spare.pdf'), spare);
+        files.push({
+          fileName: 'files/spare.pdf',
+          sha256: sha256(spare),
+          size: spare.length,
         });
       }),
     ],

@@ -91,19 +91,24 @@ test('the archive code runs without TextDecoder and Buffer, as on Hermes', async
     // Loaded afresh, because the libraries look for these globals as they load.
     await jest.isolateModulesAsync(async () => {
       const reader = require('../../src/services/backup/readArchive');
-      const { gzipTo } = require('../../src/services/backup/gzip');
-      const { encodeManifest } = require('../../src/rules/backup/manifest');
+      const { gzip } = require('../../src/services/backup/gzip');
+      const {
+        encodeManifest,
+        validateRecords,
+      } = require('../../src/rules/backup/manifest');
       const {
         encodeHeader,
         decodeHeader,
       } = require('../../src/rules/backup/tar');
-      const opening = await reader.readManifest(archive, {});
-      const files = await reader.locateFiles(archive, opening, {});
-      await gzipTo(
-        async more => chunks.push(...more),
-        encodeManifest(opening.manifest),
+      const { outline, filesStart } = await reader.readOutline(archive, {});
+      const files = await reader.locateFiles(
+        archive,
+        outline.files,
+        filesStart,
         {},
       );
+      const manifest = await validateRecords(outline, async () => {});
+      chunks.push(...(await gzip(encodeManifest(manifest), {})));
       found = { files, header: decodeHeader(encodeHeader('a', 1, 0)) };
     });
   } finally {

@@ -47,6 +47,28 @@ describe.each(PLATFORMS)('files on %s', platform => {
     expect(await files.size('staging/absent')).toBeNull();
   });
 
+  test('the sizes of a folder come as numbers, by name', async () => {
+    put('documents/empty', '');
+    put('documents/five', '12345');
+    expect([...(await files.sizes('documents'))]).toEqual([
+      ['empty', 0],
+      ['five', 5],
+    ]);
+    fs.rmdirSync(absolutePath('outbox'));
+    expect((await files.sizes('outbox')).size).toBe(0);
+    faults.failAt(/^lstat/);
+    await expect(files.sizes('documents')).rejects.toThrow();
+  });
+
+  test('pieces are appended in order', async () => {
+    put('documents/a', 'file');
+    const file = { path: 'documents/a', size: 4 };
+    const bytes = text => new TextEncoder().encode(text);
+    await files.append('staging/b', [bytes('1'), file, bytes('2'), file]);
+    await files.append('staging/b', [bytes('3')]);
+    expect(contentOf('staging/b')).toBe('1file2file3');
+  });
+
   test('hashing brings no bytes into JavaScript', async () => {
     const bytes = Buffer.alloc(2_500_000, 'wallet');
     put('staging/a', bytes);

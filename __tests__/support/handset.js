@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import Scheduler from 'scheduler';
 import { emitAppState } from './phone/appState';
 import { createPhone, endProcess, phone } from './phone/phone';
 
@@ -54,5 +55,18 @@ export function toBackground() {
 
 export const toForeground = () => emitAppState('active');
 
-/** Waits for all native calls, which the fakes answer without timers. */
-export const idle = () => new Promise(setImmediate);
+let tasksScheduled = 0;
+const { unstable_scheduleCallback: schedule } = Scheduler;
+Scheduler.unstable_scheduleCallback = (...task) => {
+  tasksScheduled += 1;
+  return schedule(...task);
+};
+
+/** Waits for all native calls, which the fakes answer without timers, and for work that goes on in steps. */
+export async function idle() {
+  let before;
+  do {
+    before = tasksScheduled;
+    await new Promise(setImmediate);
+  } while (tasksScheduled !== before);
+}

@@ -68,6 +68,17 @@ export const LIBRARY_CHECKS: Checks = {
     return `${patches.length} patches`;
   },
 
+  // `files.append` sends its pieces together, and another queue could shuffle a backup.
+  'react-native-blob-util takes its calls in order on iOS'() {
+    const source = readText(
+      'node_modules/react-native-blob-util/ios/ReactNativeBlobUtil/ReactNativeBlobUtil.mm',
+    );
+    assert.match(
+      source,
+      /\) methodQueue \{[^}]*DISPATCH_QUEUE_SERIAL\);\s*return commonTaskQueue;/,
+    );
+  },
+
   'the only build setting is SENTRY_DSN, empty by default'() {
     const settings = readText('.env.example').match(/^[^#\n].*/gm);
     assert.deepEqual(settings, ['SENTRY_DSN=']);

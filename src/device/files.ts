@@ -1,6 +1,8 @@
-import { fromByteArray } from 'base64-js';
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import type { Area, FileStore } from '../types/device';
+import type { Area, FileStore, Piece } from '../types/device';
+import { allEnded } from '../utils/batches';
 import {
   absolutePath,
   ensureFolder,
@@ -16,6 +18,22 @@ const { fs } = BlobUtil;
 
 const AREAS: readonly Area[] = ['documents', 'staging', 'outbox'];
 
+const appendPiece = (file: string, piece: Piece) =>
+  'path' in piece
+    ? fs.appendFile(file, absolutePath(piece.path), 'uri')
+    : fs.appendFile(file, toBase64(piece), 'base64');
+
+async function appendInOrder(file: string, pieces: readonly Piece[]) {
+  // iOS has one serial queue for the library, which need not idle while JavaScript takes each answer.
+  if (Platform.OS === 'ios') {
+    await allEnded(pieces.map(piece => appendPiece(file, piece)));
+    return;
+  }
+  for (const piece of pieces) {
+    await appendPiece(file, piece);
+  }
+}
+
 export const files: FileStore = {
   async prepare() {
     // Leftovers go first, to free space. One that stays must not keep the wallet shut.
@@ -26,6 +44,15 @@ export const files: FileStore = {
   },
 
   list: area => namesIn(absolutePath(area)),
+
+  async sizes(area) {
+    const folder = absolutePath(area);
+    const found = (await fs.exists(folder)) ? await fs.lstat(folder) : [];
+    // Sizes come as text, and Android gives null for a file that went meanwhile.
+    return new Map(
+      found.filter(Boolean).map(file => [file.filename, Number(file.size)]),
+    );
+  },
 
   async size(path) {
     const file = absolutePath(path);
@@ -42,30 +69,30 @@ export const files: FileStore = {
 
   async append(path, pieces) {
     const file = absolutePath(path);
-    let expected = (await files.size(path)) ?? 0;
-    for (const piece of pieces) {
-      if ('path' in piece) {
-        await fs.appendFile(file, absolutePath(piece.path), 'uri');
-        expected += piece.size;
-      } else {
-        await fs.appendFile(file, fromByteArray(piece), 'base64');
-        expected += piece.length;
-      }
-    }
-    await expectSize(file, expected);
+    const before = (await files.size(path)) ?? 0;
+    await appendInOrder(file, pieces);
+    await expectSize(
+      file,
+      pieces.reduce(
+        (sum, piece) => sum + ('path' in piece ? piece.size : piece.length),
+        before,
+      ),
+    );
   },
 
   async move(from, to) {
     const source = absolutePath(from);
     const target = absolutePath(to);
-    // iOS will not overwrite, and `to` must not go unless something can take its place.
-    if (await fs.exists(target)) {
-      if (!(await fs.exists(source))) {
-        throw new Error('The file to move is absent');
+    try {
+      await fs.mv(source, target);
+    } catch (error) {
+      // iOS will not overwrite, and `to` must not go unless something can take its place.
+      if (!(await fs.exists(target)) || !(await fs.exists(source))) {
+        throw error;
       }
       await fs.unlink(target);
+      await fs.mv(source, target);
     }
-    await fs.mv(source, target);
   },
 
   remove: path => removeIfPresent(absolutePath(path)),

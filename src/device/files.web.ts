@@ -1,4 +1,5 @@
 import type { Area, FileStore } from '../types/device';
+import { forEachOverlapping } from '../utils/batches';
 import { askBytesWorker, explainFullDisk } from './web/bytes';
 import {
   fileAt,
@@ -22,6 +23,17 @@ export const files: FileStore = {
   async list(area) {
     const folder = await unlessAbsent(folderOf(area));
     return folder ? Array.fromAsync(folder.keys()) : [];
+  },
+
+  async sizes(area) {
+    const sizes = new Map<string, number>();
+    await forEachOverlapping(await files.list(area), async name => {
+      const size = await files.size(`${area}/${name}`);
+      if (size !== null) {
+        sizes.set(name, size);
+      }
+    });
+    return sizes;
   },
 
   async size(path) {

@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { OwnerCheck } from '../types/inspection';
 
 const CREDENTIAL_KEY = 'lockCredential';
@@ -33,7 +33,7 @@ async function enrol(): Promise<ArrayBuffer> {
   })) as PublicKeyCredential;
   localStorage.setItem(
     CREDENTIAL_KEY,
-    fromByteArray(new Uint8Array(credential.rawId)),
+    toBase64(new Uint8Array(credential.rawId)),
   );
   return (
     credential.response as AuthenticatorAttestationResponse
@@ -47,7 +47,7 @@ async function assert(id: string): Promise<ArrayBuffer> {
       allowCredentials: [
         {
           type: 'public-key',
-          id: new Uint8Array(toByteArray(id)),
+          id: fromBase64(id),
           transports: ['internal'],
         },
       ],

@@ -36,3 +36,8 @@ export function fileTypeOf(
     /^application\/(x-)?pdf\b/i.test(declaredType ?? '');
   return claimsPdf ? 'application/pdf' : null;
 }
+
+/** The type under which import stored these bytes. Only a PDF can have content that is not recognised. */
+export const typeOfContent = (leadingBytes: Uint8Array): MimeType =>
+  fileTypeOf(leadingBytes, { name: null, declaredType: null }) ??
+  'application/pdf';

@@ -33,6 +33,8 @@ export interface FileStore {
   prepare(): Promise<void>;
   /** Empty when the area's folder is absent. */
   list(area: Area): Promise<string[]>;
+  /** By name. Slower than `list`, and much faster than `size` for each file. */
+  sizes(area: Area): Promise<Map<string, number>>;
   /** Null when the file is absent. */
   size(path: WalletPath): Promise<number | null>;
   sha256(path: WalletPath): Promise<string>;
@@ -64,6 +66,7 @@ export interface PickedArchive extends Pick<PickedFile, 'dispose'> {
   size: number;
   /** Brings bytes into JavaScript, so it is for small ranges. */
   read(start: number, length: number): Promise<Uint8Array>;
+  /** A full disk may leave the copy short without an error. */
   copyRange(start: number, length: number, target: WalletPath): Promise<void>;
 }
 

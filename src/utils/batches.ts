@@ -96,3 +96,9 @@ export const forEachOverlapping = <T>(
       await start(() => work(item));
     }
   });
+
+/** As `Promise.all`, but it rejects only once all have ended, so cleaning up never races the work. */
+export async function allEnded<T extends readonly unknown[] | []>(work: T) {
+  await Promise.allSettled(work);
+  return Promise.all(work);
+}

@@ -45,7 +45,7 @@ export async function copyOver(source: string, target: string): Promise<void> {
   }
 }
 
-/** iOS ignores write errors and a missing source while it slices or appends. */
+/** iOS ignores write errors and a missing source while it appends. */
 export async function expectSize(path: string, size: number): Promise<void> {
   if ((await fs.stat(path)).size !== size) {
     throw new Error('The file was not written in full');

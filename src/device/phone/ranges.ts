@@ -1,7 +1,7 @@
-import { toByteArray } from 'base64-js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import BlobUtil from 'react-native-blob-util';
 import { newId } from '../ids';
-import { absolutePath, expectSize, removeIfPresent } from './disk';
+import { absolutePath, removeIfPresent } from './disk';
 
 const { fs } = BlobUtil;
 
@@ -11,18 +11,14 @@ const { fs } = BlobUtil;
  */
 const FIRST_BYTE = 0.5;
 
-const slice = (source: string, start: number, length: number, target: string) =>
-  fs.slice(source, target, start || FIRST_BYTE, start + length);
-
-/** Natively, from a plain path or a `content://` address. */
+/** Natively, from a plain path or a `content://` address. iOS ignores write errors here. */
 export async function copyRange(
   source: string,
   start: number,
   length: number,
   target: string,
 ): Promise<void> {
-  await slice(source, start, length, target);
-  await expectSize(target, length);
+  await fs.slice(source, target, start || FIRST_BYTE, start + length);
 }
 
 /** Counted, because each new id is a native call that blocks. */
@@ -41,9 +37,8 @@ export async function readRange(
   runId ??= newId();
   const range = absolutePath(`staging/${runId}-${++rangesRead}.range`);
   try {
-    await slice(source, start, length, range);
-    const bytes = toByteArray(await fs.readFile(range, 'base64'));
-    // iOS ignores write errors while it slices.
+    await copyRange(source, start, length, range);
+    const bytes = fromBase64(await fs.readFile(range, 'base64'));
     if (bytes.length !== length) {
       throw new Error('The range was cut short');
     }

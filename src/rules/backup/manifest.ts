@@ -1,3 +1,4 @@
+import type Joi from 'joi';
 import { MAX_CHECKLIST_ITEMS } from '../../constants';
 import { WalletError } from '../../types/errors';
 import { fromUtf8, toUtf8 } from '../../utils/utf8';
@@ -7,11 +8,15 @@ import {
   FORMAT_VERSION,
   MAX_ENTRIES,
   MAX_MANIFEST_BYTES,
+  type BackupRecords,
   type Manifest,
 } from './format';
-import { manifestSchema } from './manifestSchema';
+import { manifestSchemas, type Outline, type RowList } from './manifestSchema';
 
-/** Refuses to write what `decodeManifest` would refuse as too large. */
+/** joi takes a few milliseconds over this many without a JIT. */
+const ROWS_PER_STEP = 25;
+
+/** Refuses to write what `decodeOutline` would refuse as too large. */
 export function encodeManifest(manifest: Manifest): Uint8Array {
   if (countEntries(manifest) <= MAX_ENTRIES) {
     const bytes = toUtf8(JSON.stringify(manifest));
@@ -53,8 +58,16 @@ function parse(bytes: Uint8Array): Partial<Record<keyof Manifest, unknown>> {
   }
 }
 
-/** Gives only records that the forms could have saved, with every reference in place. */
-export function decodeManifest(bytes: Uint8Array): Manifest {
+function validated<T>(schema: Joi.AnySchema<T>, found: unknown): T {
+  const result = schema.validate(found);
+  if (result.error) {
+    throw new WalletError('archiveDamaged');
+  }
+  return result.value;
+}
+
+/** Validates what unpacking the files needs, which is all but the lists of records. */
+export function decodeOutline(bytes: Uint8Array): Outline {
   const found = parse(bytes);
   // Before anything else, since a newer format may have another shape.
   if (
@@ -66,9 +79,41 @@ export function decodeManifest(bytes: Uint8Array): Manifest {
   if (countEntries(found) > MAX_ENTRIES) {
     throw new WalletError('archiveTooLarge');
   }
-  const result = manifestSchema().validate(found);
-  if (result.error || !holdsTogether(result.value)) {
+  return validated(manifestSchemas().outline, found);
+}
+
+/** Gives only records that the forms could have saved, with every reference in place. */
+export async function validateRecords(
+  outline: Outline,
+  beforeEachStep: () => Promise<void>,
+): Promise<Manifest> {
+  async function rowsOf<List extends RowList>(list: List) {
+    const found: unknown[] = outline.records[list];
+    const rows: BackupRecords[List][number][] = [];
+    for (let at = 0; at < found.length; at += ROWS_PER_STEP) {
+      await beforeEachStep();
+      const some = found.slice(at, at + ROWS_PER_STEP);
+      rows.push(...validated(manifestSchemas().rows[list], some));
+    }
+    if (new Set(rows.map(({ id }) => id)).size !== rows.length) {
+      throw new WalletError('archiveDamaged');
+    }
+    return rows;
+  }
+
+  const manifest = {
+    ...outline,
+    records: {
+      operatorId: outline.records.operatorId,
+      drones: await rowsOf('drones'),
+      documents: await rowsOf('documents'),
+      templates: await rowsOf('templates'),
+      items: await rowsOf('items'),
+      runs: await rowsOf('runs'),
+    },
+  };
+  if (!holdsTogether(manifest)) {
     throw new WalletError('archiveDamaged');
   }
-  return result.value;
+  return manifest;
 }

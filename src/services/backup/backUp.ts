@@ -4,11 +4,10 @@ import { draftBackup, type HeldFile } from '../../rules/backup/draft';
 import { ARCHIVE_TYPE, archiveName } from '../../rules/backup/format';
 import { entryBytes } from '../../rules/backup/tar';
 import { dayIn } from '../../rules/calendar';
-import { storedPath } from '../../rules/fileNames';
-import type { FileStore, WalletPath } from '../../types/device';
+import { storedName, storedPath } from '../../rules/fileNames';
+import type { WalletPath } from '../../types/device';
 import { WalletError } from '../../types/errors';
 import type { WalletDocument } from '../../types/records';
-import { forEachOverlapping } from '../../utils/batches';
 import { timestampOf, type ServiceContext } from '../context';
 import { requireSpace } from './space';
 import { stopIfCancelled, type Watch } from './watch';
@@ -24,24 +23,14 @@ export type BackupWatch = Watch & {
   onSaving?(): void;
 };
 
-async function filesHeld(
-  files: FileStore,
+const filesHeld = (
   documents: readonly WalletDocument[],
-  watch: Watch,
-): Promise<HeldFile[]> {
-  const sizes = new Map<WalletPath, number | null>();
-  await forEachOverlapping(
-    [...new Set(documents.map(storedPath))],
-    async path => {
-      stopIfCancelled(watch);
-      sizes.set(path, await files.size(path));
-    },
-  );
-  return documents.flatMap(document => {
-    const size = sizes.get(storedPath(document));
+  sizes: ReadonlyMap<string, number>,
+): HeldFile[] =>
+  documents.flatMap(document => {
+    const size = sizes.get(storedName(document));
     return size ? [{ document, size }] : [];
   });
-}
 
 /** Builds the archive and offers it to the save dialog. Null when the user cancels the dialog. */
 export async function backUp(
@@ -71,7 +60,9 @@ export async function backUp(
   }
 
   try {
-    const built = await build(await filesHeld(files, wallet.documents, watch));
+    const built = await build(
+      filesHeld(wallet.documents, await files.sizes('documents')),
+    );
     stopIfCancelled(watch);
     watch.onSaving?.();
     const saved = await sharer.save(path, ARCHIVE_TYPE).catch(error => {

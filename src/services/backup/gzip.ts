@@ -2,34 +2,31 @@ import { MAX_MANIFEST_BYTES } from '../../rules/backup/format';
 import type { PickedArchive } from '../../types/device';
 import { WalletError } from '../../types/errors';
 import { loadPako } from './loadPako';
-import { stopIfCancelled, type Watch } from './watch';
+import { pause, stopIfCancelled, type Watch } from './watch';
 
-/** pako is slow without a JIT. A file call between steps lets the screen draw and Cancel act. */
+/** pako is slow without a JIT. Between steps the screen can draw and Cancel can act. */
 const STEP_BYTES = 64 * 1024;
 /** A gzip stream with nothing in it. Its last four bytes give the inflated length. */
 const MIN_GZIP_BYTES = 20;
 /** Deflate cannot shrink anything further. */
 const MAX_RATIO = 1032;
 
-export async function gzipTo(
-  write: (chunks: Uint8Array[]) => Promise<void>,
+export async function gzip(
   bytes: Uint8Array,
   watch: Watch,
-): Promise<void> {
+): Promise<Uint8Array[]> {
   const { Deflate } = await loadPako();
   const deflate = new Deflate({ gzip: true, level: 1 });
   const chunks: Uint8Array[] = [];
   deflate.onData = chunk => chunks.push(chunk);
   for (let at = 0; at < bytes.length; at += STEP_BYTES) {
-    stopIfCancelled(watch);
+    await pause(watch);
     const end = at + STEP_BYTES;
     if (!deflate.push(bytes.subarray(at, end), end >= bytes.length)) {
       throw new Error('The manifest could not be compressed');
     }
-    if (chunks.length > 0) {
-      await write(chunks.splice(0));
-    }
   }
+  return chunks;
 }
 
 /** Goes by the length that the stream declares, so an oversized manifest is refused without being inflated. */

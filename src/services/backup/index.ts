@@ -1,4 +1,5 @@
-import { manifestSchema } from '../../rules/backup/manifestSchema';
+import { manifestSchemas } from '../../rules/backup/manifestSchema';
+import { typeOfContent } from '../../rules/fileType';
 import type { PickedArchive } from '../../types/device';
 import { createSerialQueue } from '../../utils/serialQueue';
 import type { ServiceContext } from '../context';
@@ -17,7 +18,14 @@ export function createBackup(context: ServiceContext, vault: Vault) {
   return {
     /** Does the one-time work while the user reads the screen. Never rejects. */
     async warmUp(): Promise<void> {
-      await loadPako().then(manifestSchema).catch(context.report);
+      try {
+        await loadPako();
+        manifestSchemas();
+        // The library builds its table of signatures at the first call.
+        typeOfContent(new Uint8Array(1));
+      } catch (error) {
+        context.report(error);
+      }
     },
 
     create: (watch: BackupWatch = {}): Promise<BackupReport | null> =>

@@ -1,9 +1,9 @@
 import {
   MANIFEST_NAME,
   MAX_ENTRIES,
-  type Manifest,
+  type ListedFile,
 } from '../../rules/backup/format';
-import { decodeManifest } from '../../rules/backup/manifest';
+import { decodeOutline } from '../../rules/backup/manifest';
 import {
   BLOCK,
   decodeHeader,
@@ -11,11 +11,12 @@ import {
   entryBytes,
   resemblesHeader,
 } from '../../rules/backup/tar';
-import { fileTypeOf, LEADING_BYTES } from '../../rules/fileType';
+import { typeOfContent } from '../../rules/fileType';
 import type { PickedArchive } from '../../types/device';
 import { WalletError } from '../../types/errors';
 import type { MimeType } from '../../types/records';
 import { gunzipFrom } from './gzip';
+import { withHeadReader } from './headReader';
 import { stopIfCancelled, type Watch } from './watch';
 
 /** Where a listed file's bytes are. Its type is that of its content, whatever the records say. */
@@ -25,8 +26,6 @@ export type ArchivedFile = {
   start: number;
   size: number;
 };
-
-const NO_CLAIMS = { name: null, declaredType: null };
 
 function requireLength(archive: PickedArchive, length: number): void {
   if (archive.size < length) {
@@ -48,80 +47,60 @@ async function manifestSize(archive: PickedArchive): Promise<number> {
 }
 
 /** Reads the manifest, and refuses an archive that is too short for the files that it lists. */
-export async function readManifest(archive: PickedArchive, watch: Watch) {
+export async function readOutline(archive: PickedArchive, watch: Watch) {
   const size = await manifestSize(archive);
   const filesStart = entryBytes(size);
   requireLength(archive, filesStart + END_BYTES);
-  const manifest = decodeManifest(
-    await gunzipFrom(archive, BLOCK, size, watch),
-  );
+  const outline = decodeOutline(await gunzipFrom(archive, BLOCK, size, watch));
   requireLength(
     archive,
-    manifest.files.reduce(
+    outline.files.reduce(
       (length, file) => length + entryBytes(file.size),
       filesStart + END_BYTES,
     ),
   );
-  return { manifest, filesStart };
-}
-
-/** By hash, the types that the documents give their files. */
-function claimedTypes({ records }: Manifest): Map<string, MimeType[]> {
-  const claims = new Map<string, MimeType[]>();
-  for (const { fileHash, mimeType } of records.documents) {
-    const types = claims.get(fileHash) ?? [];
-    if (!types.includes(mimeType)) {
-      claims.set(fileHash, [...types, mimeType]);
-    }
-  }
-  return claims;
+  return { outline, filesStart };
 }
 
 /**
  * Walks the headers to the end, and hands on each listed file as it is found. Other entries, such as
  * folders, are passed over. Names only match entries to the manifest, and are never used as paths.
  */
-export async function locateFiles(
+export function locateFiles(
   archive: PickedArchive,
-  { manifest, filesStart }: { manifest: Manifest; filesStart: number },
+  files: readonly ListedFile[],
+  filesStart: number,
   watch: Watch,
   onFound?: (file: ArchivedFile) => Promise<void>,
 ): Promise<ArchivedFile[]> {
-  const listed = new Map(manifest.files.map(file => [file.fileName, file]));
-  const claims = claimedTypes(manifest);
+  const listed = new Map(files.map(file => [file.fileName, file]));
   const found = new Map<string, ArchivedFile>();
-  for (let at = filesStart, count = 0; count <= MAX_ENTRIES; count++) {
-    stopIfCancelled(watch);
-    requireLength(archive, at + END_BYTES);
-    const length = Math.min(BLOCK + LEADING_BYTES, archive.size - at);
-    const bytes = await archive.read(at, length);
-    const header = decodeHeader(bytes);
-    if (!header) {
-      const ended = bytes.subarray(0, END_BYTES).every(byte => byte === 0);
-      if (!ended || found.size !== listed.size) {
-        throw new WalletError('archiveDamaged');
+  return withHeadReader(archive, files, filesStart, async headAt => {
+    for (let at = filesStart, count = 0; count <= MAX_ENTRIES; count++) {
+      stopIfCancelled(watch);
+      requireLength(archive, at + END_BYTES);
+      const bytes = await headAt(at);
+      const header = decodeHeader(bytes);
+      if (!header) {
+        const ended = bytes.subarray(0, END_BYTES).every(byte => byte === 0);
+        if (!ended || found.size !== listed.size) {
+          throw new WalletError('archiveDamaged');
+        }
+        return [...found.values()];
       }
-      return [...found.values()];
-    }
-    const entry = header.isFile && listed.get(header.name);
-    if (entry) {
-      const { sha256: fileHash, size } = entry;
-      // As on import, only a PDF can have content that is not recognised.
-      const mimeType =
-        fileTypeOf(bytes.subarray(BLOCK, BLOCK + size), NO_CLAIMS) ??
-        'application/pdf';
-      if (
-        header.size !== size ||
-        found.has(fileHash) ||
-        claims.get(fileHash)?.some(claimed => claimed !== mimeType)
-      ) {
-        throw new WalletError('archiveDamaged');
+      const entry = header.isFile && listed.get(header.name);
+      if (entry) {
+        const { sha256: fileHash, size } = entry;
+        if (header.size !== size || found.has(fileHash)) {
+          throw new WalletError('archiveDamaged');
+        }
+        const mimeType = typeOfContent(bytes.subarray(BLOCK, BLOCK + size));
+        const file = { fileHash, mimeType, size, start: at + BLOCK };
+        found.set(fileHash, file);
+        await onFound?.(file);
       }
-      const file = { fileHash, mimeType, size, start: at + BLOCK };
-      found.set(fileHash, file);
-      await onFound?.(file);
+      at += entryBytes(header.size);
     }
-    at += entryBytes(header.size);
-  }
-  throw new WalletError('archiveTooLarge');
+    throw new WalletError('archiveTooLarge');
+  });
 }

@@ -1,18 +1,20 @@
 import { readContents } from '../../database';
+import { validateRecords } from '../../rules/backup/manifest';
 import {
   planRestore,
   type FileSurvey,
   type RestoreSummary,
 } from '../../rules/backup/restorePlan';
-import { storedName } from '../../rules/fileNames';
+import { hashInName, storedName } from '../../rules/fileNames';
 import type { PickedArchive } from '../../types/device';
 import { WalletError } from '../../types/errors';
+import type { WalletDocument } from '../../types/records';
 import type { ServiceContext } from '../context';
 import type { Vault } from '../vault';
-import { locateFiles, readManifest } from './readArchive';
+import { locateFiles, readOutline, type ArchivedFile } from './readArchive';
 import { requireSpace } from './space';
 import { createUnpacking } from './unpacking';
-import { stopIfCancelled, type Watch } from './watch';
+import { pause, sideBySide, stopIfCancelled, type Watch } from './watch';
 
 /** A backup that passed every check, with its files staged. End it with one call of `add` or `discard`. */
 export type CheckedBackup = {
@@ -21,6 +23,19 @@ export type CheckedBackup = {
   add(onProgress?: Watch['onProgress']): Promise<RestoreSummary>;
   discard(): Promise<void>;
 };
+
+/** The hashes of the archived files that documents use. Refuses a document whose file has another type. */
+function filesInUse(
+  documents: readonly WalletDocument[],
+  archived: readonly ArchivedFile[],
+): Set<string> {
+  const types = new Map(archived.map(file => [file.fileHash, file.mimeType]));
+  const users = documents.filter(({ fileHash }) => types.has(fileHash));
+  if (users.some(user => user.mimeType !== types.get(user.fileHash))) {
+    throw new WalletError('archiveDamaged');
+  }
+  return new Set(users.map(user => user.fileHash));
+}
 
 /** Changes nothing in the wallet, and leaves nothing behind when it rejects. */
 export async function checkBackup(
@@ -44,33 +59,36 @@ export async function checkBackup(
     }
     // On a phone, even reading a header writes a small file.
     await requireSpace(device.files, 0);
-    const opening = await readManifest(archive, watch);
-    const { manifest } = opening;
-    const used = new Map(
-      manifest.records.documents.map(row => [row.fileHash, row]),
-    );
-    const wanted = new Set(
-      manifest.files.map(file => file.sha256).filter(hash => used.has(hash)),
-    );
-    const staging = createUnpacking(context, archive, wanted);
+    const { outline, filesStart } = await readOutline(archive, watch);
+    const staging = createUnpacking(context, archive);
     discardStaged = staging.discard;
 
+    const storedBefore = await storedNow();
+    const storedHashes = new Set([...storedBefore].map(hashInName));
+    const [archived, manifest] = await sideBySide(
+      watch,
+      shared =>
+        staging.unpack(
+          outline.files.map(({ sha256, size }) => ({
+            size,
+            isStored: storedHashes.has(sha256),
+          })),
+          storedBefore,
+          onFound =>
+            locateFiles(archive, outline.files, filesStart, shared, onFound),
+          shared,
+        ),
+      shared => validateRecords(outline, () => pause(shared)),
+    );
+    const wanted = filesInUse(manifest.records.documents, archived);
+
+    const arriving = () =>
+      [...staging.arrivals.values()].filter(file => wanted.has(file.fileHash));
     const survey = (stored: ReadonlySet<string>): FileSurvey => ({
       wanted,
-      lacking: new Set(staging.arrivals.keys()),
+      lacking: new Set(arriving().map(file => file.fileHash)),
       isStored: document => stored.has(storedName(document)),
     });
-
-    const storedBefore = await storedNow();
-    const archived = await staging.unpack(
-      manifest.files.map(({ sha256, size }) => {
-        const user = used.get(sha256);
-        return { size, isStored: !!user && storedBefore.has(storedName(user)) };
-      }),
-      storedBefore,
-      onFound => locateFiles(archive, opening, watch, onFound),
-      watch,
-    );
 
     const add: CheckedBackup['add'] = async onProgress => {
       // The wallet may have changed since the preview, so files are looked for and the plan is made again.
@@ -91,7 +109,7 @@ export async function checkBackup(
         },
         {},
       );
-      const arrivals = [...staging.arrivals.values()];
+      const arrivals = arriving();
       return vault.commit(
         arrivals,
         async tx => {

@@ -15,11 +15,10 @@ import { progressThrough, stopIfCancelled, type Watch } from './watch';
 /** A file that is still to be unpacked, and whether the wallet has one in its place. */
 type Expected = { size: number; isStored: boolean };
 
-/** Cuts files out of an archive into staging and checks them. Keeps those in `wanted` that the wallet lacks. */
+/** Cuts files out of an archive into staging and checks them. Keeps those that the wallet lacks. */
 export function createUnpacking(
   { device: { files, newId }, report }: ServiceContext,
   archive: PickedArchive,
-  wanted: ReadonlySet<string>,
 ) {
   const prefix = `${newId()}-`;
   const arrivals = new Map<string, Arrival>();
@@ -29,13 +28,15 @@ export function createUnpacking(
     const path: WalletPath = `staging/${prefix}${fileHash}`;
     await archive.copyRange(file.start, file.size, path);
     if ((await files.sha256(path)) !== fileHash) {
-      throw new WalletError('archiveDamaged');
+      throw (await files.size(path)) === file.size
+        ? new WalletError('archiveDamaged')
+        : new Error('The file was not written in full');
     }
     const reusable =
       stored.has(storedName(file)) &&
       (await files.sha256(storedPath(file))) === fileHash;
     // Dropped at once, so that getting one document back needs no room for the whole backup.
-    if (reusable || !wanted.has(fileHash)) {
+    if (reusable) {
       await files.remove(path);
     } else {
       arrivals.set(fileHash, { path, fileHash, mimeType });
