@@ -5,6 +5,7 @@ const {
   card,
   describeDocument,
   download,
+  emptyStoredFile,
   expect,
   expectPdfPage,
   filesIn,
@@ -178,4 +179,22 @@ test('a full disk refuses the import and leaves the wallet as it was', async ({
   expect(await filesIn(page, 'documents')).toEqual(before);
   await openDocument(page, 'Kept');
   await expectPdfPage(page, 1, 1);
+});
+
+test('a file that lost its bytes reads File missing after a start', async ({
+  page,
+}) => {
+  const [emptied, whole] = ['Policy', 'Licence'].map(title => ({
+    title,
+    file: makePdf({ text: title }),
+    expiry: FAR_AHEAD,
+  }));
+  await importDocument(page, emptied);
+  await importDocument(page, whole);
+  await emptyStoredFile(page, `${sha256(emptied.file.buffer)}.pdf`);
+
+  await page.reload();
+  await goToTab(page, 'Documents');
+  await expect(card(page, 'Policy')).toContainText('File missing');
+  await expect(card(page, 'Licence')).toContainText('Valid');
 });

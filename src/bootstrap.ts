@@ -1,5 +1,6 @@
 import { connect, readContents } from './database';
 import { createServices, type Services } from './services';
+import { checkSizesSoon } from './services/sizeCheck';
 import { changeCommitted } from './store/slices/records';
 import { observed } from './store/slices/surroundings';
 import { createWalletStore, type WalletStore } from './store/store';
@@ -14,10 +15,8 @@ export async function openWallet(
 ): Promise<Wallet> {
   const database = await connect(await device.openDatabase());
   const contents = await database.read(from => readContents(from, 'shown'));
-  const services = createServices(
-    { device, database, report },
-    contents.settings,
-  );
+  const context = { device, database, report };
+  const services = createServices(context, contents.settings);
   const { vault, today, disclaimer, lock, reminders } = services;
 
   // Neither is needed to read the wallet, so a full disk does not keep it shut.
@@ -51,6 +50,7 @@ export async function openWallet(
     today.follow(),
     lock.follow(),
     reminders.follow(),
+    checkSizesSoon(context, vault, contents.documents),
     device.lifecycle.onChange(
       presence => presence === 'active' && vault.checkAll().catch(report),
     ),

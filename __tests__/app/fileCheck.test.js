@@ -1,8 +1,18 @@
 import fs from 'fs';
-import { launchWith, pageTitle, pickFile, tap, texts } from '../support/app';
-import { inDays } from '../support/handset';
+import {
+  launchApp,
+  launchWith,
+  pageTitle,
+  pickFile,
+  tap,
+  texts,
+  textsIn,
+  wait,
+} from '../support/app';
+import { freshPhone, inDays } from '../support/handset';
 import { stayAway } from '../support/inspection';
 import { faults } from '../support/phone/faults';
+import { PLATFORMS } from '../support/phone/phone';
 import { loseFileOf, storedFileOf } from '../support/storage';
 import { pdfFile } from '../support/wallet';
 
@@ -51,3 +61,24 @@ test('a stored file that was cut short reads File missing until it is picked aga
   expect([pageTitle(), texts(STATUS)]).toEqual(['Document', ['Valid']]);
   expect(fs.statSync(storedFileOf(document)).size).toBe(document.fileSize);
 });
+
+test.each(PLATFORMS)(
+  'on %s, a file that lost its bytes reads File missing after a start without being opened',
+  async platform => {
+    freshPhone({ platform });
+    const emptied = await launchWith(async wallet => {
+      await wallet.addDocument({ title: 'Licence', expiryDate: inDays(100) });
+      return wallet.addDocument({ title: 'Policy', expiryDate: inDays(100) });
+    });
+    fs.truncateSync(storedFileOf(emptied), 0);
+    await launchApp();
+    await wait(1000);
+    await tap('Documents');
+    expect(textsIn('Policy')).toContain('File missing');
+    expect(textsIn('Licence')).toContain('Valid');
+
+    await tap('Home', 'Control Mode');
+    expect(texts(STATUS).sort()).toEqual(['File missing', 'Valid']);
+    expect(fs.existsSync(storedFileOf(emptied))).toBe(true);
+  },
+);

@@ -16,6 +16,16 @@ async function loseStoredFiles(page) {
   }, await filesIn(page, 'documents'));
 }
 
+/** Leaves a stored file without its bytes, as a loss of power can. */
+function emptyStoredFile(page, name) {
+  return page.evaluate(async fileName => {
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle('documents');
+    const handle = await folder.getFileHandle(fileName);
+    await (await handle.createWritable()).close();
+  }, name);
+}
+
 /** Leaves the app `spareBytes` of disk beyond what it uses now. Gives a function that lifts the limit. */
 async function limitDisk(page, spareBytes) {
   const session = await page.context().newCDPSession(page);
@@ -60,6 +70,7 @@ async function breakDatabaseWrites(page, allowed = 0) {
 
 module.exports = {
   breakDatabaseWrites,
+  emptyStoredFile,
   filesIn,
   limitDisk,
   loseStoredFiles,

@@ -1,0 +1,28 @@
+import { storedName } from '../rules/fileNames';
+import type { Unsubscribe } from '../types/device';
+import type { WalletDocument } from '../types/records';
+import type { ServiceContext } from './context';
+import type { Vault } from './vault';
+
+/** Sizes cost far more than the listing that a start waits for, so Home is drawn first. */
+const AFTER_START_MS = 1000;
+
+/** Finds the stored files that are cut short, as a loss of power just after saving can leave them. */
+export function checkSizesSoon(
+  { device: { files }, report }: ServiceContext,
+  vault: Vault,
+  documents: readonly WalletDocument[],
+): Unsubscribe {
+  async function check(): Promise<void> {
+    const sizes = await files.sizes('documents');
+    for (const document of documents) {
+      const size = sizes.get(storedName(document));
+      // The vault looks again, since the file may have been repaired meanwhile.
+      if (size !== undefined && size !== document.fileSize) {
+        await vault.checkOne(document);
+      }
+    }
+  }
+  const timer = setTimeout(() => check().catch(report), AFTER_START_MS);
+  return () => clearTimeout(timer);
+}
