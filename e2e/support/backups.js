@@ -18,47 +18,21 @@ function newFolder() {
   return folder;
 }
 
-/** Builds a backup as docs/backup-format.md says, with the system's `tar`, and gives its path. */
-function buildBackup({ count, padding = 0, formatVersion = 1 }) {
+/** Packs a backup as docs/backup-format.md says, with the system's `tar`, and gives its path. */
+function packBackup({ records, buffers }, overrides) {
   const folder = newFolder();
-  const drone = { id: randomUUID(), name: 'Mavic', ...STAMPS };
-  const files = [];
-  const documents = Array.from({ length: count }, (_, index) => {
-    const { buffer } = makePdf({ text: `Paper ${index}`, padding });
-    const file = {
-      fileName: `files/${index}.pdf`,
-      sha256: sha256(buffer),
-      size: buffer.length,
-    };
-    fs.writeFileSync(path.join(folder, file.fileName), buffer);
-    files.push(file);
-    return {
-      id: randomUUID(),
-      droneId: drone.id,
-      type: 'insurance',
-      title: `Paper ${index}`,
-      expiryDate: FAR_AHEAD,
-      fileName: 'scan.pdf',
-      mimeType: 'application/pdf',
-      fileSize: file.size,
-      fileHash: file.sha256,
-      ...STAMPS,
-    };
+  const files = buffers.map((buffer, index) => {
+    const fileName = `files/${index}`;
+    fs.writeFileSync(path.join(folder, fileName), buffer);
+    return { fileName, sha256: sha256(buffer), size: buffer.length };
   });
-  const records = {
-    drones: [drone],
-    documents,
-    operatorId: null,
-    templates: [],
-    items: [],
-    runs: [],
-  };
   const manifest = {
-    formatVersion,
+    formatVersion: 1,
     createdAt: STAMP,
     appSchemaVersion: 1,
     records,
     files,
+    ...overrides,
   };
   fs.writeFileSync(
     path.join(folder, MANIFEST),
@@ -70,6 +44,36 @@ function buildBackup({ count, padding = 0, formatVersion = 1 }) {
     { cwd: folder },
   );
   return path.join(folder, 'backup.tar');
+}
+
+/** A backup of one drone with `count` policies. */
+function buildBackup({ count, padding = 0, formatVersion = 1 }) {
+  const drone = { id: randomUUID(), name: 'Mavic', ...STAMPS };
+  const buffers = Array.from(
+    { length: count },
+    (_, index) => makePdf({ text: `Paper ${index}`, padding }).buffer,
+  );
+  const documents = buffers.map((buffer, index) => ({
+    id: randomUUID(),
+    droneId: drone.id,
+    type: 'insurance',
+    title: `Paper ${index}`,
+    expiryDate: FAR_AHEAD,
+    fileName: 'scan.pdf',
+    mimeType: 'application/pdf',
+    fileSize: buffer.length,
+    fileHash: sha256(buffer),
+    ...STAMPS,
+  }));
+  const records = {
+    drones: [drone],
+    documents,
+    operatorId: null,
+    templates: [],
+    items: [],
+    runs: [],
+  };
+  return packBackup({ records, buffers }, { formatVersion });
 }
 
 /** Extracts with the system's `tar`. `hashes` are those of the extracted files, in the manifest's order. */
@@ -118,5 +122,6 @@ module.exports = {
   chooseBackup,
   createBackup,
   extractBackup,
+  packBackup,
   restoreBackup,
 };

@@ -1,10 +1,6 @@
-const { execFileSync } = require('node:child_process');
 const { randomUUID } = require('node:crypto');
 const fs = require('node:fs');
-const path = require('node:path');
-const { gzipSync } = require('node:zlib');
-const { test } = require('@playwright/test');
-const { restoreBackup } = require('./backups');
+const { packBackup, restoreBackup } = require('./backups');
 const { makePdf, makePng, sha256 } = require('./files');
 const { goToTab, openWallet } = require('./flows');
 const { samplePolicy } = require('./samplePolicy');
@@ -143,29 +139,8 @@ function sampleRecords({ troubled }) {
 
 /** A made-up wallet as a backup's bytes. A `troubled` one adds many drones and every kind of fault. */
 function sampleBackup({ troubled = false } = {}) {
-  const { records, buffers } = sampleRecords({ troubled });
-  const cwd = test.info().outputPath(randomUUID());
-  fs.mkdirSync(path.join(cwd, 'files'), { recursive: true });
-  const files = buffers.map((buffer, index) => {
-    const fileName = `files/${index}`;
-    fs.writeFileSync(path.join(cwd, fileName), buffer);
-    return { fileName, sha256: sha256(buffer), size: buffer.length };
-  });
-  const manifest = {
-    formatVersion: 1,
-    createdAt: STAMP,
-    appSchemaVersion: 1,
-    records,
-    files,
-  };
-  fs.writeFileSync(
-    path.join(cwd, 'manifest.json.gz'),
-    gzipSync(JSON.stringify(manifest)),
-  );
-  return execFileSync(
-    'tar',
-    ['--format=ustar', '-cf', '-', 'manifest.json.gz', 'files'],
-    { cwd },
+  return fs.readFileSync(
+    packBackup(sampleRecords({ troubled }), { createdAt: STAMP }),
   );
 }
 
