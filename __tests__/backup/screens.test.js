@@ -1,6 +1,7 @@
 import { documentPicker, saveDialog } from '@react-native-documents/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { act } from 'react';
+import BlobUtil from 'react-native-blob-util';
 import { errors } from '../../src/i18n/en/errors';
 import {
   announcements,
@@ -11,6 +12,7 @@ import {
   perform,
   tap,
   texts,
+  wait,
 } from '../support/app';
 import {
   backedUpState,
@@ -142,6 +144,33 @@ test('Cancel stops a backup under way', async () => {
   expectShown('No backup was saved');
   expect(saveDialog.requests).toEqual([]);
   expect(leftovers()).toEqual([]);
+});
+
+test('the bar follows a slow check, and starts again for adding', async () => {
+  const bytes = await launchAfter(removeCard);
+  const answers = [];
+  const { hash } = BlobUtil.fs;
+  const slowHash = jest
+    .spyOn(BlobUtil.fs, 'hash')
+    .mockImplementation((...args) =>
+      new Promise(answer => answers.push(answer)).then(() => hash(...args)),
+    );
+  await chooseBackup(bytes);
+  expectShown('Checking the backup', '0%');
+
+  slowHash.mockRestore();
+  await wait(100);
+  await perform(answers.shift());
+  expectShown('33%');
+  await perform(() => answers.forEach(answer => answer()));
+
+  await wait(1000);
+  act(() => {
+    fireEvent.press(control('Add to wallet'));
+  });
+  expectShown('0%');
+  await perform();
+  expectShown('Restore complete');
 });
 
 test('the preview and the summary tell of copies, repairs, unassigned documents and another operator ID', async () => {

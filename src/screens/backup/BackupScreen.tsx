@@ -24,7 +24,9 @@ export default function BackupScreen() {
   const navigation = useNavigation();
   const backup = useBackupService();
   const { attempt } = useAttempt();
-  const { progress, follow, cancel } = useProgress<'building' | 'saving'>();
+  const { stage, onAdvance, follow, cancel } = useProgress<
+    'building' | 'saving'
+  >();
   const localDate = useLocalDate();
   const lastBackupAt = useWallet(state => state.records.settings.lastBackupAt);
   // Null after a cancel, and undefined while there is nothing to tell.
@@ -32,7 +34,7 @@ export default function BackupScreen() {
   const skipped = report?.skipped ?? [];
   const skippedTitle = t('backup.skipped.title', { count: skipped.length });
 
-  useCloseWarning(progress?.stage === 'building');
+  useCloseWarning(stage === 'building');
   useAnnouncement(
     report
       ? [t('backup.saved.title'), skipped.length > 0 && skippedTitle]
@@ -46,7 +48,7 @@ export default function BackupScreen() {
       setReport(undefined);
       setReport(
         await follow('building', ({ enter, ...watch }) =>
-          backup.create({ ...watch, onSaving: () => enter('saving', 1) }),
+          backup.create({ ...watch, onSaving: () => enter('saving') }),
         ),
       );
     }, 'backupFailed');
@@ -96,17 +98,18 @@ export default function BackupScreen() {
         rows={skipped}
         describe={({ title, fileName }) => [title, fileName]}
       />
-      <PageFooter step={progress?.stage ?? (report ? 'saved' : undefined)}>
-        {progress ? (
+      <PageFooter step={stage ?? (report ? 'saved' : undefined)}>
+        {stage ? (
           <>
             <ProgressBar
-              label={t(`backup.${progress.stage}`)}
-              fraction={progress.fraction}
+              label={t(`backup.${stage}`)}
+              onAdvance={onAdvance}
+              full={stage === 'saving'}
             />
             <Button
               kind="outline"
               label={t('common.cancel')}
-              disabled={progress.stage === 'saving'}
+              disabled={stage === 'saving'}
               onPress={cancel}
             />
           </>

@@ -1,15 +1,29 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Typography from '../../components/common/Typography';
 import { useAnnouncement } from '../../components/common/useAnnouncement';
 import { useThemedStyles, type Theme } from '../../theme';
+import type { Subscribe } from '../../utils/signal';
 
-type Props = { label: string; fraction: number };
+type Props = { label: string; onAdvance: Subscribe<number>; full?: boolean };
 
-export default function ProgressBar({ label, fraction }: Props) {
+const REDRAW_MS = 100;
+
+export default function ProgressBar({ label, onAdvance, full }: Props) {
   const { t } = useTranslation();
   const styles = useThemedStyles(makeStyles);
-  const percent = Math.floor(fraction * 100);
+  const [fraction, setFraction] = useState(0);
+  useEffect(() => {
+    let drawnAt = Date.now();
+    return onAdvance(next => {
+      if (Math.abs(Date.now() - drawnAt) >= REDRAW_MS) {
+        drawnAt = Date.now();
+        setFraction(next);
+      }
+    });
+  }, [onAdvance]);
+  const percent = full ? 100 : Math.floor(fraction * 100);
   useAnnouncement(label);
   return (
     <View

@@ -13,7 +13,7 @@ type Props = { summary: RestoreSummary; tense: 'preview' | 'result' };
 const KINDS = ['drones', 'documents', 'templates', 'runs', 'files'] as const;
 const FATES = ['added', 'copied', 'skipped'] as const;
 
-/** What a restore will do, or did. Progress does not redraw it. */
+/** What a restore will do, or did. A change of stage does not redraw it. */
 function RestoreReport({ summary, tense }: Props) {
   const { t } = useTranslation();
   const localDate = useLocalDate();

@@ -13,17 +13,17 @@ import { useRestore } from './useRestore';
 export default function RestoreScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { shown, progress, busy, choose, add, cancel } = useRestore();
+  const { shown, stage, onAdvance, busy, choose, add, cancel } = useRestore();
 
   function actions() {
-    if (progress) {
+    if (stage) {
       return (
         <>
           <ProgressBar
-            label={t(`backup.restore.${progress.stage}`)}
-            fraction={progress.fraction}
+            label={t(`backup.restore.${stage}`)}
+            onAdvance={onAdvance}
           />
-          {progress.stage === 'checking' && (
+          {stage === 'checking' && (
             <Button
               kind="outline"
               label={t('common.cancel')}
@@ -62,9 +62,7 @@ export default function RestoreScreen() {
           />
         </PageScroll>
       )}
-      <PageFooter step={progress?.stage ?? shown?.tense}>
-        {actions()}
-      </PageFooter>
+      <PageFooter step={stage ?? shown?.tense}>{actions()}</PageFooter>
     </Page>
   );
 }

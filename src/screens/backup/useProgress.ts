@@ -1,13 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-
-const REDRAW_MS = 100;
+import { createSignal } from '../../utils/signal';
 
 /** Follows one piece of long work at a time, and cancels it when the screen closes. */
 export function useProgress<Stage extends string>() {
-  const [progress, setProgress] = useState<{
-    stage: Stage;
-    fraction: number;
-  } | null>(null);
+  const [stage, setStage] = useState<Stage | null>(null);
+  // Not state, so that only the bar is drawn again as the work goes on.
+  const [advanced] = useState(createSignal<number>);
   const running = useRef<AbortController | null>(null);
   const cancel = () => running.current?.abort();
   useEffect(() => cancel, []);
@@ -15,32 +13,26 @@ export function useProgress<Stage extends string>() {
   type Controls = {
     signal: AbortSignal;
     onProgress(fraction: number): void;
-    enter(stage: Stage, fraction: number): void;
+    enter(stage: Stage): void;
   };
 
   async function follow<T>(
-    stage: Stage,
+    first: Stage,
     work: (controls: Controls) => Promise<T>,
   ): Promise<T> {
     const controller = new AbortController();
     running.current = controller;
-    let drawnAt = Date.now();
-    setProgress({ stage, fraction: 0 });
+    setStage(first);
     try {
       return await work({
         signal: controller.signal,
-        enter: (next, fraction) => setProgress({ stage: next, fraction }),
-        onProgress(fraction) {
-          if (Math.abs(Date.now() - drawnAt) >= REDRAW_MS) {
-            drawnAt = Date.now();
-            setProgress({ stage, fraction });
-          }
-        },
+        onProgress: advanced.emit,
+        enter: setStage,
       });
     } finally {
-      setProgress(null);
+      setStage(null);
     }
   }
 
-  return { progress, follow, cancel };
+  return { stage, onAdvance: advanced.subscribe, follow, cancel };
 }

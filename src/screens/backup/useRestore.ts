@@ -13,7 +13,9 @@ type Shown = { summary: RestoreSummary; tense: 'preview' | 'result' };
 export function useRestore() {
   const backup = useBackupService();
   const { attempt, busy } = useAttempt();
-  const { progress, follow, cancel } = useProgress<'checking' | 'adding'>();
+  const { stage, onAdvance, follow, cancel } = useProgress<
+    'checking' | 'adding'
+  >();
   const [shown, setShown] = useState<Shown | null>(null);
   const waiting = useRef<CheckedBackup | null>(null);
   const closed = useRef(false);
@@ -27,7 +29,7 @@ export function useRestore() {
   }, []);
 
   // Adding cannot be stopped, and its outcome has to be seen.
-  const adding = progress?.stage === 'adding';
+  const adding = stage === 'adding';
   usePreventRemove(adding, () => undefined);
   useCloseWarning(adding);
 
@@ -63,5 +65,5 @@ export function useRestore() {
       }
     }, 'restoreFailed');
 
-  return { shown, progress, busy, choose, add, cancel };
+  return { shown, stage, onAdvance, busy, choose, add, cancel };
 }
