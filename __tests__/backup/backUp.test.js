@@ -138,8 +138,9 @@ describe.each(PLATFORMS)('a backup on %s', platform => {
 
   describe('of large files', () => {
     beforeEach(async () => {
-      await wallet.addDocument({ file: largeFile('a', 10) });
-      await wallet.addDocument({ file: largeFile('b', 10) });
+      // Too large to be copied in one batch.
+      await wallet.addDocument({ file: largeFile('a', 33) });
+      await wallet.addDocument({ file: largeFile('b', 33) });
     });
 
     test('is never offered cut short when the disk fills midway', async () => {

@@ -1,9 +1,12 @@
+import fs from 'fs';
+import BlobUtil from 'react-native-blob-util';
 import {
   backedUpState,
   backUp,
   check,
   emptyWallet,
   extract,
+  lastSaved,
   MANIFEST,
   repack,
   restore,
@@ -11,43 +14,88 @@ import {
 import { idle } from '../support/handset';
 import { faults } from '../support/phone/faults';
 import { PLATFORMS } from '../support/phone/phone';
-import { leftovers } from '../support/storage';
+import { leftovers, storedFileOf } from '../support/storage';
 
 // More than are read ahead, hashed early or validated in one step.
 const FILES = 90;
 
 const stepsLike = pattern => faults.steps.filter(step => pattern.test(step));
 
+async function fullWallet(platform) {
+  const wallet = await emptyWallet({ platform });
+  const documents = [];
+  for (let count = 0; count < FILES; count++) {
+    documents.push(await wallet.addDocument({ title: `Paper ${count}` }));
+  }
+  faults.steps = [];
+  return { wallet, documents };
+}
+
 describe.each(PLATFORMS)('a backup of many files on %s', platform => {
+  let wallet;
+  let documents;
+
+  // As on a phone, hashing outlasts the manifest, so most files are checked beside their copy.
+  beforeEach(async () => {
+    ({ wallet, documents } = await fullWallet(platform));
+    const { hash } = BlobUtil.fs;
+    jest.spyOn(BlobUtil.fs, 'hash').mockImplementation(async (...args) => {
+      await idle();
+      return hash(...args);
+    });
+  });
+
+  afterEach(() => BlobUtil.fs.hash.mockRestore());
+
+  test('checks each file once', async () => {
+    await backUp(wallet);
+    const hashed = stepsLike(/^hash /);
+    expect(hashed).toHaveLength(FILES);
+    expect(new Set(hashed).size).toBe(FILES);
+    const firstCopy = faults.steps.findIndex(step => /^appendFile/.test(step));
+    expect(faults.steps.indexOf(hashed[0])).toBeLessThan(firstCopy);
+    expect(faults.steps.indexOf(hashed.at(-1))).toBeGreaterThan(firstCopy);
+  });
+
+  test.each([[[0]], [[FILES - 1]], [[0, 40, 70]]])(
+    'leaves out the changed files %j',
+    async positions => {
+      const changed = positions.map(position => documents[position]);
+      for (const document of changed) {
+        fs.writeFileSync(
+          storedFileOf(document),
+          Buffer.alloc(document.fileSize),
+        );
+      }
+      expect(await wallet.services.backup.create()).toEqual({
+        skipped: changed,
+      });
+      const bytes = lastSaved();
+      const summary = await restore(await emptyWallet({ platform }), bytes);
+      expect(summary.withoutFile).toBe(changed.length);
+      expect(backedUpState().files).toHaveLength(FILES - changed.length);
+    },
+  );
+});
+
+describe.each(PLATFORMS)('a restore of many files on %s', platform => {
   let original;
   let bytes;
   let names;
-  let hashed;
   let wallet;
 
   beforeEach(async () => {
-    const full = await emptyWallet({ platform });
-    for (let count = 0; count < FILES; count++) {
-      await full.addDocument({ title: `Paper ${count}` });
-    }
+    bytes = await backUp((await fullWallet(platform)).wallet);
     original = backedUpState();
-    faults.steps = [];
-    bytes = await backUp(full);
-    hashed = stepsLike(/^hash /);
     names = extract(bytes).manifest.files.map(file => file.fileName);
     wallet = await emptyWallet({ platform });
-  });
-
-  test('checks each file once', () => {
-    expect(hashed).toHaveLength(FILES);
-    expect(new Set(hashed).size).toBe(FILES);
   });
 
   test.each([
     ["in the manifest's order", () => names],
     ['in reverse', () => [...names].reverse()],
     ['after their folder', () => ['--no-recursion', 'files', ...names]],
-  ])('restores with its entries %s', async (_, order) => {
+  ])('takes the entries %s', async (_, order) => {
     await restore(wallet, repack(bytes, undefined, [MANIFEST, ...order()]));
     expect(backedUpState()).toEqual(original);
     expect(stepsLike(/^readFile /).length).toBeLessThan(1.5 * FILES);

@@ -5,14 +5,15 @@ const BATCH_BYTES = 16 * 1024 * 1024;
 /** Splits items into runs, in order. An item larger than a batch gets one of its own. */
 export function batchesOf<T>(
   items: readonly T[],
-  bytesOf: (item: T) => number = () => 0,
+  bytesOf: (item: T) => number,
+  maxBytes: number,
 ): T[][] {
   const batches: T[][] = [];
   let batch: T[] = [];
   let bytes = Infinity;
   for (const item of items) {
     bytes += bytesOf(item);
-    if (bytes > BATCH_BYTES || batch.length === BATCH_ITEMS) {
+    if (bytes > maxBytes || batch.length === BATCH_ITEMS) {
       batch = [];
       batches.push(batch);
       bytes = bytesOf(item);

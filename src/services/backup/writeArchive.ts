@@ -4,14 +4,13 @@ import { encodeManifest } from '../../rules/backup/manifest';
 import { encodeHeader, END_BYTES, paddingAfter } from '../../rules/backup/tar';
 import { storedPath } from '../../rules/fileNames';
 import type { FileStore, Piece, WalletPath } from '../../types/device';
-import { allEnded, batchesOf, overlapping } from '../../utils/batches';
+import { allEnded, batchesOf } from '../../utils/batches';
 import { gzip } from './gzip';
+import { createHashCheck } from './hashCheck';
 import { progressThrough, stopIfCancelled, type Watch } from './watch';
 
-/** Enough to keep the native side hashing through a step of compressing the manifest. */
-const EARLY_HASHING_BYTES = 32 * 1024 * 1024;
-/** Hashes share their native threads with the copy, which must not wait behind them all. */
-const HASHING_BYTES = 5 * 1024 * 1024;
+/** The native side idles between batches, and Cancel waits for the end of one. */
+const COPYING_BYTES = 64 * 1024 * 1024;
 
 /** Gives the pieces for each next entry. Padding goes with the header after it, which saves a call a file. */
 function createFraming(modified: number) {
@@ -38,57 +37,30 @@ export async function writeArchive(
   target: WalletPath,
   { manifest, packed }: { manifest: Manifest; packed: readonly PackedFile[] },
   watch: Watch,
-): Promise<Set<WalletPath>> {
+): Promise<ReadonlySet<WalletPath>> {
   const entries = packed.map(file => ({
     ...file,
     path: storedPath({ fileHash: file.sha256, mimeType: file.mimeType }),
   }));
-  type Entry = (typeof entries)[number];
-  const unchecked = new Set(entries);
-  const unsound = new Set<WalletPath>();
+  const hashCheck = createHashCheck(files, entries);
+  const { unsound } = hashCheck;
   const advance = progressThrough(entries, watch);
 
-  async function check(entry: Entry): Promise<void> {
-    unchecked.delete(entry);
-    if ((await files.sha256(entry.path).catch(() => null)) !== entry.sha256) {
-      unsound.add(entry.path);
-    }
-  }
-
-  const checkEach = (
-    some: readonly Entry[],
-    maxBytes: number,
-    goOn = () => true,
-  ) =>
-    overlapping(async start => {
-      for (const entry of some) {
-        if (goOn() && unchecked.has(entry)) {
-          await start(() => check(entry), entry.size);
-        }
-      }
-    }, maxBytes);
-
-  // Nothing can be written before the manifest, so the native side hashes meanwhile.
-  let compressing = true;
-  const [chunks] = await allEnded([
-    gzip(encodeManifest(manifest), watch).finally(() => {
-      compressing = false;
-    }),
-    checkEach(entries, EARLY_HASHING_BYTES, () => compressing),
-  ]);
+  // Nothing can be written before the manifest.
+  const chunks = await hashCheck.during(gzip(encodeManifest(manifest), watch));
   const seconds = Math.floor(Date.parse(manifest.createdAt) / 1000);
   const framing = createFraming(seconds);
   const length = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
   await files.append(target, framing.entry(MANIFEST_NAME, length, chunks));
 
-  for (const batch of batchesOf(entries, ({ size }) => size)) {
+  for (const batch of batchesOf(entries, ({ size }) => size, COPYING_BYTES)) {
     stopIfCancelled(watch);
     const pieces = batch.flatMap(({ fileName, path, size }) =>
       framing.entry(fileName, size, [{ path, size }]),
     );
     await allEnded([
       unsound.size === 0 && files.append(target, pieces),
-      checkEach(batch, HASHING_BYTES),
+      hashCheck.complete(batch),
     ]).catch(error => {
       // A file that cannot be read fails its copy too, and must not fail the backup.
       if (unsound.size === 0) {
