@@ -75,7 +75,7 @@ export const LIBRARY_CHECKS: Checks = {
     );
     assert.match(
       source,
-      /\) methodQueue \{[^}]*DISPATCH_QUEUE_SERIAL\);\s*return commonTaskQueue;/,
+      /\) methodQueue \{[^}]*DISPATCH_QUEUE_SERIAL\w*\);\s*return commonTaskQueue;/,
     );
   },
 
