@@ -1,5 +1,6 @@
 import fs from 'fs';
 import {
+  killApp,
   launchApp,
   launchWith,
   pageTitle,
@@ -13,7 +14,7 @@ import { freshPhone, inDays } from '../support/handset';
 import { stayAway } from '../support/inspection';
 import { faults } from '../support/phone/faults';
 import { PLATFORMS } from '../support/phone/phone';
-import { loseFileOf, storedFileOf } from '../support/storage';
+import { loseFileOf, storedFileOf, withDatabase } from '../support/storage';
 import { pdfFile } from '../support/wallet';
 
 const STATUS = /^(Valid|File missing)$/;
@@ -82,3 +83,21 @@ test.each(PLATFORMS)(
     expect(fs.existsSync(storedFileOf(emptied))).toBe(true);
   },
 );
+
+test('a sound file stays present when a record has the wrong size for it', async () => {
+  await launchWith(async wallet => {
+    const details = { expiryDate: inDays(100), file: pdfFile('Shared') };
+    await wallet.addDocument({ ...details, title: 'Policy' });
+    await wallet.addDocument({ ...details, title: 'Restored' });
+  });
+  killApp();
+  withDatabase(database =>
+    database.exec(`UPDATE DOCUMENTS SET fileSize = 7 WHERE title = 'Restored'`),
+  );
+  await launchApp();
+  await wait(1000);
+  await tap('Documents');
+  expect(textsIn('Policy')).toContain('Valid');
+  await tap('Restored');
+  expect([pageTitle(), texts(STATUS)]).toEqual(['Document', ['Valid']]);
+});

@@ -1,5 +1,6 @@
 import fs from 'fs';
 import path from 'path';
+import BlobUtil from 'react-native-blob-util';
 import { files } from '../../src/device/files';
 import { absolutePath } from '../../src/device/phone/disk';
 import { freshPhone } from '../support/handset';
@@ -126,4 +127,14 @@ describe.each(PLATFORMS)('files on %s', platform => {
     expect(uri).toBe(`file://${absolutePath('documents/a.pdf')}`);
     await expect(files.locate('documents/b.pdf')).rejects.toThrow();
   });
+});
+
+test('on Android, a file that goes while sizes are read is left out', async () => {
+  freshPhone({ platform: 'android' });
+  await files.prepare();
+  const lstat = jest
+    .spyOn(BlobUtil.fs, 'lstat')
+    .mockResolvedValue([null, { filename: 'a', size: '1' }]);
+  expect([...(await files.sizes('documents'))]).toEqual([['a', 1]]);
+  lstat.mockRestore();
 });

@@ -17,7 +17,6 @@ export function checkSizesSoon(
     const sizes = await files.sizes('documents');
     for (const document of documents) {
       const size = sizes.get(storedName(document));
-      // The vault looks again, since the file may have been repaired meanwhile.
       if (size !== undefined && size !== document.fileSize) {
         await vault.checkOne(document);
       }

@@ -177,13 +177,19 @@ export function createVault({
 
     checkOne: (file: Content & Pick<FileFacts, 'fileSize'>): Promise<void> =>
       inTurn(async () => {
-        const size = await files.size(storedPath(file));
-        if (size !== null && size !== file.fileSize) {
+        const path = storedPath(file);
+        const size = await files.size(path);
+        // The hash has the last word: a record restored without its file may have the wrong size.
+        const isDamaged =
+          size !== null &&
+          size !== file.fileSize &&
+          (await files.sha256(path)) !== file.fileHash;
+        if (isDamaged) {
           damaged.add(storedName(file));
         } else {
           damaged.delete(storedName(file));
         }
-        mark([file], size === file.fileSize);
+        mark([file], size !== null && !isDamaged);
       }),
 
     /** Removes what a killed run left. Only at start, before anything is staged. */
