@@ -138,9 +138,8 @@ describe.each(PLATFORMS)('a backup on %s', platform => {
 
   describe('of large files', () => {
     beforeEach(async () => {
-      // Too large to be copied in one batch.
-      await wallet.addDocument({ file: largeFile('a', 33) });
-      await wallet.addDocument({ file: largeFile('b', 33) });
+      await wallet.addDocument({ file: largeFile('a', 10) });
+      await wallet.addDocument({ file: largeFile('b', 10) });
     });
 
     test('is never offered cut short when the disk fills midway', async () => {
@@ -149,6 +148,12 @@ describe.each(PLATFORMS)('a backup on %s', platform => {
       };
       await expect(create({ onProgress })).rejects.toThrow();
       expectNothingSaved();
+    });
+
+    test('tells of its progress before the end', async () => {
+      const fractions = [];
+      await create({ onProgress: fraction => fractions.push(fraction) });
+      expect(fractions).toEqual([expect.closeTo(0.5, 1), 1]);
     });
 
     test('stops when cancelled', async () => {

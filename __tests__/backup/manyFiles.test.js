@@ -119,10 +119,9 @@ describe.each(PLATFORMS)('a restore of many files on %s', platform => {
       turn = turn.then(() => new Promise(setImmediate));
       return turn.then(() => readFile(...args));
     });
-    await expect(check(wallet, damaged)).rejects.toMatchObject({
-      code: 'archiveDamaged',
-    });
-    expect(leftovers()).toEqual([]);
+    const error = await check(wallet, damaged).catch(refusal => refusal);
     BlobUtil.fs.readFile.mockRestore();
+    expect(error.code).toBe('archiveDamaged');
+    expect(leftovers()).toEqual([]);
   });
 });

@@ -1,4 +1,5 @@
 import {
+  allEnded,
   forEachOverlapping,
   mostAtOnce,
   overlapping,
@@ -62,5 +63,16 @@ test('a failure of the feed waits for the jobs that it started', async () => {
     throw new Error('failed');
   });
   await expect(work).rejects.toThrow('failed');
+  expect(ended).toBe(true);
+});
+
+test('of several calls, a failure is told only once all have ended', async () => {
+  let ended = false;
+  const slow = pause().then(() => {
+    ended = true;
+  });
+  await expect(
+    allEnded([Promise.reject(new Error('failed')), slow]),
+  ).rejects.toThrow('failed');
   expect(ended).toBe(true);
 });

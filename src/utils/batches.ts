@@ -3,20 +3,19 @@ const BATCH_ITEMS = 32;
 const BATCH_BYTES = 16 * 1024 * 1024;
 
 /** Splits items into runs, in order. An item larger than a batch gets one of its own. */
-export function batchesOf<T>(
+export function batchesOf<T extends { size: number }>(
   items: readonly T[],
-  bytesOf: (item: T) => number,
   maxBytes: number,
 ): T[][] {
   const batches: T[][] = [];
   let batch: T[] = [];
   let bytes = Infinity;
   for (const item of items) {
-    bytes += bytesOf(item);
+    bytes += item.size;
     if (bytes > maxBytes || batch.length === BATCH_ITEMS) {
       batch = [];
       batches.push(batch);
-      bytes = bytesOf(item);
+      bytes = item.size;
     }
     batch.push(item);
   }

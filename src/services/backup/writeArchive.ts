@@ -9,8 +9,11 @@ import { gzip } from './gzip';
 import { createHashCheck } from './hashCheck';
 import { progressThrough, stopIfCancelled, type Watch } from './watch';
 
-/** The native side idles between batches, and Cancel waits for the end of one. */
-const COPYING_BYTES = 64 * 1024 * 1024;
+const MEGABYTE = 1024 * 1024;
+
+/** The native side idles between batches, but the bar moves and Cancel acts only there. */
+const batchBytesFor = (total: number): number =>
+  Math.min(Math.max(total / 16, 16 * MEGABYTE), 64 * MEGABYTE);
 
 /** Gives the pieces for each next entry. Padding goes with the header after it, which saves a call a file. */
 function createFraming(modified: number) {
@@ -53,7 +56,8 @@ export async function writeArchive(
   const length = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
   await files.append(target, framing.entry(MANIFEST_NAME, length, chunks));
 
-  for (const batch of batchesOf(entries, ({ size }) => size, COPYING_BYTES)) {
+  const total = entries.reduce((sum, { size }) => sum + size, 0);
+  for (const batch of batchesOf(entries, batchBytesFor(total))) {
     stopIfCancelled(watch);
     const pieces = batch.flatMap(({ fileName, path, size }) =>
       framing.entry(fileName, size, [{ path, size }]),
