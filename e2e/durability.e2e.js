@@ -181,7 +181,7 @@ test('a full disk refuses the import and leaves the wallet as it was', async ({
   await expectPdfPage(page, 1, 1);
 });
 
-test('a file that lost its bytes reads File missing after a start', async ({
+test('a file that lost its bytes reads File missing once opened', async ({
   page,
 }) => {
   const [emptied, whole] = ['Policy', 'Licence'].map(title => ({
@@ -195,6 +195,9 @@ test('a file that lost its bytes reads File missing after a start', async ({
 
   await page.reload();
   await goToTab(page, 'Documents');
+  await card(page, 'Policy').click();
+  await expect(heading(page, 'Repair document')).toBeVisible();
+  await button(page, 'Back').click();
   await expect(card(page, 'Policy')).toContainText('File missing');
   await expect(card(page, 'Licence')).toContainText('Valid');
 });

@@ -16,7 +16,7 @@ async function loseStoredFiles(page) {
   }, await filesIn(page, 'documents'));
 }
 
-/** Leaves a stored file without its bytes, as a loss of power can. */
+/** Leaves a stored file without its bytes. */
 function emptyStoredFile(page, name) {
   return page.evaluate(async fileName => {
     const root = await navigator.storage.getDirectory();

@@ -35,6 +35,8 @@ async function appendInOrder(file: string, pieces: readonly Piece[]) {
 }
 
 export const files: FileStore = {
+  flushesCopies: false,
+
   async prepare() {
     // Leftovers go first, to free space. One that stays must not keep the wallet shut.
     await removePickerCopies().catch(() => {});

@@ -14,6 +14,8 @@ import {
 const AREAS: readonly Area[] = ['documents', 'staging', 'outbox'];
 
 export const files: FileStore = {
+  flushesCopies: true,
+
   async prepare() {
     await Promise.all(AREAS.map(area => folderOf(area, { create: true })));
     // Asks the browser not to evict the wallet. Not awaited, because it may wait on a prompt.

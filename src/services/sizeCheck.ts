@@ -13,6 +13,10 @@ export function checkSizesSoon(
   vault: Vault,
   documents: readonly WalletDocument[],
 ): Unsubscribe {
+  // A browser is safe from that, and would need a trip to its own process for each size.
+  if (files.flushesCopies) {
+    return () => undefined;
+  }
   async function check(): Promise<void> {
     const sizes = await files.sizes('documents');
     for (const document of documents) {

@@ -29,6 +29,8 @@ export type Piece = Uint8Array | { path: WalletPath; size: number };
 
 /** Every call rejects unless it did all that was asked, also where the library under it would not. */
 export interface FileStore {
+  /** Whether an imported or restored file is on the disk by the time that its copy resolves. */
+  flushesCopies: boolean;
   /** Creates the areas that are absent. */
   prepare(): Promise<void>;
   /** Empty when the area's folder is absent. */
