@@ -54,7 +54,7 @@ function buildSchemas(): Schemas {
   const rowsOf = (fields: Joi.SchemaMap) =>
     listOf({ id, ...fields }).prefs(STRIPPED);
 
-  // One rule for the whole list: a joi string for each tick would double the time.
+  // One rule for the whole list, since ticks can outnumber every other value in a manifest.
   const tickedIds = Joi.array().custom((ids: unknown[], helpers) =>
     ids.every(one => typeof one === 'string' && UUID.test(one)) &&
     new Set(ids).size === ids.length
