@@ -2,7 +2,14 @@
 const FORBIDDEN_LAYERS = {
   navigation: ['database', 'device'],
   screens: ['database', 'device', 'navigation'],
-  components: ['screens', 'store', 'services', 'database', 'device'],
+  components: [
+    'navigation',
+    'screens',
+    'store',
+    'services',
+    'database',
+    'device',
+  ],
   store: ['navigation', 'screens', 'components', 'database', 'device'],
   services: ['navigation', 'screens', 'components', 'store', 'device'],
   device: [

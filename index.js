@@ -1,4 +1,4 @@
-import './src/reportUncaught';
+import './src/diagnostics/reportUncaught';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name as appName } from './app.json';

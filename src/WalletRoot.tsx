@@ -4,7 +4,7 @@ import { openWallet, type Wallet } from './bootstrap';
 import ErrorBoundary from './components/common/ErrorBoundary';
 import { device } from './device';
 import { diagnostics } from './diagnostics';
-import DiagnosticsDelivery from './DiagnosticsDelivery';
+import DiagnosticsDelivery from './diagnostics/DiagnosticsDelivery';
 import WalletGate from './navigation/WalletGate';
 import FailureScreen from './screens/start/FailureScreen';
 import OpeningScreen from './screens/start/OpeningScreen';
@@ -23,8 +23,8 @@ const crashScreen = (retry: () => void) => failureScreen('crashed', retry);
 
 function DeliveryFromHome() {
   const inSight = useWallet(
-    ({ surroundings }) =>
-      surroundings.disclaimerAccepted && !surroundings.lock.locked,
+    ({ deviceState }) =>
+      deviceState.disclaimerAccepted && !deviceState.lock.locked,
   );
   return inSight ? <DiagnosticsDelivery /> : null;
 }

@@ -2,7 +2,7 @@ import { connect, readContents } from './database';
 import { createServices, type Services } from './services';
 import { checkSizesSoon } from './services/sizeCheck';
 import { changeCommitted } from './store/slices/records';
-import { observed } from './store/slices/surroundings';
+import { deviceStateChanged } from './store/slices/deviceState';
 import { createWalletStore, type WalletStore } from './store/store';
 import type { Device } from './types/device';
 
@@ -17,21 +17,21 @@ export async function openWallet(
   const contents = await database.read(from => readContents(from, 'shown'));
   const context = { device, database, report };
   const services = createServices(context, contents.settings);
-  const { vault, today, disclaimer, lock, reminders } = services;
+  const { documentFiles, today, disclaimer, lock, reminders } = services;
 
   // Neither is needed to read the wallet, so a full disk does not keep it shut.
   await device.files.prepare().catch(report);
-  await vault.sweep().catch(report);
+  await documentFiles.sweep().catch(report);
   const [disclaimerAccepted] = await Promise.all([
     disclaimer.isAccepted(),
-    vault.checkAll(),
+    documentFiles.checkAll(),
   ]);
 
   const { date, timeZone } = today.current();
   const store = createWalletStore(contents, {
     today: date,
     timeZone,
-    storedFiles: vault.present(),
+    storedFiles: documentFiles.present(),
     disclaimerAccepted,
     lock: lock.current(),
     reminders: reminders.current(),
@@ -39,20 +39,25 @@ export async function openWallet(
 
   const stops = [
     database.onCommit(change => store.dispatch(changeCommitted(change))),
-    vault.onPresenceChange(storedFiles =>
-      store.dispatch(observed({ storedFiles })),
+    documentFiles.onPresenceChange(storedFiles =>
+      store.dispatch(deviceStateChanged({ storedFiles })),
     ),
     today.onChange(day =>
-      store.dispatch(observed({ today: day.date, timeZone: day.timeZone })),
+      store.dispatch(
+        deviceStateChanged({ today: day.date, timeZone: day.timeZone }),
+      ),
     ),
-    lock.onChange(state => store.dispatch(observed({ lock: state }))),
-    reminders.onChange(state => store.dispatch(observed({ reminders: state }))),
-    today.follow(),
-    lock.follow(),
-    reminders.follow(),
-    checkSizesSoon(context, vault, contents.documents),
+    lock.onChange(state => store.dispatch(deviceStateChanged({ lock: state }))),
+    reminders.onChange(state =>
+      store.dispatch(deviceStateChanged({ reminders: state })),
+    ),
+    today.start(),
+    lock.start(),
+    reminders.start(),
+    checkSizesSoon(context, documentFiles, contents.documents),
     device.lifecycle.onChange(
-      presence => presence === 'active' && vault.checkAll().catch(report),
+      presence =>
+        presence === 'active' && documentFiles.checkAll().catch(report),
     ),
   ];
 

@@ -1,4 +1,4 @@
-import './reportUncaught';
+import './diagnostics/reportUncaught';
 import { createRoot } from 'react-dom/client';
 import App from '../App';
 import { keepAppOffline } from './device/web/offlineCopy';

@@ -3,7 +3,7 @@ import fs from 'fs';
 import Config from 'react-native-config';
 import { keychain } from 'react-native-keychain';
 import { diagnostics } from '../../src/diagnostics';
-import { DELIVERY_DELAY_MS } from '../../src/DiagnosticsDelivery';
+import { DELIVERY_DELAY_MS } from '../../src/diagnostics/DiagnosticsDelivery';
 import * as WalletHero from '../../src/screens/home/WalletHero';
 import {
   fill,
@@ -139,7 +139,7 @@ describe('in a release build', () => {
       enablePromiseRejectionTracker: options => (tracker = options),
     };
     global.__DEV__ = false;
-    require('../../src/reportUncaught');
+    require('../../src/diagnostics/reportUncaught');
     global.__DEV__ = true;
   });
 

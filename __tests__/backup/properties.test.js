@@ -7,7 +7,7 @@ import {
 } from '../../src/rules/validation/checklist';
 import {
   documentForm,
-  typedDocument,
+  documentFormValues,
 } from '../../src/rules/validation/document';
 import { droneForm } from '../../src/rules/validation/drone';
 import { WalletError } from '../../src/types/errors';
@@ -67,7 +67,7 @@ const profile = ({ words, n }) =>
 const details = ({ words, n, drone }) =>
   through(
     documentForm,
-    typedDocument({
+    documentFormValues({
       title: words,
       type: drone ? DOCUMENT_TYPES[n % 5] : 'other',
       droneId: drone?.id,

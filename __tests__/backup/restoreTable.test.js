@@ -245,7 +245,7 @@ test.each([
 ])('the record, but its file is %s: puts the file back', async (_, spoil) => {
   const before = backedUpState();
   spoil(seeded.policy);
-  await services.vault.checkAll();
+  await services.documentFiles.checkAll();
   expect(await restoreHere()).toMatchObject({
     repaired: 1,
     changesWallet: true,

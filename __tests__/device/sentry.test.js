@@ -26,7 +26,7 @@ async function startSink(dsn = sentry().dsn) {
     diagnostics: { ...device.diagnostics, send: createSender(dsn) },
   });
   setConnected(true);
-  sink.follow();
+  sink.start();
   await idle();
   return sink;
 }

@@ -5,13 +5,13 @@ import { fileTypeOf } from '../../src/rules/fileType';
 import { byExpiry } from '../../src/rules/order';
 import {
   documentForm,
-  typedDocument,
+  documentFormValues,
 } from '../../src/rules/validation/document';
 import { withChanges } from '../../src/utils/sortedRows';
 
 function check(typed) {
   const { value, error } = documentForm.validate(
-    { ...typedDocument({ title: 'Policy', type: 'other' }), ...typed },
+    { ...documentFormValues({ title: 'Policy', type: 'other' }), ...typed },
     { abortEarly: false },
   );
   return error

@@ -2,11 +2,11 @@ import { i18n } from '../../src/i18n';
 import { repeatFinder, searchDrones } from '../../src/rules/droneMatching';
 import { withoutSecretPart } from '../../src/rules/operatorNumber';
 import { byName } from '../../src/rules/order';
-import { droneForm, typedDrone } from '../../src/rules/validation/drone';
+import { droneForm, droneFormValues } from '../../src/rules/validation/drone';
 
 function check(typed) {
   const { value, error } = droneForm.validate({
-    ...typedDrone(),
+    ...droneFormValues(),
     name: 'Quad',
     ...typed,
   });

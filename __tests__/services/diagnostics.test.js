@@ -53,7 +53,7 @@ test.each(PLATFORMS)(
   async platform => {
     freshPhone({ platform });
     const { sink, sender } = startSink();
-    sink.follow();
+    sink.start();
     [1, 2].forEach(column => recordAt(sink, column));
     await idle();
     await sink.flush();
@@ -71,7 +71,7 @@ test('a failed send is tried again on reconnecting and at the next start, and no
   first.sender.failing = true;
   recordAt(first.sink, 1);
   setConnected(true);
-  first.sink.follow();
+  first.sink.start();
   await idle();
   await connect(true);
   jest.advanceTimersByTime(3_600_000);
@@ -82,14 +82,14 @@ test('a failed send is tried again on reconnecting and at the next start, and no
   expect(first.sender.tries).toBe(2);
 
   const second = startSink();
-  second.sink.follow();
+  second.sink.start();
   await idle();
   expect(columns(second.sender.events)).toEqual([1]);
 });
 
 test('overlapping flushes send each event once, also one recorded meanwhile', async () => {
   const { sink, sender } = startSink();
-  sink.follow();
+  sink.start();
   await connect(true);
   recordAt(sink, 1);
   const first = sink.flush();
@@ -101,7 +101,7 @@ test('overlapping flushes send each event once, also one recorded meanwhile', as
 test('a build without a DSN sends nothing', async () => {
   const { sink, sender } = startSink({ canSend: false });
   recordAt(sink, 1);
-  sink.follow();
+  sink.start();
   await connect(true);
   await sink.flush();
   expect(sender.tries).toBe(0);
@@ -112,7 +112,7 @@ test('nothing is sent once following has stopped, even by a late answer from net
   const { sink, sender } = startSink();
   recordAt(sink, 1);
   setConnected(true);
-  sink.follow()();
+  sink.start()();
   await idle();
   expect(sender.tries).toBe(0);
 });

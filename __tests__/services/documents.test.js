@@ -87,7 +87,7 @@ describe.each(PLATFORMS)('stored documents on %s', platform => {
   test('repairing a shared file mends both records', async () => {
     const twin = await wallet.addDocument();
     loseFileOf(policy);
-    await wallet.services.vault.checkAll();
+    await wallet.services.documentFiles.checkAll();
     expect(wallet.statusOf(twin)).toBe('file_missing');
     await replace(policy, pdfFile());
     expect(wallet.statusOf(twin)).toBe('no_expiry');

@@ -2,7 +2,7 @@ import { documentPicker } from '@react-native-documents/picker';
 import { photoLibrary } from 'react-native-image-picker';
 import { openWallet } from '../../src/bootstrap';
 import { device } from '../../src/device';
-import { selectRated } from '../../src/store/selectors/documents';
+import { selectDocuments } from '../../src/store/selectors/documents';
 import { quit } from './handset';
 import { makePdf } from './sampleBytes';
 
@@ -56,8 +56,9 @@ export async function startWallet(parts = {}) {
     stage,
     records: () => store.getState().records,
     statusOf: ({ id }) =>
-      selectRated(store.getState()).find(({ document }) => document.id === id)
-        .status,
+      selectDocuments(store.getState()).find(
+        ({ document }) => document.id === id,
+      ).status,
     addDrone: fields => services.drones.add(droneProfile(fields)),
     /** Imports `file`, or else a PDF of the title, through the picker. */
     async addDocument({ file, source, ...fields } = {}) {

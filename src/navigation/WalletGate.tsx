@@ -13,8 +13,8 @@ const SCREENS = <WalletNavigator />;
 /** What stands between an open wallet and its screens. They stay mounted under the lock, half-filled forms included. */
 export default function WalletGate() {
   const styles = useThemedStyles(makeStyles);
-  const accepted = useWallet(state => state.surroundings.disclaimerAccepted);
-  const { locked, covered } = useWallet(state => state.surroundings.lock);
+  const accepted = useWallet(state => state.deviceState.disclaimerAccepted);
+  const { locked, covered } = useWallet(state => state.deviceState.lock);
   return (
     <>
       <SheetHost suspended={locked}>

@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSheets } from '../components/sheet/useSheets';
 import { useServices, useWallet } from '../store/hooks';
-import { selectRatedDocument } from '../store/selectors/documents';
+import { selectDocument } from '../store/selectors/documents';
 import type { StackRoutes } from '../types/routes';
 
 /** Opens the document of a tapped reminder, once the wallet is unlocked and out of control mode. */
@@ -15,12 +15,12 @@ export function useReminderTaps(
 ): void {
   const { t } = useTranslation();
   const { reminders } = useServices();
-  const { tell } = useSheets();
-  const documentId = useWallet(({ surroundings }) =>
-    surroundings.lock.locked ? null : surroundings.reminders.tappedDocumentId,
+  const { showMessage } = useSheets();
+  const documentId = useWallet(({ deviceState }) =>
+    deviceState.lock.locked ? null : deviceState.reminders.tappedDocumentId,
   );
   const exists = useWallet(state =>
-    Boolean(selectRatedDocument(state, documentId ?? undefined)),
+    Boolean(selectDocument(state, documentId ?? undefined)),
   );
 
   useEffect(() => {
@@ -47,7 +47,7 @@ export function useReminderTaps(
           (name === 'DocumentEditor' || index === routes.length - 1),
       );
       if (!exists) {
-        tell(t('reminder.gone.title'), t('reminder.gone.message'));
+        showMessage(t('reminder.gone.title'), t('reminder.gone.message'));
       } else if (!alreadyOpen) {
         // Pushed, so that Back returns to whatever was open, a half-filled form included.
         navigation.dispatch(
@@ -57,5 +57,5 @@ export function useReminderTaps(
     }
     open();
     return navigation.addListener('state', open);
-  }, [documentId, exists, navigation, reminders, t, tell]);
+  }, [documentId, exists, navigation, reminders, t, showMessage]);
 }

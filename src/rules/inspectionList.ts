@@ -1,14 +1,14 @@
-import type { Drone, RatedDocument } from '../types/records';
+import type { Drone, DocumentWithStatus } from '../types/records';
 
 export type InspectionRow =
   | { kind: 'drone'; key: string; drone: Drone; bare: boolean }
   | { kind: 'unassigned'; key: string }
-  | { kind: 'document'; key: string; rated: RatedDocument };
+  | { kind: 'document'; key: string; rated: DocumentWithStatus };
 
 /** Each drone followed by its documents, then those of no drone, which `byDrone` has under null. */
 export function inspectionList(
   drones: readonly Drone[],
-  byDrone: ReadonlyMap<string | null, readonly RatedDocument[]>,
+  byDrone: ReadonlyMap<string | null, readonly DocumentWithStatus[]>,
 ): InspectionRow[] {
   const documentsOf = (droneId: string | null) =>
     (byDrone.get(droneId) ?? []).map(

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../types/device';
+import type { Unsubscribe } from '../types/unsubscribe';
 import { createSerialQueue } from '../utils/serialQueue';
 import type { ServiceContext } from './context';
 

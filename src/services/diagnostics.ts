@@ -1,6 +1,7 @@
 import { MAX_QUEUED_DIAGNOSTICS } from '../constants';
 import { describeError, scrub } from '../rules/scrubber';
-import type { Device, Unsubscribe } from '../types/device';
+import type { Device } from '../types/device';
+import type { Unsubscribe } from '../types/unsubscribe';
 import type { DiagnosticEvent, DiagnosticsSink } from '../types/diagnostics';
 
 export const SEND_DEADLINE_MS = 15_000;
@@ -9,7 +10,7 @@ export interface Diagnostics extends DiagnosticsSink {
   /** Records whatever was thrown. Never fails. */
   report(error: unknown): void;
   /** Flushes now if there is a connection, and each time that one returns. */
-  follow(): Unsubscribe;
+  start(): Unsubscribe;
 }
 
 /** A failure to report has nowhere to go, and must not become the caller's. */
@@ -85,7 +86,7 @@ export function createDiagnostics({
         record(errorType, stack, device.appVersion());
       }),
 
-    follow() {
+    start() {
       let following = true;
       let stop: Unsubscribe | undefined;
       quietly(() => {

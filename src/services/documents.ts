@@ -11,7 +11,7 @@ import type {
 } from '../types/records';
 import { existing, timestampOf, type ServiceContext } from './context';
 import type { Intake } from './intake';
-import type { Vault } from './vault';
+import type { DocumentFiles } from './documentFiles';
 
 const factsOf = ({
   fileName,
@@ -22,7 +22,7 @@ const factsOf = ({
 
 export function createDocuments(
   { device, database }: ServiceContext,
-  vault: Vault,
+  documentFiles: DocumentFiles,
   intake: Intake,
 ) {
   async function insert(
@@ -56,7 +56,7 @@ export function createDocuments(
       details: DocumentDetails,
       staged: StagedFile,
     ): Promise<WalletDocument> {
-      const document = await vault.commit([staged], tx =>
+      const document = await documentFiles.commit([staged], tx =>
         insert(tx, { ...details, ...factsOf(staged) }),
       );
       await intake.discard(staged);
@@ -73,7 +73,7 @@ export function createDocuments(
       id: string,
       staged: StagedFile,
     ): Promise<{ differs: boolean }> =>
-      vault
+      documentFiles
         .commit([staged], async (tx, release) => {
           const before = existing(await tx.documents.get(id));
           await amend(tx, before, factsOf(staged));
@@ -83,7 +83,7 @@ export function createDocuments(
         .finally(() => intake.discard(staged)),
 
     remove: (id: string): Promise<void> =>
-      vault.commit([], async (tx, release) => {
+      documentFiles.commit([], async (tx, release) => {
         const document = existing(await tx.documents.get(id));
         const reminders = await tx.reminders.where('documentId', [id]);
         await tx.reminders.remove(reminders.map(reminder => reminder.id));

@@ -12,30 +12,30 @@ import { createLock } from './lock';
 import { createOperator } from './operator';
 import { createReminders } from './reminders';
 import { createToday } from './today';
-import { createVault } from './vault';
+import { createDocumentFiles } from './documentFiles';
 
 export function createServices(
   context: ServiceContext,
   settingsAtStart: Settings,
 ) {
   const today = createToday(context);
-  const vault = createVault(context);
+  const documentFiles = createDocumentFiles(context);
   const intake = createIntake(context);
   return {
     report: context.report,
-    vault,
+    documentFiles,
     intake,
     today,
     about: createAbout(context),
     disclaimer: createDisclaimer(context),
     drones: createDrones(context),
-    documents: createDocuments(context, vault, intake),
+    documents: createDocuments(context, documentFiles, intake),
     operator: createOperator(context),
     controlMode: createControlMode(context),
     lock: createLock(context, settingsAtStart),
     checklists: createChecklists(context),
     reminders: createReminders(context, today),
-    backup: createBackup(context, vault),
+    backup: createBackup(context, documentFiles),
   };
 }
 

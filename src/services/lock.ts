@@ -4,7 +4,7 @@ import {
   policyAtStart,
   type LockEvent,
 } from '../rules/lockPolicy';
-import type { Unsubscribe } from '../types/device';
+import type { Unsubscribe } from '../types/unsubscribe';
 import type { LockState, UnlockMeans, Verdict } from '../types/inspection';
 import type { Settings } from '../types/records';
 import { createSignal } from '../utils/signal';
@@ -80,7 +80,7 @@ export function createLock(
       return verdict;
     },
 
-    follow(): Unsubscribe {
+    start(): Unsubscribe {
       const stops = [
         lifecycle.onChange(presence => {
           apply({ type: presence });

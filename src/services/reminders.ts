@@ -1,5 +1,5 @@
 import { DAY_MS } from '../rules/calendar';
-import type { Unsubscribe } from '../types/device';
+import type { Unsubscribe } from '../types/unsubscribe';
 import type { WalletChange } from '../types/records';
 import type { ReminderState } from '../types/reminders';
 import { createSerialQueue } from '../utils/serialQueue';
@@ -118,7 +118,7 @@ export function createReminders(context: ServiceContext, today: Today) {
     setDefaultLeadDays: (defaultLeadDays: number): Promise<void> =>
       database.write(tx => tx.settings.update({ defaultLeadDays })),
 
-    follow(): Unsubscribe {
+    start(): Unsubscribe {
       following = true;
       refreshIn(AFTER_START_MS);
       const stops = [

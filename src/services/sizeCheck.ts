@@ -1,8 +1,8 @@
 import { storedName } from '../rules/fileNames';
-import type { Unsubscribe } from '../types/device';
+import type { Unsubscribe } from '../types/unsubscribe';
 import type { WalletDocument } from '../types/records';
 import type { ServiceContext } from './context';
-import type { Vault } from './vault';
+import type { DocumentFiles } from './documentFiles';
 
 /** Sizes cost far more than the listing that a start waits for, so Home is drawn first. */
 const AFTER_START_MS = 1000;
@@ -10,7 +10,7 @@ const AFTER_START_MS = 1000;
 /** Finds the stored files that are cut short, as a loss of power just after saving can leave them. */
 export function checkSizesSoon(
   { device: { files }, report }: ServiceContext,
-  vault: Vault,
+  documentFiles: DocumentFiles,
   documents: readonly WalletDocument[],
 ): Unsubscribe {
   // A browser is safe from that, and would need a trip to its own process for each size.
@@ -22,7 +22,7 @@ export function checkSizesSoon(
     for (const document of documents) {
       const size = sizes.get(storedName(document));
       if (size !== undefined && size !== document.fileSize) {
-        await vault.checkOne(document);
+        await documentFiles.checkOne(document);
       }
     }
   }

@@ -1,5 +1,5 @@
 import { dayIn } from '../rules/calendar';
-import type { Unsubscribe } from '../types/device';
+import type { Unsubscribe } from '../types/unsubscribe';
 import type { CalendarDate } from '../types/records';
 import { createSignal } from '../utils/signal';
 import type { ServiceContext } from './context';
@@ -32,7 +32,7 @@ export function createToday({ device: { clock, lifecycle } }: ServiceContext) {
     onChange: changed.subscribe,
 
     /** Every zone's midnight falls on a whole minute, and a phone sends no event when its zone changes. */
-    follow(): Unsubscribe {
+    start(): Unsubscribe {
       let timer: ReturnType<typeof setTimeout>;
       const tick = () => {
         clearTimeout(timer);

@@ -1,17 +1,17 @@
 import { configureStore } from '@reduxjs/toolkit';
 import type { WalletContents } from '../types/records';
 import { recordsReducer } from './slices/records';
-import { surroundingsReducer, type Surroundings } from './slices/surroundings';
+import { deviceStateReducer, type DeviceState } from './slices/deviceState';
 
 /** Starts from what was read and checked, so no screen ever sees an unchecked wallet. */
 export function createWalletStore(
   contents: WalletContents,
-  surroundings: Surroundings,
+  deviceState: DeviceState,
 ) {
   return configureStore({
     reducer: {
       records: recordsReducer(contents),
-      surroundings: surroundingsReducer(surroundings),
+      deviceState: deviceStateReducer(deviceState),
     },
     // The development checks walk the whole wallet on each action, and refuse its sets and maps.
     middleware: defaults =>

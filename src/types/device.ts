@@ -1,6 +1,7 @@
 import type { DiagnosticsDevice } from './diagnostics';
 import type { Display, OwnerCheck } from './inspection';
 import type { ReminderScheduler } from './reminders';
+import type { Unsubscribe } from './unsubscribe';
 
 export type SqlValue = string | number | null;
 
@@ -104,8 +105,6 @@ export interface Clock {
 }
 
 export type Presence = 'active' | 'inactive' | 'background';
-
-export type Unsubscribe = () => void;
 
 export interface Lifecycle {
   onChange(listener: (presence: Presence) => void): Unsubscribe;

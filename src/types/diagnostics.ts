@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './device';
+import type { Unsubscribe } from './unsubscribe';
 
 /** A place in one of the app's own scripts. */
 export type Frame = { script: string; line: number; column: number };

@@ -69,7 +69,7 @@ export type WalletDocument = DocumentDetails &
   };
 
 /** A document with its status as of now. Derived, never stored. */
-export type RatedDocument = { document: WalletDocument; status: Status };
+export type DocumentWithStatus = { document: WalletDocument; status: Status };
 
 export type OperatorId = {
   id: string;

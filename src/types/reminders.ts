@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './device';
+import type { Unsubscribe } from './unsubscribe';
 
 /** `undecided` until the user has answered the system's prompt. */
 export type PermissionState = 'undecided' | 'granted' | 'denied';

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../types/device';
+import type { Unsubscribe } from '../types/unsubscribe';
 
 export type Subscribe<T> = (listener: (value: T) => void) => Unsubscribe;
 

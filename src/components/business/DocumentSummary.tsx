@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLargeText, useThemedStyles, type Theme } from '../../theme';
-import type { CalendarDate, RatedDocument } from '../../types/records';
+import type { CalendarDate, DocumentWithStatus } from '../../types/records';
 import Typography from '../common/Typography';
 import StatusLine from './StatusLine';
 
-export type DocumentSummaryProps = RatedDocument & {
+export type DocumentSummaryProps = DocumentWithStatus & {
   droneName: string | undefined;
   today: CalendarDate;
   large?: boolean;

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { statusesIn, tallyOf } from '../../rules/status';
 import { useLargeText, useThemedStyles, type Theme } from '../../theme';
-import type { Drone, RatedDocument } from '../../types/records';
+import type { Drone, DocumentWithStatus } from '../../types/records';
 import Typography from '../common/Typography';
 import StatusPill from './StatusPill';
 
-type Props = { drone: Drone; documents: readonly RatedDocument[] };
+type Props = { drone: Drone; documents: readonly DocumentWithStatus[] };
 
 /** A drone's name and mark, beside the worst status of its documents and the breakdown. */
 export default function DroneHeading({ drone, documents }: Props) {

@@ -12,7 +12,7 @@ import ChoiceBox from './ChoiceBox';
 import type { DateFieldProps } from './dateFieldProps';
 import FieldFrame from './FieldFrame';
 import { makeFieldStyles } from './fieldStyles';
-import { useSummons } from './useSummons';
+import { useFocusRequest } from './useFocusRequest';
 
 /** The picker runs in UTC, so no zone, and no stale zone in Hermes, can move the chosen day. */
 const PICKER_ZONE = 'UTC';
@@ -28,7 +28,7 @@ export default function DateField({
   const { t } = useTranslation();
   const styles = useThemedStyles(makeFieldStyles);
   const { colors, mode } = useActiveTheme();
-  const { control, summons } = useSummons(ref);
+  const { control, focusRequests } = useFocusRequest(ref);
   const [open, setOpen] = useState(false);
   const inline = Platform.OS === 'ios';
   const opensAt = value || today;
@@ -53,7 +53,7 @@ export default function DateField({
   }, [open, inline, close]);
 
   return (
-    <FieldFrame {...text} summons={summons} active={open}>
+    <FieldFrame {...text} focusRequests={focusRequests} active={open}>
       <View style={styles.row}>
         <View style={styles.grow}>
           <ChoiceBox

@@ -20,7 +20,7 @@ type Props = FieldText & {
   /** While true, the whole field with its note is kept in view. */
   active?: boolean;
   /** Each time it grows, the field is brought into view, and kept there while it has an error. */
-  summons?: number;
+  focusRequests?: number;
   children: ReactNode;
 };
 
@@ -33,7 +33,7 @@ export default function FieldFrame({
   error,
   noteId,
   active,
-  summons,
+  focusRequests,
   children,
 }: Props) {
   const styles = useThemedStyles(makeStyles);
@@ -42,10 +42,10 @@ export default function FieldFrame({
   const urgent = error ?? warning;
   const note = urgent ?? hint;
   useAnnouncement(urgent && `${label}: ${urgent}`);
-  const wanted = active || Boolean(summons && error);
+  const wanted = active || Boolean(focusRequests && error);
   useEffect(
     () => (wanted && frame.current ? keepInView(frame.current) : undefined),
-    [wanted, summons, keepInView, note],
+    [wanted, focusRequests, keepInView, note],
   );
 
   return (

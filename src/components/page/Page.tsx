@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../../theme';
-import TitleBar from '../navigation/TitleBar';
+import TitleBar from './TitleBar';
 import { makePageStyles } from './pageStyles';
 
 type Props = {

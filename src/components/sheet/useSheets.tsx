@@ -47,7 +47,7 @@ export function useSheets() {
         );
       },
 
-      async tell(title: string, message: string): Promise<void> {
+      async showMessage(title: string, message: string): Promise<void> {
         await ask({
           title,
           message,
@@ -57,7 +57,7 @@ export function useSheets() {
       },
 
       /** Shows progress, and keeps the screen from being used, until the work ends. */
-      async during<T>(label: string, work: Promise<T>): Promise<T> {
+      async showWaiting<T>(label: string, work: Promise<T>): Promise<T> {
         await present(label, () => <Waiting label={label} />, { until: work });
         return work;
       },

@@ -41,7 +41,7 @@ export const DOCUMENT_FIELDS: Record<keyof DocumentDetails, Joi.Schema> = {
   reminderLeadDays: optional(leadDays),
 };
 
-export type TypedDocument = Record<keyof DocumentDetails, string>;
+export type DocumentFormValues = Record<keyof DocumentDetails, string>;
 
 /** Turns what was typed and chosen into details. */
 export const documentForm = Joi.object<DocumentDetails>({
@@ -56,9 +56,9 @@ export const documentForm = Joi.object<DocumentDetails>({
   reminderLeadDays: optional(typedLeadDays),
 });
 
-export function typedDocument(
+export function documentFormValues(
   details: Partial<DocumentDetails>,
-): TypedDocument {
+): DocumentFormValues {
   return {
     title: details.title ?? '',
     type: details.type ?? '',

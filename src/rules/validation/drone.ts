@@ -34,7 +34,7 @@ const typedWeight = Joi.string().custom((typed: string, helpers) => {
   );
 });
 
-export type TypedDrone = Record<keyof DroneProfile, string>;
+export type DroneFormValues = Record<keyof DroneProfile, string>;
 
 /** Turns what was typed into a profile. */
 export const droneForm = Joi.object<DroneProfile>({
@@ -42,7 +42,7 @@ export const droneForm = Joi.object<DroneProfile>({
   weightGrams: optional(typedWeight),
 });
 
-export function typedDrone(drone?: DroneProfile): TypedDrone {
+export function droneFormValues(drone?: DroneProfile): DroneFormValues {
   return {
     name: drone?.name ?? '',
     manufacturer: drone?.manufacturer ?? '',

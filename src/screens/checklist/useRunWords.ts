@@ -9,7 +9,7 @@ import type { ChecklistRun } from '../../types/records';
 /** How a run reads. A completed one takes nothing from its template, which may have changed since. */
 export function useRunWords(run: ChecklistRun) {
   const { t } = useTranslation();
-  const timeZone = useWallet(state => state.surroundings.timeZone);
+  const timeZone = useWallet(state => state.deviceState.timeZone);
   const drone = useWallet(state => selectDrone(state, run.droneId));
   const items = useWallet(state => selectItemsOf(state, run.templateId));
   return {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import Page from '../../components/page/Page';
 import { useWallet } from '../../store/hooks';
-import { selectRatedDocument } from '../../store/selectors/documents';
+import { selectDocument } from '../../store/selectors/documents';
 import type { StackProps } from '../../types/routes';
 import InspectedDocument from './InspectedDocument';
 
@@ -11,7 +11,7 @@ export default function ControlDocumentScreen({
 }: StackProps<'ControlDocument'>) {
   const { t } = useTranslation();
   const rated = useWallet(
-    state => selectRatedDocument(state, route.params.documentId),
+    state => selectDocument(state, route.params.documentId),
     shallowEqual,
   );
   return (

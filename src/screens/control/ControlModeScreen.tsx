@@ -8,7 +8,7 @@ import PageFooter from '../../components/page/PageFooter';
 import PageList from '../../components/page/PageList';
 import { inspectionList } from '../../rules/inspectionList';
 import { useServices, useWallet } from '../../store/hooks';
-import { selectRatedByDrone } from '../../store/selectors/documents';
+import { selectDocumentsByDrone } from '../../store/selectors/documents';
 import { selectDrones } from '../../store/selectors/drones';
 import type { StackProps } from '../../types/routes';
 import { useFileCheck } from '../shared/useFileCheck';
@@ -23,9 +23,9 @@ export default function ControlModeScreen({
 }: StackProps<'ControlMode'>) {
   const { t } = useTranslation();
   const { controlMode, lock } = useServices();
-  const locked = useWallet(state => state.surroundings.lock.locked);
+  const locked = useWallet(state => state.deviceState.lock.locked);
   const drones = useWallet(selectDrones);
-  const byDrone = useWallet(selectRatedByDrone);
+  const byDrone = useWallet(selectDocumentsByDrone);
   const unchecked = useFileCheck();
   const checked = unchecked === null;
   const rows = useMemo(

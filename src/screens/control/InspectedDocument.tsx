@@ -3,13 +3,13 @@ import DocumentFacts from '../../components/business/DocumentFacts';
 import Notice from '../../components/common/Notice';
 import Panel from '../../components/common/Panel';
 import PageScroll from '../../components/page/PageScroll';
-import type { RatedDocument } from '../../types/records';
+import type { DocumentWithStatus } from '../../types/records';
 import ConnectedSummary from '../shared/ConnectedSummary';
 import DocumentPanes from '../shared/DocumentPanes';
 import { useFileCheck } from '../shared/useFileCheck';
 
 /** A file and its record, with no way to change or share either. */
-export default function InspectedDocument(rated: RatedDocument) {
+export default function InspectedDocument(rated: DocumentWithStatus) {
   const { t } = useTranslation();
   const unchecked = useFileCheck(rated.document);
   if (unchecked) {

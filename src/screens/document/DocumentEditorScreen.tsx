@@ -6,9 +6,12 @@ import ListRow from '../../components/common/ListRow';
 import RowGroup from '../../components/common/RowGroup';
 import FormPage from '../../components/form/FormPage';
 import { suggestedTitle } from '../../rules/fileNames';
-import { documentForm, typedDocument } from '../../rules/validation/document';
+import {
+  documentForm,
+  documentFormValues,
+} from '../../rules/validation/document';
 import { useServices, useWallet } from '../../store/hooks';
-import { selectRatedDocument } from '../../store/selectors/documents';
+import { selectDocument } from '../../store/selectors/documents';
 import type { DocumentDetails } from '../../types/records';
 import type { StackProps } from '../../types/routes';
 import { useEditor } from '../shared/useEditor';
@@ -25,7 +28,7 @@ export default function DocumentEditorScreen({
   const { documents, intake } = useServices();
   const document = useWallet(state =>
     'documentId' in params
-      ? selectRatedDocument(state, params.documentId)?.document
+      ? selectDocument(state, params.documentId)?.document
       : undefined,
   );
   const file = staged ?? document;
@@ -41,7 +44,7 @@ export default function DocumentEditorScreen({
 
   const editor = useEditor({
     schema: documentForm,
-    initial: typedDocument(
+    initial: documentFormValues(
       document ?? { title: suggestedTitle(staged?.fileName ?? ''), droneId },
     ),
     unsaved: staged !== undefined,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import FormDate from '../../components/form/FormDate';
 import FormSection from '../../components/form/FormSection';
 import FormText from '../../components/form/FormText';
-import type { TypedDocument } from '../../rules/validation/document';
+import type { DocumentFormValues } from '../../rules/validation/document';
 import { useWallet } from '../../store/hooks';
 import {
   selectDefaultLeadDays,
@@ -16,10 +16,10 @@ export default function DocumentFields() {
   const { t } = useTranslation();
   const today = useWallet(selectToday);
   const days = useWallet(selectDefaultLeadDays);
-  const expiryDate = useWatch<TypedDocument, 'expiryDate'>({
+  const expiryDate = useWatch<DocumentFormValues, 'expiryDate'>({
     name: 'expiryDate',
   });
-  const field = (name: keyof TypedDocument) => ({
+  const field = (name: keyof DocumentFormValues) => ({
     name,
     label: t(`document.fields.${name}`),
   });

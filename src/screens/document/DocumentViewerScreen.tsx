@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import Page from '../../components/page/Page';
 import { useWallet } from '../../store/hooks';
-import { selectRatedDocument } from '../../store/selectors/documents';
+import { selectDocument } from '../../store/selectors/documents';
 import type { StackProps } from '../../types/routes';
 import OpenDocument from './OpenDocument';
 
@@ -11,7 +11,7 @@ export default function DocumentViewerScreen({
 }: StackProps<'DocumentViewer'>) {
   const { t } = useTranslation();
   const rated = useWallet(
-    state => selectRatedDocument(state, route.params.documentId),
+    state => selectDocument(state, route.params.documentId),
     shallowEqual,
   );
   // A deleted document's screen is empty for the moment that it takes to leave.

@@ -10,8 +10,8 @@ import Page from '../../components/page/Page';
 import PageList from '../../components/page/PageList';
 import SectionHeading from '../../components/page/SectionHeading';
 import { useWallet } from '../../store/hooks';
-import { selectRated } from '../../store/selectors/documents';
-import type { RatedDocument } from '../../types/records';
+import { selectDocuments } from '../../store/selectors/documents';
+import type { DocumentWithStatus } from '../../types/records';
 import type { DocumentFilter, TabProps } from '../../types/routes';
 import DocumentRow from '../shared/DocumentRow';
 import { keyOfListed } from '../shared/listing';
@@ -32,8 +32,8 @@ export default function DocumentsScreen({
 }: TabProps<'Documents'>) {
   const filter = route.params?.filter ?? 'all';
   const { t } = useTranslation();
-  const list = useRef<FlatList<RatedDocument>>(null);
-  const rated = useWallet(selectRated);
+  const list = useRef<FlatList<DocumentWithStatus>>(null);
+  const rated = useWallet(selectDocuments);
   const shown = useMemo(
     () =>
       filter === 'all'

@@ -7,7 +7,7 @@ import Button from '../../components/common/Button';
 import ChoiceBox from '../../components/form/ChoiceBox';
 import FieldFrame from '../../components/form/FieldFrame';
 import { useField } from '../../components/form/useField';
-import { useSummons } from '../../components/form/useSummons';
+import { useFocusRequest } from '../../components/form/useFocusRequest';
 import { needsDrone } from '../../rules/linking';
 import { useWallet } from '../../store/hooks';
 import { selectDrone, selectDrones } from '../../store/selectors/drones';
@@ -20,7 +20,7 @@ export default function DroneField() {
   const navigation = useNavigation<StackNavigation>();
   const chooseDrone = useDroneChooser();
   const { value, onChange, error, ref } = useField('droneId');
-  const { control, summons } = useSummons(ref);
+  const { control, focusRequests } = useFocusRequest(ref);
   const required = needsDrone(
     useWatch<DocumentDetails, 'type'>({ name: 'type' }),
   );
@@ -48,7 +48,7 @@ export default function DroneField() {
         label={label}
         required={required}
         error={error}
-        summons={summons}
+        focusRequests={focusRequests}
       >
         <ChoiceBox
           ref={control}

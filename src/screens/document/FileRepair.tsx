@@ -5,11 +5,11 @@ import BlankSlate from '../../components/common/BlankSlate';
 import Button from '../../components/common/Button';
 import Panel from '../../components/common/Panel';
 import type { FileSource } from '../../services/intake';
-import type { RatedDocument } from '../../types/records';
+import type { DocumentWithStatus } from '../../types/records';
 import DocumentReminder from '../reminder/DocumentReminder';
 import ConnectedSummary from '../shared/ConnectedSummary';
 
-type Props = RatedDocument & { onPick: (source: FileSource) => void };
+type Props = DocumentWithStatus & { onPick: (source: FileSource) => void };
 
 export default function FileRepair({ onPick, ...rated }: Props) {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ type Props = { document: WalletDocument };
 export default function LinkActions({ document: { id, droneId } }: Props) {
   const { t } = useTranslation();
   const { documents } = useServices();
-  const { tell } = useSheets();
+  const { showMessage } = useSheets();
   const { attempt } = useAttempt();
   const chooseDrone = useDroneChooser();
   const others = useWallet(selectDrones).filter(drone => drone.id !== droneId);
@@ -42,7 +42,7 @@ export default function LinkActions({ document: { id, droneId } }: Props) {
       const target = others.find(drone => drone.id === chosen);
       if (target) {
         await documents.copyTo(id, target.id);
-        await tell(
+        await showMessage(
           t('document.link.copiedTitle'),
           t('document.link.copied', { name: target.name }),
         );

@@ -7,7 +7,7 @@ import Button from '../../components/common/Button';
 import IconButton from '../../components/common/IconButton';
 import Page from '../../components/page/Page';
 import PageScroll from '../../components/page/PageScroll';
-import type { RatedDocument } from '../../types/records';
+import type { DocumentWithStatus } from '../../types/records';
 import type { StackNavigation } from '../../types/routes';
 import DocumentReminder from '../reminder/DocumentReminder';
 import DocumentPanes from '../shared/DocumentPanes';
@@ -17,7 +17,7 @@ import LinkActions from './LinkActions';
 import { useFileActions } from './useFileActions';
 
 /** The viewer, or the repair screen in its place while the file is missing. */
-export default function OpenDocument(rated: RatedDocument) {
+export default function OpenDocument(rated: DocumentWithStatus) {
   const { document, status } = rated;
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();

@@ -2,16 +2,21 @@ import { useTranslation } from 'react-i18next';
 import ChipGroup from '../../components/common/ChipGroup';
 import FieldFrame from '../../components/form/FieldFrame';
 import { useField } from '../../components/form/useField';
-import { useSummons } from '../../components/form/useSummons';
+import { useFocusRequest } from '../../components/form/useFocusRequest';
 import { DOCUMENT_TYPES } from '../../constants';
 
 export default function TypeField() {
   const { t } = useTranslation();
   const { value, onChange, error, ref } = useField('type', ['droneId']);
-  const { control, summons } = useSummons(ref);
+  const { control, focusRequests } = useFocusRequest(ref);
   const label = t('document.fields.type');
   return (
-    <FieldFrame label={label} required error={error} summons={summons}>
+    <FieldFrame
+      label={label}
+      required
+      error={error}
+      focusRequests={focusRequests}
+    >
       <ChipGroup
         ref={control}
         label={label}

@@ -14,7 +14,7 @@ export function useFileActions(document: WalletDocument) {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const { documents } = useServices();
-  const { ask, confirm, during } = useSheets();
+  const { ask, confirm, showWaiting } = useSheets();
   const { askAndStage, stageFrom } = useFileChoice();
   const { attempt } = useAttempt();
   const fileIsShared = useWallet(state =>
@@ -47,7 +47,7 @@ export function useFileActions(document: WalletDocument) {
         if (
           staged &&
           (
-            await during(
+            await showWaiting(
               t('document.source.copying'),
               documents.replaceFile(id, staged),
             )

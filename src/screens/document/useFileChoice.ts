@@ -10,11 +10,13 @@ import type { StagedFile } from '../../types/records';
 export function useFileChoice() {
   const { t } = useTranslation();
   const { intake } = useServices();
-  const { ask, during } = useSheets();
+  const { ask, showWaiting } = useSheets();
 
   async function stageFrom(source: FileSource): Promise<StagedFile | null> {
     const picked = await intake.pick(source);
-    return picked && during(t('document.source.copying'), intake.stage(picked));
+    return (
+      picked && showWaiting(t('document.source.copying'), intake.stage(picked))
+    );
   }
 
   async function askAndStage(

@@ -2,7 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormPage from '../../components/form/FormPage';
-import { droneForm, typedDrone } from '../../rules/validation/drone';
+import { droneForm, droneFormValues } from '../../rules/validation/drone';
 import { useServices, useWallet } from '../../store/hooks';
 import { selectDrone, selectDrones } from '../../store/selectors/drones';
 import type { DroneProfile } from '../../types/records';
@@ -50,7 +50,7 @@ export default function DroneEditorScreen({
 
   const editor = useEditor({
     schema: droneForm,
-    initial: typedDrone(drone),
+    initial: droneFormValues(drone),
     save,
   });
 

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import FormSection from '../../components/form/FormSection';
 import FormText from '../../components/form/FormText';
 import { repeatFinder } from '../../rules/droneMatching';
-import type { TypedDrone } from '../../rules/validation/drone';
+import type { DroneFormValues } from '../../rules/validation/drone';
 import { readWeight } from '../../rules/weight';
 import type { Drone } from '../../types/records';
 
@@ -18,7 +18,7 @@ const WEIGHT_KEYBOARD =
 export default function DroneFields({ others }: Props) {
   const { t } = useTranslation();
   const [name, serialNumber, weightGrams] = useWatch<
-    TypedDrone,
+    DroneFormValues,
     ['name', 'serialNumber', 'weightGrams']
   >({
     name: ['name', 'serialNumber', 'weightGrams'],
@@ -27,7 +27,7 @@ export default function DroneFields({ others }: Props) {
   const sameName = findRepeat.name(name);
   const sameSerial = findRepeat.serialNumber(serialNumber);
   const weight = readWeight(weightGrams);
-  const field = (key: keyof TypedDrone, next?: keyof TypedDrone) => ({
+  const field = (key: keyof DroneFormValues, next?: keyof DroneFormValues) => ({
     name: key,
     next,
     label: t(`drone.fields.${key}`),

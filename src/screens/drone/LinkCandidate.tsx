@@ -4,10 +4,10 @@ import CheckRow from '../../components/common/CheckRow';
 import Typography from '../../components/common/Typography';
 import { useWallet } from '../../store/hooks';
 import { selectDrone } from '../../store/selectors/drones';
-import type { RatedDocument } from '../../types/records';
+import type { DocumentWithStatus } from '../../types/records';
 import ConnectedSummary from '../shared/ConnectedSummary';
 
-type Props = RatedDocument & {
+type Props = DocumentWithStatus & {
   checked: boolean;
   onToggle: (id: string) => void;
 };

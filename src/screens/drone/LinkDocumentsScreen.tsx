@@ -9,7 +9,7 @@ import PageFooter from '../../components/page/PageFooter';
 import PageList from '../../components/page/PageList';
 import SectionHeading from '../../components/page/SectionHeading';
 import { useServices, useWallet } from '../../store/hooks';
-import { selectRated } from '../../store/selectors/documents';
+import { selectDocuments } from '../../store/selectors/documents';
 import { selectDrone } from '../../store/selectors/drones';
 import type { StackProps } from '../../types/routes';
 import { keyOfListed, listGroups } from '../shared/listing';
@@ -25,7 +25,7 @@ export default function LinkDocumentsScreen({
   const { documents } = useServices();
   const { attempt, busy } = useAttempt();
   const name = useWallet(state => selectDrone(state, droneId)?.name ?? '');
-  const rated = useWallet(selectRated);
+  const rated = useWallet(selectDocuments);
   const [chosen, setChosen] = useState<readonly string[]>([]);
 
   const rows = useMemo(

@@ -7,7 +7,7 @@ import { useAttempt } from '../shared/useAttempt';
 export default function AppLockRow() {
   const { t } = useTranslation();
   const { lock } = useServices();
-  const { tell } = useSheets();
+  const { showMessage } = useSheets();
   const { attempt } = useAttempt();
   const enabled = useWallet(state => state.records.settings.lockEnabled);
 
@@ -15,7 +15,7 @@ export default function AppLockRow() {
     const action = on ? 'turnOn' : 'turnOff';
     const verdict = await lock[action](t(`lock.prompts.${action}`));
     if (verdict === 'failed' || (on && verdict === 'noPasscode')) {
-      tell(
+      showMessage(
         t(`lock.setting.${verdict}.title`),
         t(`lock.setting.${verdict}.message`),
       );

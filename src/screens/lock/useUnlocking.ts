@@ -15,7 +15,7 @@ export function useUnlocking() {
   const { t } = useTranslation();
   const { lock, report } = useServices();
   const { attempt } = useAttempt();
-  const handedOver = useWallet(state => state.surroundings.lock.handedOver);
+  const handedOver = useWallet(state => state.deviceState.lock.handedOver);
   const [available, setAvailable] = useState<UnlockMeans>('biometrics');
   const [verdict, setVerdict] = useState<Verdict>();
   const title = t('lock.prompts.unlock');

@@ -8,7 +8,7 @@ export default function ReminderNotice() {
   const { t } = useTranslation();
   const { askPermission, openSettings, refresh } = useServices().reminders;
   const { permission, failed } = useWallet(
-    state => state.surroundings.reminders,
+    state => state.deviceState.reminders,
   );
 
   const notice = (

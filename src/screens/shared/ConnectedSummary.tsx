@@ -2,9 +2,9 @@ import DocumentSummary from '../../components/business/DocumentSummary';
 import { useWallet } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/documents';
 import { selectDrone } from '../../store/selectors/drones';
-import type { RatedDocument } from '../../types/records';
+import type { DocumentWithStatus } from '../../types/records';
 
-type Props = RatedDocument & { large?: boolean };
+type Props = DocumentWithStatus & { large?: boolean };
 
 /** A document's summary, with its drone's name and today's date from the store. */
 export default function ConnectedSummary(props: Props) {

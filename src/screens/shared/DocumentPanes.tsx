@@ -7,11 +7,11 @@ import DocumentFacts from '../../components/business/DocumentFacts';
 import Button from '../../components/common/Button';
 import PageScroll from '../../components/page/PageScroll';
 import { useThemedStyles, type Theme } from '../../theme';
-import type { RatedDocument } from '../../types/records';
+import type { DocumentWithStatus } from '../../types/records';
 import ConnectedSummary from './ConnectedSummary';
 import StoredFileView from './StoredFileView';
 
-type Props = RatedDocument & {
+type Props = DocumentWithStatus & {
   /** In control mode, where it is read at arm's length and cannot be shared. */
   inspected?: boolean;
   children?: ReactNode;

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import Panel from '../../components/common/Panel';
-import type { RatedDocument } from '../../types/records';
+import type { DocumentWithStatus } from '../../types/records';
 import type { StackNavigation } from '../../types/routes';
 import ConnectedSummary from './ConnectedSummary';
 
-function DocumentRow({ document, status }: RatedDocument) {
+function DocumentRow({ document, status }: DocumentWithStatus) {
   const navigation = useNavigation<StackNavigation>();
   return (
     <Panel

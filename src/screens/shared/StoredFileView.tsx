@@ -13,7 +13,7 @@ export default function StoredFileView({
   failureText,
 }: Props) {
   const { t } = useTranslation();
-  const { documents, vault, report } = useServices();
+  const { documents, documentFiles, report } = useServices();
   const [located, setLocated] = useState<{ fileHash: string; uri: string }>();
 
   useEffect(() => {
@@ -27,13 +27,13 @@ export default function StoredFileView({
         return address;
       },
       // The file went between the check and now: the status follows, and this view is replaced.
-      () => vault.checkOne(file).catch(report),
+      () => documentFiles.checkOne(file).catch(report),
     );
     return () => {
       wanted = false;
       locating.then(address => address?.release());
     };
-  }, [documents, fileHash, fileSize, mimeType, report, vault]);
+  }, [documents, fileHash, fileSize, mimeType, report, documentFiles]);
 
   return located?.fileHash === fileHash ? (
     <FilePreview

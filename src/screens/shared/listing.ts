@@ -1,7 +1,7 @@
-import type { RatedDocument } from '../../types/records';
+import type { DocumentWithStatus } from '../../types/records';
 
 /** A row of a grouped list: a heading, or a document under it. */
-export type Listed = string | RatedDocument;
+export type Listed = string | DocumentWithStatus;
 
 export const keyOfListed = (row: Listed): string =>
   typeof row === 'string' ? row : row.document.id;
@@ -10,7 +10,7 @@ export const keyOfListed = (row: Listed): string =>
 export function listGroups(
   groups: readonly (readonly [
     heading: string,
-    documents: readonly RatedDocument[],
+    documents: readonly DocumentWithStatus[],
   ])[],
 ): Listed[] {
   return groups.flatMap(([heading, documents]) =>

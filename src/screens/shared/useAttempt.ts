@@ -11,7 +11,7 @@ import { errorCodeOf, WalletError, type ErrorCode } from '../../types/errors';
 export function useAttempt() {
   const { t } = useTranslation();
   const { report } = useServices();
-  const { tell } = useSheets();
+  const { showMessage } = useSheets();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
@@ -33,13 +33,13 @@ export function useAttempt() {
           report(error);
         }
         const code = errorCodeOf(error, otherwise);
-        tell(t(`errors.${code}.title`), t(`errors.${code}.message`));
+        showMessage(t(`errors.${code}.title`), t(`errors.${code}.message`));
       } finally {
         running.current = false;
         setBusy(false);
       }
     },
-    [report, t, tell],
+    [report, t, showMessage],
   );
 
   return { attempt, busy };

@@ -12,21 +12,21 @@ import type { WalletDocument } from '../../types/records';
  */
 export function useFileCheck(document?: WalletDocument): ReactElement | null {
   const { t } = useTranslation();
-  const { vault, report } = useServices();
+  const { documentFiles, report } = useServices();
   const [state, setState] = useState<'running' | 'done' | 'failed'>('running');
   // As on opening: a file that replaces it has just been hashed.
   const [file] = useState(document);
 
   const run = useCallback(() => {
     setState('running');
-    (file ? vault.checkOne(file) : vault.checkAll()).then(
+    (file ? documentFiles.checkOne(file) : documentFiles.checkAll()).then(
       () => setState('done'),
       error => {
         report(error);
         setState('failed');
       },
     );
-  }, [file, report, vault]);
+  }, [file, report, documentFiles]);
 
   useEffect(run, [run]);
 

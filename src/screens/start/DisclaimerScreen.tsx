@@ -6,7 +6,7 @@ import Typography from '../../components/common/Typography';
 import GatePage from '../../components/page/GatePage';
 import SectionHeading from '../../components/page/SectionHeading';
 import { useServices } from '../../store/hooks';
-import { observed } from '../../store/slices/surroundings';
+import { deviceStateChanged } from '../../store/slices/deviceState';
 import DisclaimerText from './DisclaimerText';
 
 export default function DisclaimerScreen() {
@@ -16,7 +16,7 @@ export default function DisclaimerScreen() {
 
   async function accept(): Promise<void> {
     await disclaimer.accept();
-    dispatch(observed({ disclaimerAccepted: true }));
+    dispatch(deviceStateChanged({ disclaimerAccepted: true }));
   }
 
   return (

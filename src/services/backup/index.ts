@@ -3,7 +3,7 @@ import { typeOfContent } from '../../rules/fileType';
 import type { PickedArchive } from '../../types/device';
 import { createSerialQueue } from '../../utils/serialQueue';
 import type { ServiceContext } from '../context';
-import type { Vault } from '../vault';
+import type { DocumentFiles } from '../documentFiles';
 import { backUp, type BackupReport, type BackupWatch } from './backUp';
 import { loadPako } from './loadPako';
 import { checkBackup, type CheckedBackup } from './restore';
@@ -12,7 +12,10 @@ import { unlessCancelled, type Watch } from './watch';
 export type { BackupReport, CheckedBackup };
 
 /** Each call gives null when the user cancels. */
-export function createBackup(context: ServiceContext, vault: Vault) {
+export function createBackup(
+  context: ServiceContext,
+  documentFiles: DocumentFiles,
+) {
   // A cancelled backup may still be cleaning up the file name that the next one needs.
   const inTurn = createSerialQueue();
   return {
@@ -38,6 +41,6 @@ export function createBackup(context: ServiceContext, vault: Vault) {
       archive: PickedArchive,
       watch: Watch = {},
     ): Promise<CheckedBackup | null> =>
-      unlessCancelled(checkBackup(context, vault, archive, watch)),
+      unlessCancelled(checkBackup(context, documentFiles, archive, watch)),
   };
 }

@@ -10,7 +10,7 @@ import type { PickedArchive } from '../../types/device';
 import { WalletError } from '../../types/errors';
 import type { WalletDocument } from '../../types/records';
 import type { ServiceContext } from '../context';
-import type { Vault } from '../vault';
+import type { DocumentFiles } from '../documentFiles';
 import { locateFiles, readOutline, type ArchivedFile } from './readArchive';
 import { requireSpace } from './space';
 import { createUnpacking } from './unpacking';
@@ -40,7 +40,7 @@ function filesInUse(
 /** Changes nothing in the wallet, and leaves nothing behind when it rejects. */
 export async function checkBackup(
   context: ServiceContext,
-  vault: Vault,
+  documentFiles: DocumentFiles,
   archive: PickedArchive,
   watch: Watch,
 ): Promise<CheckedBackup> {
@@ -110,7 +110,7 @@ export async function checkBackup(
         {},
       );
       const arrivals = arriving();
-      return vault.commit(
+      return documentFiles.commit(
         arrivals,
         async tx => {
           const wallet = await readContents(tx);

@@ -7,7 +7,7 @@ import {
   overlapping,
 } from '../../utils/batches';
 import type { ServiceContext } from '../context';
-import type { Arrival } from '../vault';
+import type { IncomingFile } from '../documentFiles';
 import type { ArchivedFile } from './readArchive';
 import { requireSpace } from './space';
 import { progressThrough, stopIfCancelled, type Watch } from './watch';
@@ -21,7 +21,7 @@ export function createUnpacking(
   archive: PickedArchive,
 ) {
   const prefix = `${newId()}-`;
-  const arrivals = new Map<string, Arrival>();
+  const arrivals = new Map<string, IncomingFile>();
 
   async function unpack(file: ArchivedFile, stored: ReadonlySet<string>) {
     const { fileHash, mimeType } = file;
@@ -45,7 +45,7 @@ export function createUnpacking(
 
   return {
     /** By hash. */
-    arrivals: arrivals as ReadonlyMap<string, Arrival>,
+    arrivals: arrivals as ReadonlyMap<string, IncomingFile>,
 
     /** Unpacks the `expected` files while `find` hands them on. `stored` holds the names of the wallet's files. */
     async unpack<T>(

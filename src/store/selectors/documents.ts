@@ -1,12 +1,12 @@
 import { storedName } from '../../rules/fileNames';
 import { needsDrone } from '../../rules/linking';
 import { statusDay, statusOf, tallyOf } from '../../rules/status';
-import type { RatedDocument } from '../../types/records';
+import type { DocumentWithStatus } from '../../types/records';
 import { groupBy } from '../../utils/groupBy';
 import type { WalletState } from '../store';
 import { memoized } from './memoized';
 
-export const selectToday = (state: WalletState) => state.surroundings.today;
+export const selectToday = (state: WalletState) => state.deviceState.today;
 
 export const selectDefaultLeadDays = (state: WalletState) =>
   state.records.settings.defaultLeadDays;
@@ -17,40 +17,41 @@ export const selectStatusDay = memoized(
 );
 
 /** Every document with its status, soonest expiry first. */
-export const selectRated = memoized(
+export const selectDocuments = memoized(
   [
     (state: WalletState) => state.records.documents,
-    (state: WalletState) => state.surroundings.storedFiles,
+    (state: WalletState) => state.deviceState.storedFiles,
     selectStatusDay,
   ],
-  (documents, storedFiles, day): readonly RatedDocument[] =>
+  (documents, storedFiles, day): readonly DocumentWithStatus[] =>
     documents.map(document => ({
       document,
       status: statusOf(document, storedFiles.has(storedName(document)), day),
     })),
 );
 
-export const selectRatedDocument = (
+export const selectDocument = (
   state: WalletState,
   id: string | undefined,
-): RatedDocument | undefined =>
+): DocumentWithStatus | undefined =>
   id
-    ? selectRated(state).find(({ document }) => document.id === id)
+    ? selectDocuments(state).find(({ document }) => document.id === id)
     : undefined;
 
-export const selectTally = memoized([selectRated], tallyOf);
+export const selectTally = memoized([selectDocuments], tallyOf);
 
 /** Unassigned documents are under null. */
-export const selectRatedByDrone = memoized([selectRated], rated =>
+export const selectDocumentsByDrone = memoized([selectDocuments], rated =>
   groupBy(rated, ({ document }) => document.droneId),
 );
 
-const NONE: readonly RatedDocument[] = [];
+const NONE: readonly DocumentWithStatus[] = [];
 
 export const selectDocumentsOf = (
   state: WalletState,
   droneId: string | null,
-): readonly RatedDocument[] => selectRatedByDrone(state).get(droneId) ?? NONE;
+): readonly DocumentWithStatus[] =>
+  selectDocumentsByDrone(state).get(droneId) ?? NONE;
 
 /** Insurance that a deleted drone left behind. */
 export const selectNeedingDrone = memoized(
@@ -60,8 +61,8 @@ export const selectNeedingDrone = memoized(
 
 /** Lets a view of a few documents sit out a change to the others. */
 export const sameRatings = (
-  a: readonly RatedDocument[],
-  b: readonly RatedDocument[],
+  a: readonly DocumentWithStatus[],
+  b: readonly DocumentWithStatus[],
 ): boolean =>
   a === b ||
   (a.length === b.length &&

@@ -22,7 +22,7 @@ export function selectReminderOutlook(
   state: WalletState,
   document: WalletDocument,
 ): ReminderOutlook {
-  const { timeZone, reminders } = state.surroundings;
+  const { timeZone, reminders } = state.deviceState;
   return reminderOutlook(
     document,
     selectRowsByDocument(state).get(document.id),

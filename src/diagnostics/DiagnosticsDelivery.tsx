@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { diagnostics } from './diagnostics';
+import { diagnostics } from '.';
 
 /** Lets the screen that it mounts with be drawn and settle before Sentry can load. */
 export const DELIVERY_DELAY_MS = 2000;
@@ -9,7 +9,7 @@ export default function DiagnosticsDelivery() {
   useEffect(() => {
     let stop: (() => void) | undefined;
     const timer = setTimeout(() => {
-      stop = diagnostics.follow();
+      stop = diagnostics.start();
     }, DELIVERY_DELAY_MS);
     return () => {
       clearTimeout(timer);

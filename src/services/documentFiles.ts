@@ -11,7 +11,7 @@ import type { ServiceContext } from './context';
 type Content = Pick<FileFacts, 'fileHash' | 'mimeType'>;
 
 /** Bytes in staging whose hash has been checked. */
-export type Arrival = Content & { path: WalletPath };
+export type IncomingFile = Content & { path: WalletPath };
 
 /** Notes, in the same transaction, that a record stops using a file. */
 type Release = (file: Content) => Promise<void>;
@@ -30,7 +30,7 @@ const noteOf = ({ fileHash, mimeType }: Content): NotedFile => ({
  * deleted only when an operation noted it beforehand and no row names it. So a kill at any step
  * loses nothing, and a lost database does not take the files with it.
  */
-export function createVault({
+export function createDocumentFiles({
   device: { files },
   database,
   report,
@@ -86,9 +86,9 @@ export function createVault({
   }
 
   /** Splits arrivals into those whose place is free and those whose place holds damaged bytes. */
-  async function survey(arrivals: readonly Arrival[]) {
-    const fresh: Arrival[] = [];
-    const mending: Arrival[] = [];
+  async function survey(arrivals: readonly IncomingFile[]) {
+    const fresh: IncomingFile[] = [];
+    const mending: IncomingFile[] = [];
     const listed =
       arrivals.length >= MANY_ARRIVALS &&
       new Set(await files.list('documents'));
@@ -107,7 +107,7 @@ export function createVault({
   }
 
   /** After a failure, puts files back in staging, so that the open form can be saved again. */
-  async function withdraw(placed: readonly Arrival[]): Promise<void> {
+  async function withdraw(placed: readonly IncomingFile[]): Promise<void> {
     for (const arrival of placed) {
       await files.move(storedPath(arrival), arrival.path);
     }
@@ -115,12 +115,12 @@ export function createVault({
   }
 
   async function commit<T>(
-    arrivals: readonly Arrival[],
+    arrivals: readonly IncomingFile[],
     work: (tx: Repositories, release: Release) => Promise<T>,
     onPlaced?: (count: number) => void,
   ): Promise<T> {
     const { fresh, mending } = await survey(arrivals);
-    const placed: Arrival[] = [];
+    const placed: IncomingFile[] = [];
     let result: T;
     try {
       if (fresh.length > 0) {
@@ -156,7 +156,7 @@ export function createVault({
 
     /** Moves the arrivals into place, runs `work` as one transaction, then deletes released files that no row names. */
     commit: <T>(
-      arrivals: readonly Arrival[],
+      arrivals: readonly IncomingFile[],
       work: (tx: Repositories, release: Release) => Promise<T>,
       onPlaced?: (count: number) => void,
     ): Promise<T> => inTurn(() => commit(arrivals, work, onPlaced)),
@@ -204,4 +204,4 @@ export function createVault({
   };
 }
 
-export type Vault = ReturnType<typeof createVault>;
+export type DocumentFiles = ReturnType<typeof createDocumentFiles>;

@@ -4,7 +4,7 @@ import type { CalendarDate } from '../../types/records';
 import type { ReminderState } from '../../types/reminders';
 
 /** What the wallet has observed outside its database. */
-export type Surroundings = {
+export type DeviceState = {
   today: CalendarDate;
   timeZone: string;
   storedFiles: ReadonlySet<string>;
@@ -13,13 +13,11 @@ export type Surroundings = {
   reminders: ReminderState;
 };
 
-export const observed = createAction<Partial<Surroundings>>(
-  'surroundings/observed',
+export const deviceStateChanged = createAction<Partial<DeviceState>>(
+  'deviceState/deviceStateChanged',
 );
 
-export function surroundingsReducer(
-  first: Surroundings,
-): Reducer<Surroundings> {
+export function deviceStateReducer(first: DeviceState): Reducer<DeviceState> {
   return (state = first, action) =>
-    observed.match(action) ? { ...state, ...action.payload } : state;
+    deviceStateChanged.match(action) ? { ...state, ...action.payload } : state;
 }
