@@ -226,7 +226,7 @@ test('a long list draws only its first rows', async () => {
     const drone = await wallet.addDrone();
     const { id } = await wallet.addDocument({ title: 'Paper copy' });
     for (let count = 1; count < 200; count++) {
-      await wallet.services.documents.copyTo(id, drone.id);
+      await wallet.services.documents.link([id], drone.id);
     }
   });
   await tap('Documents');

@@ -46,7 +46,7 @@ describe.each(PLATFORMS)('a backup on %s', platform => {
   });
 
   test("is extracted by the system's tar, with matching hashes", async () => {
-    await wallet.services.documents.copyTo(seeded.policy.id, seeded.wing.id);
+    await wallet.services.documents.link([seeded.policy.id], seeded.wing.id);
     const { folder, manifest } = extract(await backUp(wallet));
 
     expect(manifest).toMatchObject({

@@ -88,7 +88,7 @@ const ACTIONS = {
   editDocument: c =>
     c.document && c.documents.update(c.document.id, details(c)),
   shareFile: c =>
-    c.document && c.drone && c.documents.copyTo(c.document.id, c.drone.id),
+    c.document && c.drone && c.documents.link([c.document.id], c.drone.id),
   replaceFile: async c =>
     c.document &&
     c.documents.replaceFile(c.document.id, await c.wallet.stage(fileOf(c))),

@@ -76,7 +76,7 @@ test('no such id: adds the record', async () => {
 
 test('same id, same content: skips it, whatever its times, file name and drone', async () => {
   jest.advanceTimersByTime(60_000);
-  await services.documents.assign([seeded.policy.id], seeded.wing.id);
+  await services.documents.link([seeded.policy.id], seeded.wing.id);
   const renamed = { ...pdfFile('执照'), name: 'renamed.pdf' };
   await services.documents.replaceFile(
     seeded.licence.id,
@@ -255,7 +255,7 @@ test.each([
 });
 
 test('a file with that hash on disk: reuses it', async () => {
-  await services.documents.copyTo(seeded.policy.id, seeded.wing.id);
+  await services.documents.link([seeded.policy.id], seeded.wing.id);
   await services.documents.remove(seeded.policy.id);
   faults.steps = [];
   expect((await restoreHere()).tallies).toMatchObject({

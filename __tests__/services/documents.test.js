@@ -114,7 +114,7 @@ describe.each(PLATFORMS)('stored documents on %s', platform => {
     await documents.remove(policy.id);
     for (const call of [
       () => documents.update(policy.id, documentDetails()),
-      () => documents.copyTo(policy.id, drone.id),
+      () => documents.link([policy.id], drone.id),
       () => replace(policy, picture),
     ]) {
       await expect(call()).rejects.toMatchObject({ code: 'recordGone' });

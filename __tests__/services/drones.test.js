@@ -113,8 +113,8 @@ describe('a drone with insurance, a registration, a reminder and a checklist run
     await drones.remove(quad.id);
     const before = walletOnDisk();
     await expect(drones.update(quad.id, droneProfile())).rejects.toThrow();
-    await expect(documents.assign([insurance.id], quad.id)).rejects.toThrow();
-    await expect(documents.copyTo(insurance.id, quad.id)).rejects.toThrow();
+    await expect(documents.link([insurance.id], quad.id)).rejects.toThrow();
+    await expect(documents.link([insurance.id], quad.id)).rejects.toThrow();
     expect(walletOnDisk()).toEqual(before);
   });
 

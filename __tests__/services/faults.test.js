@@ -30,7 +30,7 @@ async function seed() {
     title: 'Fleet',
     droneId: quad.id,
   });
-  await wallet.services.documents.copyTo(fleet.id, wing.id);
+  await wallet.services.documents.link([fleet.id], wing.id);
   return { wallet, quad, own, fleet };
 }
 

@@ -2,7 +2,7 @@ import { documentPicker } from '@react-native-documents/picker';
 import { photoLibrary } from 'react-native-image-picker';
 import { openWallet } from '../../src/bootstrap';
 import { device } from '../../src/device';
-import { selectDocuments } from '../../src/store/selectors/documents';
+import { selectDocument } from '../../src/store/selectors/documents';
 import { quit } from './handset';
 import { makePdf } from './sampleBytes';
 
@@ -17,8 +17,8 @@ export const droneProfile = (fields = {}) => ({
   ...fields,
 });
 
-export const documentDetails = (fields = {}) => ({
-  droneId: null,
+export const documentDetails = ({ droneId, ...fields } = {}) => ({
+  droneIds: droneId ? [droneId] : [],
   type: 'other',
   title: 'Policy',
   issuer: null,
@@ -55,16 +55,13 @@ export async function startWallet(parts = {}) {
     reported,
     stage,
     records: () => store.getState().records,
-    statusOf: ({ id }) =>
-      selectDocuments(store.getState()).find(
-        ({ document }) => document.id === id,
-      ).status,
+    statusOf: ({ id }) => selectDocument(store.getState(), id).status,
     addDrone: fields => services.drones.add(droneProfile(fields)),
-    /** Imports `file`, or else a PDF of the title, through the picker. */
-    async addDocument({ file, source, ...fields } = {}) {
+    /** Imports `file`, or else a PDF of the title, through the picker. Gives the first record. */
+    async addDocument({ file, source, renews, ...fields } = {}) {
       const details = documentDetails(fields);
       const staged = await stage(file ?? pdfFile(details.title), source);
-      return services.documents.add(details, staged);
+      return services.documents.add(details, staged, renews?.id);
     },
   };
 }

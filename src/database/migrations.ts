@@ -87,6 +87,26 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       mimeType TEXT NOT NULL
     )`,
   ],
+  [
+    // Deferred, since a restore may store a renewal before the record that it names.
+    'ALTER TABLE DOCUMENTS ADD COLUMN renewsId TEXT REFERENCES DOCUMENTS (id) DEFERRABLE INITIALLY DEFERRED',
+    'CREATE INDEX DOCUMENTS_BY_RENEWED ON DOCUMENTS (renewsId)',
+    'ALTER TABLE DOCUMENTS ADD COLUMN copiedAt TEXT',
+    'ALTER TABLE DRONES ADD COLUMN copiedAt TEXT',
+    // Rebuilt without its foreign key, because a reminder may be the operator ID's.
+    'ALTER TABLE REMINDERS RENAME TO OLD_REMINDERS',
+    `CREATE TABLE REMINDERS (
+      id TEXT PRIMARY KEY NOT NULL,
+      documentId TEXT NOT NULL UNIQUE,
+      expiryDate TEXT NOT NULL,
+      leadDays INTEGER NOT NULL,
+      fireAt TEXT NOT NULL,
+      scheduledNotificationId TEXT NOT NULL,
+      state TEXT NOT NULL
+    )`,
+    'INSERT INTO REMINDERS SELECT * FROM OLD_REMINDERS',
+    'DROP TABLE OLD_REMINDERS',
+  ],
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

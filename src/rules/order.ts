@@ -11,7 +11,7 @@ const compareNames = (a: string, b: string): number => collator.compare(a, b);
 
 type Created = { id: string; createdAt: string };
 
-function oldestFirst(a: Created, b: Created): number {
+export function oldestFirst(a: Created, b: Created): number {
   return (
     compareCodeUnits(a.createdAt, b.createdAt) || compareCodeUnits(a.id, b.id)
   );

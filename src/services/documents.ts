@@ -1,17 +1,25 @@
 import type { Repositories } from '../database';
+import type { WantedDocument } from '../rules/documentRecords';
 import { sharedName, storedPath } from '../rules/fileNames';
 import { needsDrone } from '../rules/linking';
+import { expiresLater } from '../rules/renewal';
 import type { FileAddress } from '../types/device';
 import { WalletError } from '../types/errors';
 import type {
-  DocumentDetails,
+  DocumentInput,
   FileFacts,
   StagedFile,
   WalletDocument,
 } from '../types/records';
-import { existing, timestampOf, type ServiceContext } from './context';
-import type { Intake } from './intake';
+import { existing, type ServiceContext } from './context';
 import type { DocumentFiles } from './documentFiles';
+import {
+  readDocument,
+  removeRecords,
+  writeDocument,
+  type StoredDocument,
+} from './documentWrites';
+import type { Intake } from './intake';
 
 const factsOf = ({
   fileName,
@@ -20,98 +28,143 @@ const factsOf = ({
   fileHash,
 }: FileFacts): FileFacts => ({ fileName, mimeType, fileSize, fileHash });
 
+/** Each call takes the id of any of a document's records, and acts on the whole document in one transaction. */
 export function createDocuments(
   { device, database }: ServiceContext,
   documentFiles: DocumentFiles,
   intake: Intake,
 ) {
-  async function insert(
-    tx: Repositories,
-    content: DocumentDetails & FileFacts,
-  ): Promise<WalletDocument> {
-    const now = timestampOf(device);
-    const document = {
-      ...content,
-      id: device.newId(),
-      createdAt: now,
-      updatedAt: now,
-    };
-    await tx.documents.put([document]);
-    return document;
-  }
-
+  /** Gives the document's first record. */
   async function amend(
     tx: Repositories,
-    before: WalletDocument,
-    changes: Partial<DocumentDetails & FileFacts>,
+    stored: StoredDocument,
+    changes: Partial<WantedDocument>,
   ): Promise<WalletDocument> {
-    const document = { ...before, ...changes, updatedAt: timestampOf(device) };
-    await tx.documents.put([document]);
-    return document;
+    const wanted = { ...stored, ...changes };
+    return existing(
+      (await writeDocument(tx, device, wanted, stored.records))[0],
+    );
+  }
+
+  async function renew(
+    tx: Repositories,
+    oldId: string,
+    wanted: WantedDocument,
+    before: readonly WalletDocument[],
+  ): Promise<readonly WalletDocument[]> {
+    const old = await readDocument(tx, oldId);
+    if (!expiresLater(wanted.content, old.content)) {
+      throw new WalletError('renewalNotLater');
+    }
+    const renews = [...wanted.renews, old.records];
+    const records = await writeDocument(
+      tx,
+      device,
+      { ...wanted, renews },
+      before,
+    );
+    const named = new Set(records.map(record => record.renewsId));
+    if (!renews.every(one => one.some(record => named.has(record.id)))) {
+      throw new WalletError('renewsAnother');
+    }
+    return records;
   }
 
   return {
-    /** When it rejects, the file is still staged and the call can be made again. */
+    /** Gives the first record. When it rejects, the file is still staged and the call can be made again. */
     async add(
-      details: DocumentDetails,
+      { droneIds, ...details }: DocumentInput,
       staged: StagedFile,
+      renewsId?: string,
     ): Promise<WalletDocument> {
-      const document = await documentFiles.commit([staged], tx =>
-        insert(tx, { ...details, ...factsOf(staged) }),
+      const content = { ...details, ...factsOf(staged) };
+      const wanted = { content, droneIds, renews: [] };
+      const [first] = await documentFiles.commit([staged], tx =>
+        renewsId
+          ? renew(tx, renewsId, wanted, [])
+          : writeDocument(tx, device, wanted, []),
       );
       await intake.discard(staged);
-      return document;
+      return existing(first);
     },
 
-    update: (id: string, details: DocumentDetails): Promise<WalletDocument> =>
-      database.write(async tx =>
-        amend(tx, existing(await tx.documents.get(id)), details),
-      ),
+    update: (
+      id: string,
+      { droneIds, ...details }: DocumentInput,
+    ): Promise<WalletDocument> =>
+      database.write(async tx => {
+        const stored = await readDocument(tx, id);
+        const content = { ...stored.content, ...details };
+        return amend(tx, stored, { content, droneIds });
+      }),
 
-    /** Keeps the record. `differs` tells whether the new bytes are other than the old. */
+    /** Keeps the records. `differs` tells whether the new bytes are other than the old. */
     replaceFile: (
       id: string,
       staged: StagedFile,
     ): Promise<{ differs: boolean }> =>
       documentFiles
         .commit([staged], async (tx, release) => {
-          const before = existing(await tx.documents.get(id));
-          await amend(tx, before, factsOf(staged));
-          await release(before);
-          return { differs: before.fileHash !== staged.fileHash };
+          const stored = await readDocument(tx, id);
+          const content = { ...stored.content, ...factsOf(staged) };
+          await amend(tx, stored, { content });
+          await release(stored.content);
+          return { differs: stored.content.fileHash !== staged.fileHash };
         })
         .finally(() => intake.discard(staged)),
 
     remove: (id: string): Promise<void> =>
       documentFiles.commit([], async (tx, release) => {
-        const document = existing(await tx.documents.get(id));
-        const reminders = await tx.reminders.where('documentId', [id]);
-        await tx.reminders.remove(reminders.map(reminder => reminder.id));
-        await tx.documents.remove([id]);
-        await release(document);
+        const { records, content } = await readDocument(tx, id);
+        await removeRecords(tx, records);
+        await release(content);
       }),
 
-    /** Links the documents to a drone, or unlinks them when it is null. */
-    assign: (ids: readonly string[], droneId: string | null): Promise<void> =>
+    setDrones: (
+      id: string,
+      droneIds: readonly string[],
+    ): Promise<WalletDocument> =>
       database.write(async tx => {
-        const documents = await tx.documents.where('id', ids);
-        if (
-          droneId === null &&
-          documents.some(({ type }) => needsDrone(type))
-        ) {
+        const stored = await readDocument(tx, id);
+        if (droneIds.length === 0 && needsDrone(stored.content.type)) {
           throw new WalletError('insuranceNeedsDrone');
         }
-        const updatedAt = timestampOf(device);
-        await tx.documents.put(
-          documents.map(document => ({ ...document, droneId, updatedAt })),
-        );
+        return amend(tx, stored, { droneIds });
       }),
 
-    /** Makes a second record that shares the stored file. */
-    copyTo: (id: string, droneId: string): Promise<WalletDocument> =>
-      database.write(async tx =>
-        insert(tx, { ...existing(await tx.documents.get(id)), droneId }),
-      ),
+    /** Adds a drone to each document, and takes none from another. */
+    link: (ids: readonly string[], droneId: string): Promise<void> =>
+      database.write(async tx => {
+        for (const id of ids) {
+          const stored = await readDocument(tx, id);
+          await amend(tx, stored, { droneIds: [...stored.droneIds, droneId] });
+        }
+      }),
+
+    /** Renews a document with one that is already in the wallet. */
+    renewWith: (oldId: string, newId: string): Promise<void> =>
+      database.write(async tx => {
+        const next = await readDocument(tx, newId);
+        await renew(tx, oldId, next, next.records);
+      }),
+
+    undoRenewal: (oldId: string, newId: string): Promise<void> =>
+      database.write(async tx => {
+        const next = await readDocument(tx, newId);
+        const renews = next.renews.filter(
+          old => !old.some(record => record.id === oldId),
+        );
+        await amend(tx, next, { renews });
+      }),
+
+    /** Takes away the mark of a copy from a backup. */
+    keepCopy: (id: string): Promise<void> =>
+      database.write(async tx => {
+        const { records } = await readDocument(tx, id);
+        await tx.documents.put(
+          records.map(one => ({ ...one, copiedAt: null })),
+        );
+      }),
 
     locate: (
       file: Pick<FileFacts, 'fileHash' | 'mimeType'>,

@@ -9,6 +9,7 @@ export function createDrones({ device, database }: ServiceContext) {
         const drone = {
           ...profile,
           id: device.newId(),
+          copiedAt: null,
           createdAt: now,
           updatedAt: now,
         };
@@ -26,6 +27,14 @@ export function createDrones({ device, database }: ServiceContext) {
         await tx.drones.put([drone]);
         return drone;
       }),
+
+    /** Takes away the mark of a copy from a backup. */
+    keepCopy: (id: string): Promise<void> =>
+      database.write(async tx =>
+        tx.drones.put([
+          { ...existing(await tx.drones.get(id)), copiedAt: null },
+        ]),
+      ),
 
     /** Its documents and checklist runs stay, unassigned, with their files and reminders. */
     remove: (id: string): Promise<void> =>

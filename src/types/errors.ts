@@ -11,6 +11,8 @@ export type ErrorCode =
   | 'shareFailed'
   | 'recordGone'
   | 'insuranceNeedsDrone'
+  | 'renewalNotLater'
+  | 'renewsAnother'
   | 'writeFailed'
   | 'noSpace'
   | 'backupFailed'

@@ -38,6 +38,8 @@ export type DroneProfile = {
 
 export type Drone = DroneProfile & {
   id: string;
+  /** Set on a copy that a restore made, until the user keeps it. */
+  copiedAt: Timestamp | null;
   createdAt: Timestamp;
   updatedAt: Timestamp;
 };
@@ -53,6 +55,12 @@ export type DocumentDetails = {
   reminderLeadDays: number | null;
 };
 
+/** What all the records of one document have in common, besides their file. */
+export type SharedDetails = Omit<DocumentDetails, 'droneId'>;
+
+/** What the document form saves. */
+export type DocumentInput = SharedDetails & { droneIds: readonly string[] };
+
 export type FileFacts = {
   /** The name to show. The path in storage comes from the hash and type alone. */
   fileName: string;
@@ -61,15 +69,31 @@ export type FileFacts = {
   fileHash: string;
 };
 
+/** One stored record. A document that covers several drones has one for each. */
 export type WalletDocument = DocumentDetails &
   FileFacts & {
     id: string;
+    /** A record of the document that this one renews. */
+    renewsId: string | null;
+    /** Set on a copy that a restore made, until the user keeps it. */
+    copiedAt: Timestamp | null;
     createdAt: Timestamp;
     updatedAt: Timestamp;
   };
 
-/** A document with its status as of now. Derived, never stored. */
-export type DocumentWithStatus = { document: WalletDocument; status: Status };
+/** A document as the user sees it today. Derived, never stored. */
+export type DocumentWithStatus = {
+  /** The first record, whose id and details stand for the document. Its drones are in `droneIds`. */
+  document: WalletDocument;
+  records: readonly WalletDocument[];
+  droneIds: readonly string[];
+  status: Status;
+  /** Its issue date is after today. */
+  notStarted: boolean;
+  isCopy: boolean;
+  renews: readonly DocumentWithStatus[];
+  renewedBy: readonly DocumentWithStatus[];
+};
 
 export type OperatorId = {
   id: string;
@@ -103,6 +127,7 @@ export type ChecklistRun = {
 
 export type Reminder = {
   id: string;
+  /** One of the document's records, or the operator ID. */
   documentId: string;
   /** With `leadDays`, what the reminder was set for: only a change of these arms it again. */
   expiryDate: CalendarDate;

@@ -51,6 +51,14 @@ export const errors = {
     title: 'Choose a drone',
     message: 'Insurance covers a drone, so it can be moved but not unlinked.',
   },
+  renewalNotLater: {
+    title: 'This cannot be the renewal',
+    message: 'A renewal must expire later than the document that it renews.',
+  },
+  renewsAnother: {
+    title: 'This already renews another document',
+    message: 'Undo that renewal first, or choose another document.',
+  },
   writeFailed: {
     title: 'Could not save',
     message:

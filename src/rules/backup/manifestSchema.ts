@@ -63,7 +63,12 @@ function buildSchemas(): Schemas {
   );
 
   const rows = {
-    drones: rowsOf({ ...DRONE_FIELDS, createdAt: stamp, updatedAt: stamp }),
+    drones: rowsOf({
+      ...DRONE_FIELDS,
+      copiedAt: optional(instant),
+      createdAt: stamp,
+      updatedAt: stamp,
+    }),
     documents: rowsOf({
       ...DOCUMENT_FIELDS,
       // A code point takes up to two of the units that joi counts.
@@ -73,6 +78,8 @@ function buildSchemas(): Schemas {
       mimeType: Joi.valid(...Object.keys(FILE_EXTENSIONS)).required(),
       fileSize: size,
       fileHash: sha256,
+      renewsId: optional(uuid),
+      copiedAt: optional(instant),
       createdAt: stamp,
       updatedAt: stamp,
     }),

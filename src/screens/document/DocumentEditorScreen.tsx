@@ -33,7 +33,8 @@ export default function DocumentEditorScreen({
   );
   const file = staged ?? document;
 
-  async function save(details: DocumentDetails) {
+  async function save({ droneId: chosen, ...shared }: DocumentDetails) {
+    const details = { ...shared, droneIds: chosen ? [chosen] : [] };
     if ('documentId' in params) {
       await documents.update(params.documentId, details);
       return navigation.goBack;

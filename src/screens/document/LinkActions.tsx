@@ -29,7 +29,7 @@ export default function LinkActions({ document: { id, droneId } }: Props) {
     attempt(async () => {
       const target = await chooseDrone({ title: moveLabel, drones: others });
       if (target) {
-        await documents.assign([id], target);
+        await documents.setDrones(id, [target]);
       }
     });
 
@@ -41,7 +41,7 @@ export default function LinkActions({ document: { id, droneId } }: Props) {
       });
       const target = others.find(drone => drone.id === chosen);
       if (target) {
-        await documents.copyTo(id, target.id);
+        await documents.link([id], target.id);
         await showMessage(
           t('document.link.copiedTitle'),
           t('document.link.copied', { name: target.name }),
@@ -68,7 +68,7 @@ export default function LinkActions({ document: { id, droneId } }: Props) {
         <ListRow
           glyph={Unlink}
           label={t('document.link.unlink')}
-          onPress={() => attempt(() => documents.assign([id], null))}
+          onPress={() => attempt(() => documents.setDrones(id, []))}
         />
       )}
     </RowGroup>

@@ -12,7 +12,8 @@ type Props = DocumentWithStatus & {
   onToggle: (id: string) => void;
 };
 
-function LinkCandidate({ document, status, checked, onToggle }: Props) {
+function LinkCandidate({ checked, onToggle, ...entry }: Props) {
+  const { document } = entry;
   const { t } = useTranslation();
   const holder = useWallet(state => selectDrone(state, document.droneId));
   return (
@@ -21,7 +22,7 @@ function LinkCandidate({ document, status, checked, onToggle }: Props) {
       checked={checked}
       onPress={() => onToggle(document.id)}
     >
-      <ConnectedSummary document={document} status={status} />
+      <ConnectedSummary {...entry} />
       {holder && (
         <Typography
           variant="caption"

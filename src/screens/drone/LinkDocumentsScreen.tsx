@@ -56,7 +56,7 @@ export default function LinkDocumentsScreen({
 
   const link = () =>
     attempt(async () => {
-      await documents.assign(chosen, droneId);
+      await documents.link(chosen, droneId);
       navigation.popTo('DroneDetail', { droneId });
     });
 

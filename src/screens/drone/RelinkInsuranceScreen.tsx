@@ -31,7 +31,7 @@ export default function RelinkInsuranceScreen({
         drones,
       });
       if (droneId) {
-        await documents.assign([documentId], droneId);
+        await documents.link([documentId], droneId);
         if (unassigned.length === 1) {
           navigation.goBack();
         }

@@ -5,7 +5,8 @@ import type { DocumentWithStatus } from '../../types/records';
 import type { StackNavigation } from '../../types/routes';
 import ConnectedSummary from './ConnectedSummary';
 
-function DocumentRow({ document, status }: DocumentWithStatus) {
+function DocumentRow(entry: DocumentWithStatus) {
+  const { document } = entry;
   const navigation = useNavigation<StackNavigation>();
   return (
     <Panel
@@ -13,7 +14,7 @@ function DocumentRow({ document, status }: DocumentWithStatus) {
         navigation.navigate('DocumentViewer', { documentId: document.id })
       }
     >
-      <ConnectedSummary document={document} status={status} />
+      <ConnectedSummary {...entry} />
     </Panel>
   );
 }

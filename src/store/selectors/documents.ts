@@ -1,8 +1,9 @@
+import { groupDocuments, sameDocument } from '../../rules/documentGroups';
 import { storedName } from '../../rules/fileNames';
 import { needsDrone } from '../../rules/linking';
+import { stillCounts } from '../../rules/renewal';
 import { statusDay, statusOf, tallyOf } from '../../rules/status';
 import type { DocumentWithStatus } from '../../types/records';
-import { groupBy } from '../../utils/groupBy';
 import type { WalletState } from '../store';
 import { memoized } from './memoized';
 
@@ -16,34 +17,53 @@ export const selectStatusDay = memoized(
   statusDay,
 );
 
-/** Every document with its status, soonest expiry first. */
+/** Every document once, with its status, soonest expiry first. */
 export const selectDocuments = memoized(
   [
     (state: WalletState) => state.records.documents,
     (state: WalletState) => state.deviceState.storedFiles,
     selectStatusDay,
   ],
-  (documents, storedFiles, day): readonly DocumentWithStatus[] =>
-    documents.map(document => ({
-      document,
-      status: statusOf(document, storedFiles.has(storedName(document)), day),
-    })),
+  (records, storedFiles, day) =>
+    groupDocuments(records, day.today, record =>
+      statusOf(record, storedFiles.has(storedName(record)), day),
+    ),
 );
 
-export const selectDocument = (
+/** By the id of any of its records. */
+export function selectDocument(
   state: WalletState,
   id: string | undefined,
-): DocumentWithStatus | undefined =>
-  id
-    ? selectDocuments(state).find(({ document }) => document.id === id)
+): DocumentWithStatus | undefined {
+  const record = id && state.records.documents.find(one => one.id === id);
+  return record
+    ? selectDocuments(state).find(
+        ({ document }) =>
+          document.fileHash === record.fileHash &&
+          sameDocument(document, record),
+      )
     : undefined;
+}
 
-export const selectTally = memoized([selectDocuments], tallyOf);
-
-/** Unassigned documents are under null. */
-export const selectDocumentsByDrone = memoized([selectDocuments], rated =>
-  groupBy(rated, ({ document }) => document.droneId),
+export const selectTally = memoized([selectDocuments], documents =>
+  tallyOf(documents.filter(one => stillCounts(one))),
 );
+
+/** A document stands under each of its drones, or else under null. */
+export const selectDocumentsByDrone = memoized([selectDocuments], documents => {
+  const byDrone = new Map<string | null, DocumentWithStatus[]>();
+  documents.forEach(one =>
+    (one.droneIds.length > 0 ? one.droneIds : [null]).forEach(droneId => {
+      const group = byDrone.get(droneId);
+      if (group) {
+        group.push(one);
+      } else {
+        byDrone.set(droneId, [one]);
+      }
+    }),
+  );
+  return byDrone;
+});
 
 const NONE: readonly DocumentWithStatus[] = [];
 
