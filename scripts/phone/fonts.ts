@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
+import { create } from 'fontkit';
 import { FONT_FAMILY } from '../../src/theme/typeface';
 import { ANDROID_RES, ANDROID_SOURCES } from './android';
 import { INFO_PLIST } from './ios';
 import { assertHasCode, type Checks, fromRoot } from './project';
-import { readFontFace } from './trueType';
 import { readXcodeProject } from './xcodeProject';
 import { readPlist, readXml } from './xml';
 
@@ -23,6 +23,16 @@ const fontFiles = () =>
   readdirSync(fromRoot('assets/fonts'))
     .filter(file => file.endsWith('.ttf'))
     .map(file => fromRoot('assets/fonts', file));
+
+/** The family and weight written inside a font file, which is what iOS goes by. */
+function readFontFace(file: string) {
+  const font = create(readFileSync(file));
+  assert.ok('OS/2' in font, `${file} is not a single font with a weight`);
+  return {
+    family: font.getName('preferredFamily') ?? font.familyName,
+    weight: font['OS/2']?.usWeightClass ?? 0,
+  };
+}
 
 const facesOf = (family: string) =>
   fontFiles()

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { parse } from '@bacons/xcode/json';
 import { fromRoot, readText } from './project';
 
 type XcodeObject = {
@@ -9,47 +10,9 @@ type XcodeObject = {
   buildSettings?: Record<string, string | undefined>;
 };
 
-const TOKEN = /\/\*.*?\*\/|\/\/.*|"(?:\\.|[^"\\])*"|[{}()=;,]|[^\s{}()=;,"]+/g;
-
-/** Parses the OpenStep property list that Xcode writes, which no installed library reads. */
-function parseOpenStep(source: string): unknown {
-  const tokens = [...source.matchAll(TOKEN)]
-    .map(([token]) => token)
-    .filter(token => !/^\/[*/]/.test(token));
-  const next = () => tokens.shift() ?? assert.fail('The project ends early');
-  const skip = (mark: string) => assert.equal(next(), mark);
-
-  function listUntil<T>(end: string, separator: string, item: () => T): T[] {
-    const items = [];
-    while (tokens[0] !== end) {
-      items.push(item());
-      skip(separator);
-    }
-    skip(end);
-    return items;
-  }
-
-  function entry() {
-    const key = value();
-    skip('=');
-    return [key, value()];
-  }
-
-  function value(): unknown {
-    const token = next();
-    if (token === '{') {
-      return Object.fromEntries(listUntil('}', ';', entry));
-    }
-    return token === '('
-      ? listUntil(')', ',', value)
-      : token.replace(/^"|"$/g, '');
-  }
-
-  return value();
-}
-
+/** Follows ids itself, because the library's object model only warns about one that leads nowhere. */
 export function readXcodeProject() {
-  const { objects } = parseOpenStep(
+  const { objects } = parse(
     readText('ios/DroneWallet.xcodeproj/project.pbxproj'),
   ) as { objects: Record<string, XcodeObject | undefined> };
 

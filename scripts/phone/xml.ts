@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { XMLParser } from 'fast-xml-parser';
+import { parse as parsePlist } from 'plist';
 import { readText } from './project';
 
 export type XmlElement = {
@@ -49,25 +50,5 @@ export function findOne(parent: XmlElement, tag: string): XmlElement {
   return found[0];
 }
 
-function plistValue({ tag, children, text }: XmlElement): unknown {
-  switch (tag) {
-    case 'dict':
-      return Object.fromEntries(
-        children.flatMap((child, index) =>
-          child.tag === 'key'
-            ? [[child.text, plistValue(children[index + 1])]]
-            : [],
-        ),
-      );
-    case 'array':
-      return children.map(plistValue);
-    case 'true':
-    case 'false':
-      return tag === 'true';
-    default:
-      return text;
-  }
-}
-
 export const readPlist = <T = Record<string, unknown>>(file: string) =>
-  plistValue(readXml(file).children[0]) as T;
+  parsePlist(readText(file)) as T;
