@@ -4,7 +4,7 @@ import type { Status } from '../../types/records';
 /** A drone can also have no documents, which is never shown as valid. */
 export type ShownStatus = Status | 'no_documents';
 
-export const STATUS_TONES: Record<ShownStatus, Tone> = {
+const STATUS_TONES: Record<ShownStatus, Tone> = {
   valid: 'good',
   expiring: 'warning',
   expired: 'danger',
@@ -12,3 +12,7 @@ export const STATUS_TONES: Record<ShownStatus, Tone> = {
   no_documents: 'neutral',
   file_missing: 'absent',
 };
+
+/** What has not started keeps its label, but is never green. */
+export const toneOf = (status: ShownStatus, notStarted = false): Tone =>
+  notStarted && status === 'valid' ? 'neutral' : STATUS_TONES[status];

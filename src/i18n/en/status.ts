@@ -27,5 +27,13 @@ export const status = {
   expiredOn: 'Expired on {{date}}',
   expiryDate: 'Expiry date {{date}}',
   undated: 'No expiry date',
-  futureIssue: 'Issue date is in the future',
+  starts: 'Starts {{date}}',
+  mark: {
+    renewed: 'Renewed',
+    partlyRenewed: 'Renewed for some drones',
+    renewedElsewhere: 'Renewed for other drones',
+    copy: 'Copy from backup',
+  },
+  noDrone: 'No drone',
+  droneCount: '{{count}} drones',
 } as const;

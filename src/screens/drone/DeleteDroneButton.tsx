@@ -6,7 +6,7 @@ import { useSheets } from '../../components/sheet/useSheets';
 import { needsDrone } from '../../rules/linking';
 import { useServices, useWallet } from '../../store/hooks';
 import {
-  sameRatings,
+  allLookTheSame,
   selectDocumentsOf,
 } from '../../store/selectors/documents';
 import type { Drone } from '../../types/records';
@@ -31,7 +31,7 @@ export default function DeleteDroneButton({
   const { attempt } = useAttempt();
   const documents = useWallet(
     state => selectDocumentsOf(state, drone.id),
-    sameRatings,
+    allLookTheSame,
   );
 
   const remove = () =>

@@ -15,7 +15,7 @@ import SectionHeading from '../../components/page/SectionHeading';
 import { DOCUMENT_TYPES } from '../../constants';
 import { useWallet } from '../../store/hooks';
 import {
-  sameRatings,
+  allLookTheSame,
   selectDocumentsOf,
 } from '../../store/selectors/documents';
 import { selectDrone } from '../../store/selectors/drones';
@@ -43,7 +43,7 @@ export default function DroneDetailScreen({
   const drone = useWallet(state => selectDrone(state, droneId));
   const documents = useWallet(
     state => selectDocumentsOf(state, droneId),
-    sameRatings,
+    allLookTheSame,
   );
   const rows = useMemo(
     () =>

@@ -7,7 +7,7 @@ import DroneHeading from '../../components/business/DroneHeading';
 import Panel from '../../components/common/Panel';
 import { useWallet } from '../../store/hooks';
 import {
-  sameRatings,
+  allLookTheSame,
   selectDocumentsOf,
 } from '../../store/selectors/documents';
 import type { Drone } from '../../types/records';
@@ -21,7 +21,7 @@ function DroneCard({ drone }: Props) {
   const navigation = useNavigation<StackNavigation>();
   const documents = useWallet(
     state => selectDocumentsOf(state, drone.id),
-    sameRatings,
+    allLookTheSame,
   );
   return (
     <Panel

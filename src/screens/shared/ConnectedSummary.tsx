@@ -1,20 +1,20 @@
-import DocumentSummary from '../../components/business/DocumentSummary';
+import DocumentSummary, {
+  type SummaryOptions,
+} from '../../components/business/DocumentSummary';
 import { useWallet } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/documents';
-import { selectDrone } from '../../store/selectors/drones';
 import type { DocumentWithStatus } from '../../types/records';
+import { useDroneNames } from './useDroneNames';
 
-type Props = DocumentWithStatus & { large?: boolean };
+type Props = DocumentWithStatus & SummaryOptions;
 
 /** A document's summary, with its drone's name and today's date from the store. */
 export default function ConnectedSummary(props: Props) {
-  const droneName = useWallet(
-    state => selectDrone(state, props.document.droneId)?.name,
-  );
+  const nameOf = useDroneNames();
   return (
     <DocumentSummary
       {...props}
-      droneName={droneName}
+      droneName={nameOf(props.droneIds[0])}
       today={useWallet(selectToday)}
     />
   );

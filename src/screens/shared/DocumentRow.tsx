@@ -1,22 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import type { SummaryOptions } from '../../components/business/DocumentSummary';
 import Panel from '../../components/common/Panel';
+import { looksTheSame } from '../../store/selectors/documents';
 import type { DocumentWithStatus } from '../../types/records';
 import type { StackNavigation } from '../../types/routes';
 import ConnectedSummary from './ConnectedSummary';
 
-function DocumentRow(entry: DocumentWithStatus) {
-  const { document } = entry;
+type Props = DocumentWithStatus & Omit<SummaryOptions, 'large'>;
+
+export const keyOfDocument = ({ document }: DocumentWithStatus): string =>
+  document.id;
+
+function DocumentRow(props: Props) {
   const navigation = useNavigation<StackNavigation>();
+  const documentId = props.document.id;
   return (
     <Panel
-      onPress={() =>
-        navigation.navigate('DocumentViewer', { documentId: document.id })
-      }
+      onPress={() => navigation.navigate('DocumentViewer', { documentId })}
     >
-      <ConnectedSummary {...entry} />
+      <ConnectedSummary {...props} />
     </Panel>
   );
 }
 
-export default memo(DocumentRow);
+export default memo(
+  DocumentRow,
+  (a, b) =>
+    looksTheSame(a, b) && a.scope === b.scope && a.hideType === b.hideType,
+);

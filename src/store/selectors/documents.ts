@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { groupDocuments, sameDocument } from '../../rules/documentGroups';
 import { storedName } from '../../rules/fileNames';
 import { needsDrone } from '../../rules/linking';
@@ -79,15 +80,29 @@ export const selectNeedingDrone = memoized(
   unassigned => unassigned.filter(({ document }) => needsDrone(document.type)),
 );
 
-/** Lets a view of a few documents sit out a change to the others. */
-export const sameRatings = (
+const standsAlone = ({ renews, renewedBy }: DocumentWithStatus) =>
+  renews.length + renewedBy.length === 0;
+
+/**
+ * Every save derives all documents anew, and this spares drawing the unchanged ones again. A
+ * document that is part of a renewal depends on the others in it, so it is always drawn again.
+ */
+export const looksTheSame = (
+  a: DocumentWithStatus,
+  b: DocumentWithStatus,
+): boolean =>
+  a.records === b.records ||
+  (shallowEqual(a.records, b.records) &&
+    a.status === b.status &&
+    a.notStarted === b.notStarted &&
+    standsAlone(a) &&
+    standsAlone(b));
+
+export const allLookTheSame = (
   a: readonly DocumentWithStatus[],
   b: readonly DocumentWithStatus[],
 ): boolean =>
-  a === b ||
-  (a.length === b.length &&
-    a.every(
-      (entry, index) =>
-        entry.document === b[index]?.document &&
-        entry.status === b[index].status,
-    ));
+  a.length === b.length &&
+  a.every(
+    (one, index) => b[index] !== undefined && looksTheSame(one, b[index]),
+  );
