@@ -43,7 +43,12 @@ describe.each(PLATFORMS)('stored documents on %s', platform => {
     const details = documentDetails({ title: 'Renamed', reminderLeadDays: 7 });
     await documents.update(policy.id, details);
     expect(rowsOf('DOCUMENTS')).toEqual([
-      { ...policy, ...details, updatedAt: '2027-03-11T08:00:00.000Z' },
+      {
+        ...policy,
+        ...details,
+        droneIds: undefined,
+        updatedAt: '2027-03-11T08:00:00.000Z',
+      },
     ]);
   });
 
@@ -77,7 +82,7 @@ describe.each(PLATFORMS)('stored documents on %s', platform => {
   );
 
   test('a file that two records share goes with the last of them', async () => {
-    const twin = await wallet.addDocument();
+    const twin = await wallet.addDocument({ issuer: 'AXA' });
     await documents.remove(policy.id);
     expect(storedHashes()).toEqual([twin.fileHash]);
     await documents.remove(twin.id);
@@ -85,7 +90,7 @@ describe.each(PLATFORMS)('stored documents on %s', platform => {
   });
 
   test('repairing a shared file mends both records', async () => {
-    const twin = await wallet.addDocument();
+    const twin = await wallet.addDocument({ issuer: 'AXA' });
     loseFileOf(policy);
     await wallet.services.documentFiles.checkAll();
     expect(wallet.statusOf(twin)).toBe('file_missing');
@@ -109,7 +114,7 @@ describe.each(PLATFORMS)('stored documents on %s', platform => {
     },
   );
 
-  test('a deleted record cannot be edited, copied or replaced back to life', async () => {
+  test('a deleted record cannot be edited, linked or replaced back to life', async () => {
     const drone = await wallet.addDrone();
     await documents.remove(policy.id);
     for (const call of [

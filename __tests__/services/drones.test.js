@@ -113,21 +113,23 @@ describe('a drone with insurance, a registration, a reminder and a checklist run
     await drones.remove(quad.id);
     const before = walletOnDisk();
     await expect(drones.update(quad.id, droneProfile())).rejects.toThrow();
-    await expect(documents.link([insurance.id], quad.id)).rejects.toThrow();
+    await expect(
+      documents.setDrones(insurance.id, [quad.id]),
+    ).rejects.toThrow();
     await expect(documents.link([insurance.id], quad.id)).rejects.toThrow();
     expect(walletOnDisk()).toEqual(before);
   });
 
   test('its insurance can be moved but not unlinked', async () => {
-    const { assign } = wallet.services.documents;
+    const { setDrones } = wallet.services.documents;
     const before = walletOnDisk();
-    await expect(
-      assign([registration.id, insurance.id], null),
-    ).rejects.toMatchObject({ code: 'insuranceNeedsDrone' });
+    await expect(setDrones(insurance.id, [])).rejects.toMatchObject({
+      code: 'insuranceNeedsDrone',
+    });
     expect(walletOnDisk()).toEqual(before);
 
-    await assign([registration.id], null);
-    await assign([insurance.id], wing.id);
+    await setDrones(registration.id, []);
+    await setDrones(insurance.id, [wing.id]);
     expect(rowsOf('DOCUMENTS')).toEqual(
       expect.arrayContaining([
         { ...registration, droneId: null },

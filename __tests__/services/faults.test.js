@@ -1,19 +1,36 @@
+import fs from 'fs';
+import path from 'path';
 import { SCHEMA_VERSION } from '../../src/database/migrations';
 import { freshPhone, inDays, quit } from '../support/handset';
 import { faults } from '../support/phone/faults';
 import { PLATFORMS } from '../support/phone/phone';
 import { makeJpeg, sha256 } from '../support/sampleBytes';
 import {
+  databaseFile,
+  insertRow,
   leftovers,
   loseFileOf,
+  rowsOf,
   walletOnDisk,
   withDatabase,
 } from '../support/storage';
 import { documentDetails, pdfFile, startWallet } from '../support/wallet';
 
+const VERSION_1 = path.join(__dirname, '../fixtures/version-1.sqlite');
+const VERSION_1_TABLES = [
+  'DRONES',
+  'DOCUMENTS',
+  'OPERATOR_IDS',
+  'CHECKLIST_TEMPLATES',
+  'CHECKLIST_ITEMS',
+  'CHECKLIST_RUNS',
+  'REMINDERS',
+  'SETTINGS',
+];
+
 const photo = { name: 'IMG_1.jpg', bytes: makeJpeg() };
 
-/** A drone with its own insurance, and a second drone whose two records share one file. */
+/** A drone with its own insurance, and a policy for it and a second drone. */
 async function seed() {
   const wallet = await startWallet();
   const expiryDate = inDays(100);
@@ -28,11 +45,19 @@ async function seed() {
   const fleet = await wallet.addDocument({
     ...insured,
     title: 'Fleet',
-    droneId: quad.id,
+    droneIds: [quad.id, wing.id],
   });
-  await wallet.services.documents.link([fleet.id], wing.id);
-  return { wallet, quad, own, fleet };
+  return { wallet, quad, wing, own, fleet };
 }
+
+const renewFleet = ({ wallet, quad, wing, fleet }, renews = fleet) =>
+  wallet.addDocument({
+    type: 'insurance',
+    title: 'Next year',
+    droneIds: [quad.id, wing.id],
+    expiryDate: inDays(465),
+    renews,
+  });
 
 const replace = async (wallet, { id }, file) =>
   wallet.services.documents.replaceFile(id, await wallet.stage(file));
@@ -54,7 +79,7 @@ const OPERATIONS = {
     run: ({ wallet, own }) =>
       replace(wallet, own, { ...pdfFile('Own'), name: 'again.pdf' }),
   },
-  'replace of a shared file': {
+  "replace of a fleet's policy": {
     run: ({ wallet, fleet }) => replace(wallet, fleet, photo),
   },
   repair: {
@@ -64,8 +89,27 @@ const OPERATIONS = {
   delete: {
     run: ({ wallet, own }) => wallet.services.documents.remove(own.id),
   },
-  'delete of a record whose file is shared': {
+  "delete of a fleet's policy": {
     run: ({ wallet, fleet }) => wallet.services.documents.remove(fleet.id),
+  },
+  'fleet edit that drops a drone of a renewed policy': {
+    prepare: renewFleet,
+    run: ({ wallet, wing, fleet }) =>
+      wallet.services.documents.update(
+        fleet.id,
+        documentDetails({ title: 'Edited', droneId: wing.id }),
+      ),
+  },
+  'renewal with a new file': { run: renewFleet },
+  'renewal with a document in the wallet': {
+    prepare: seeded => renewFleet(seeded, null),
+    run: ({ wallet, fleet }, next) =>
+      wallet.services.documents.renewWith(fleet.id, next.id),
+  },
+  'undoing a renewal': {
+    prepare: renewFleet,
+    run: ({ wallet, fleet }, next) =>
+      wallet.services.documents.undoRenewal(fleet.id, next.id),
   },
   'drone delete': {
     run: ({ wallet, quad }) => wallet.services.drones.remove(quad.id),
@@ -75,11 +119,12 @@ const OPERATIONS = {
 /** Records and files without the ids, which differ from run to run. */
 function outline({ drones, documents, files }) {
   const nameOf = id => drones.find(drone => drone.id === id)?.name ?? id;
+  const titleOf = id => documents.find(one => one.id === id)?.title ?? id;
   return {
     drones: drones.map(drone => drone.name).sort(),
     documents: documents
-      .map(({ title, droneId, fileName, fileHash }) =>
-        [title, nameOf(droneId), fileName, fileHash].join(),
+      .map(({ title, droneId, fileName, fileHash, renewsId }) =>
+        [title, nameOf(droneId), fileName, fileHash, titleOf(renewsId)].join(),
       )
       .sort(),
     files,
@@ -128,32 +173,29 @@ describe.each(PLATFORMS)('faults on %s', platform => {
         async function setUp() {
           freshPhone({ platform });
           const seeded = await seed();
-          prepare?.(seeded);
-          return seeded;
+          const prepared = await prepare?.(seeded);
+          return { ...seeded, run: () => run(seeded, prepared) };
         }
         const undisturbed = await setUp();
         const before = onDisk();
 
-        await atEachStep(
-          () => run(undisturbed),
-          async (at, after) => {
-            expect(after).not.toEqual(before);
-            const seeded = await setUp();
-            const ending = await interrupted(fault, at, () => run(seeded));
-            const shown = seeded.wallet.records();
+        await atEachStep(undisturbed.run, async (at, after) => {
+          expect(after).not.toEqual(before);
+          const seeded = await setUp();
+          const ending = await interrupted(fault, at, seeded.run);
+          const shown = seeded.wallet.records();
 
-            const restarted = await startWallet();
-            expect(
-              { done: [after], refused: [before], killed: [before, after] }[
-                ending
-              ],
-            ).toContainEqual(onDisk());
-            expect(leftovers()).toEqual([]);
-            if (ending !== 'killed') {
-              expect(shown).toEqual(restarted.records());
-            }
-          },
-        );
+          const restarted = await startWallet();
+          expect(
+            { done: [after], refused: [before], killed: [before, after] }[
+              ending
+            ],
+          ).toContainEqual(onDisk());
+          expect(leftovers()).toEqual([]);
+          if (ending !== 'killed') {
+            expect(shown).toEqual(restarted.records());
+          }
+        });
       },
     );
 
@@ -171,6 +213,39 @@ describe.each(PLATFORMS)('faults on %s', platform => {
 
         const wallet = await startWallet();
         expect(wallet.statusOf(await wallet.addDocument())).toBe('no_expiry');
+        expect(
+          withDatabase(database => database.pragma('user_version')),
+        ).toEqual([{ user_version: SCHEMA_VERSION }]);
+      });
+    });
+
+    test('of the migration from version 1 keeps every row', async () => {
+      const rows = () =>
+        withDatabase(database =>
+          VERSION_1_TABLES.map(table =>
+            database.prepare(`SELECT * FROM ${table} ORDER BY 1`).all(),
+          ),
+        );
+      function onVersion1() {
+        freshPhone({ platform });
+        fs.copyFileSync(VERSION_1, databaseFile());
+        insertRow('REMINDERS', {
+          id: 'reminder',
+          documentId: rowsOf('DOCUMENTS')[0].id,
+          expiryDate: '2027-01-31',
+          leadDays: 30,
+          fireAt: '2027-01-01T08:00:00.000Z',
+          scheduledNotificationId: 'n',
+          state: 'delivered',
+        });
+      }
+      onVersion1();
+      const before = rows();
+      await atEachStep(startWallet, async at => {
+        onVersion1();
+        await interrupted(fault, at, startWallet);
+        await startWallet();
+        expect(rows()).toMatchObject(before);
         expect(
           withDatabase(database => database.pragma('user_version')),
         ).toEqual([{ user_version: SCHEMA_VERSION }]);

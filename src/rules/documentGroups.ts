@@ -10,17 +10,25 @@ import { isIssuedInFuture } from './status';
 
 type Content = SharedDetails & FileFacts;
 
+/** Keyed by the type, so that a new detail cannot be left out. */
+const COMPARED_FIELDS = Object.keys({
+  fileHash: true,
+  mimeType: true,
+  type: true,
+  title: true,
+  issuer: true,
+  referenceNumber: true,
+  issueDate: true,
+  expiryDate: true,
+  reminderLeadDays: true,
+} satisfies Record<Exclude<keyof Content, 'fileName' | 'fileSize'>, true>) as (keyof Content)[];
+
 /** Records with the same file and the same details are one document to the user. */
 export const sameDocument = (a: Content, b: Content): boolean =>
-  a.fileHash === b.fileHash &&
-  a.mimeType === b.mimeType &&
-  a.type === b.type &&
-  a.title === b.title &&
-  a.issuer === b.issuer &&
-  a.referenceNumber === b.referenceNumber &&
-  a.issueDate === b.issueDate &&
-  a.expiryDate === b.expiryDate &&
-  a.reminderLeadDays === b.reminderLeadDays;
+  COMPARED_FIELDS.every(field => a[field] === b[field]);
+
+const fullKey = (content: Content): string =>
+  JSON.stringify(COMPARED_FIELDS.map(field => content[field]));
 
 /** Each drone once. A record whose drone was deleted adds none. */
 export const droneIdsOf = (records: readonly WalletDocument[]): string[] =>
@@ -52,22 +60,26 @@ export function groupDocuments(
   today: CalendarDate,
   statusOf: (record: WalletDocument) => Status,
 ): readonly DocumentWithStatus[] {
-  const groups: Group[] = [];
-  const byFile = new Map<string, Group[]>();
+  const byKey = new Map<string, Group>();
   const shared = new Set<Group>();
   let hasRenewals = false;
 
   records.forEach(record => {
     hasRenewals ||= record.renewsId !== null;
-    const candidates = byFile.get(record.fileHash);
-    const found = candidates?.find(one => sameDocument(one.document, record));
+    // Most files belong to one document, so the hash alone is tried first.
+    let key = record.fileHash;
+    let found = byKey.get(key);
+    if (found && !sameDocument(found.document, record)) {
+      key = fullKey(record);
+      found = byKey.get(key);
+    }
     if (found) {
       found.records.push(record);
       found.isCopy ||= record.copiedAt !== null;
       shared.add(found);
       return;
     }
-    const group: Group = {
+    byKey.set(key, {
       document: record,
       records: [record],
       droneIds: record.droneId === null ? NONE : [record.droneId],
@@ -76,15 +88,10 @@ export function groupDocuments(
       isCopy: record.copiedAt !== null,
       renews: NONE,
       renewedBy: NONE,
-    };
-    groups.push(group);
-    if (candidates) {
-      candidates.push(group);
-    } else {
-      byFile.set(record.fileHash, [group]);
-    }
+    });
   });
 
+  const groups = Array.from(byKey.values());
   shared.forEach(group => (group.droneIds = droneIdsOf(group.records)));
   if (hasRenewals) {
     linkRenewals(groups);

@@ -1,0 +1,209 @@
+import { awaitsStart, stillCounts } from '../../src/rules/renewal';
+import {
+  selectDocument,
+  selectDocuments,
+} from '../../src/store/selectors/documents';
+import { inDays } from '../support/handset';
+import { makePng, sha256 } from '../support/sampleBytes';
+import { rowsOf, storedHashes } from '../support/storage';
+import { documentDetails, pdfFile, startWallet } from '../support/wallet';
+
+let wallet;
+let documents;
+let a;
+let b;
+let c;
+
+const listed = () => selectDocuments(wallet.store.getState());
+const titled = title => listed().find(one => one.document.title === title);
+const dronesOf = title => [...titled(title).droneIds].sort();
+const renewedBy = title => titled(title).renews.map(old => old.document.title);
+
+const policy = (title, droneIds, days, more) =>
+  wallet.addDocument({
+    type: 'insurance',
+    title,
+    droneIds,
+    expiryDate: inDays(days),
+    ...more,
+  });
+
+beforeEach(async () => {
+  wallet = await startWallet();
+  documents = wallet.services.documents;
+  a = (await wallet.addDrone({ name: 'A' })).id;
+  b = (await wallet.addDrone({ name: 'B' })).id;
+  c = (await wallet.addDrone({ name: 'C' })).id;
+});
+
+describe('one document, several drones', () => {
+  test('is one record for each drone, and any of them finds it', async () => {
+    await policy('Fleet', [a, b, c], 100);
+    const records = rowsOf('DOCUMENTS');
+    expect(records.map(one => one.droneId).sort()).toEqual([a, b, c].sort());
+    expect(listed()).toHaveLength(1);
+    for (const { id } of records) {
+      expect(selectDocument(wallet.store.getState(), id)).toBe(listed()[0]);
+    }
+  });
+
+  test.each([
+    ['title', 'Other'],
+    ['type', 'other'],
+    ['issuer', 'AXA'],
+    ['referenceNumber', '1'],
+    ['issueDate', inDays(-1)],
+    ['expiryDate', inDays(101)],
+    ['reminderLeadDays', 30],
+    ['file', pdfFile('Other')],
+  ])('another %s makes another document', async (field, value) => {
+    await policy('Fleet', [a], 100);
+    await policy('Fleet', [b, c], 100, {
+      file: pdfFile('Fleet'),
+      [field]: value,
+    });
+    expect(
+      listed()
+        .map(one => one.droneIds.length)
+        .sort(),
+    ).toEqual([1, 2]);
+  });
+
+  test('edit, replace and delete reach every drone', async () => {
+    await policy('Fleet', [a, b, c], 100);
+    const { id } = rowsOf('DOCUMENTS')[2];
+    const picture = { name: 'card.png', bytes: makePng() };
+    await documents.update(
+      id,
+      documentDetails({ title: 'New', droneIds: [a, b, c] }),
+    );
+    await documents.replaceFile(id, await wallet.stage(picture));
+    expect(rowsOf('DOCUMENTS')).toMatchObject(
+      Array(3).fill({ title: 'New', fileHash: sha256(picture.bytes) }),
+    );
+    await documents.remove(id);
+    expect([...rowsOf('DOCUMENTS'), ...storedHashes()]).toEqual([]);
+  });
+
+  test('linking, importing again or editing into a twin never puts it on a drone twice', async () => {
+    const { id } = await policy('Fleet', [a], 100);
+    await documents.link([id], a);
+    await documents.link([id, id], b);
+    await policy('Fleet', [b], 100);
+    const typo = await policy('Flet', [a, c], 100, { file: pdfFile('Fleet') });
+    await documents.update(
+      typo.id,
+      documentDetails({
+        type: 'insurance',
+        title: 'Fleet',
+        expiryDate: inDays(100),
+        droneIds: [a, c],
+      }),
+    );
+    expect(rowsOf('DOCUMENTS')).toHaveLength(3);
+    expect(dronesOf('Fleet')).toEqual([a, b, c].sort());
+  });
+
+  test("a deleted drone's record stays, and the document keeps its other drones", async () => {
+    await policy('Fleet', [a, b], 100);
+    await wallet.services.drones.remove(a);
+    expect(rowsOf('DOCUMENTS')).toHaveLength(2);
+    expect(listed()).toMatchObject([{ droneIds: [b] }]);
+  });
+});
+
+describe('renewal', () => {
+  test('each new record names the old record of its drone', async () => {
+    await policy('New', [a, b], 400, {
+      renews: await policy('Old', [a, b], 20),
+    });
+    const idOn = droneId =>
+      titled('Old').records.find(one => one.droneId === droneId).id;
+    for (const { droneId, renewsId } of titled('New').records) {
+      expect(renewsId).toBe(idOn(droneId));
+    }
+  });
+
+  test.each([20, 19, null])(
+    'one that expires in %s days is refused and leaves nothing',
+    async days => {
+      const old = await policy('Old', [a], 20);
+      await expect(
+        policy('New', [a], 0, {
+          renews: old,
+          expiryDate: days && inDays(days),
+        }),
+      ).rejects.toMatchObject({ code: 'renewalNotLater' });
+      expect(rowsOf('DOCUMENTS')).toEqual([old]);
+      expect(storedHashes()).toEqual([old.fileHash]);
+    },
+  );
+
+  test('outlasts a change of drones on either side', async () => {
+    await policy('New', [a], 400, { renews: await policy('Old', [a, b], 20) });
+    await documents.setDrones(titled('Old').document.id, [b, c]);
+    await documents.setDrones(titled('Old').document.id, [b]);
+    expect(stillCounts(titled('Old'))).toBe(true);
+    await documents.setDrones(titled('New').document.id, [b, c]);
+    expect(stillCounts(titled('Old'))).toBe(false);
+  });
+
+  test("one fleet policy renews each drone's own, and undoing one leaves the other", async () => {
+    const [first, second] = [
+      await policy('A only', [a], 10),
+      await policy('B only', [b], 20),
+    ];
+    const { id } = await policy('Fleet', [a, b], 400, { renews: first });
+    await documents.renewWith(second.id, id);
+    expect(renewedBy('Fleet').sort()).toEqual(['A only', 'B only']);
+    await documents.undoRenewal(first.id, id);
+    expect(renewedBy('Fleet')).toEqual(['B only']);
+  });
+
+  test('a document with one record does not drop one renewal for another', async () => {
+    const [first, second] = [
+      await policy('First', [a], 10),
+      await policy('Second', [a], 20),
+    ];
+    const { id } = await policy('New', [a], 400, { renews: first });
+    await expect(documents.renewWith(second.id, id)).rejects.toMatchObject({
+      code: 'renewsAnother',
+    });
+    expect(renewedBy('New')).toEqual(['First']);
+  });
+
+  test('an edit that makes the new one expire first makes the old one count again', async () => {
+    const { id } = await policy('New', [a], 400, {
+      renews: await policy('Old', [a], 20),
+    });
+    await documents.update(
+      id,
+      documentDetails({ title: 'New', droneId: a, expiryDate: inDays(20) }),
+    );
+    expect(stillCounts(titled('Old'))).toBe(true);
+  });
+
+  test('when the old one has no drone, the dates alone decide', async () => {
+    const old = await policy('Old', [a], 20);
+    await wallet.services.drones.remove(a);
+    await policy('New', [b], 400, { renews: old, issueDate: inDays(21) });
+    expect(stillCounts(titled('Old'))).toBe(false);
+    expect(awaitsStart(titled('New'), b)).toBe(true);
+  });
+
+  test('one that has not started is bridged only for the drones of the old one', async () => {
+    await policy('New', [a, b], 400, {
+      issueDate: inDays(21),
+      renews: await policy('Old', [a], 20),
+    });
+    expect(
+      [a, b, undefined].map(scope => awaitsStart(titled('New'), scope)),
+    ).toEqual([false, true, true]);
+  });
+
+  test('a document that has not started cannot bridge its own renewal', async () => {
+    const old = await policy('Old', [a], 20, { issueDate: inDays(5) });
+    await policy('New', [a], 400, { issueDate: inDays(21), renews: old });
+    expect(awaitsStart(titled('New'), a)).toBe(true);
+  });
+});
