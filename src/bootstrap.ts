@@ -1,12 +1,14 @@
 import { connect, readContents } from './database';
 import { createServices, type Services } from './services';
-import { checkSizesSoon } from './services/sizeCheck';
 import { changeCommitted } from './store/slices/records';
 import { deviceStateChanged } from './store/slices/deviceState';
 import { createWalletStore, type WalletStore } from './store/store';
 import type { Device } from './types/device';
 
 export type Wallet = { services: Services; store: WalletStore; close(): void };
+
+/** Sizes cost far more than the listing that a start waits for, so Home is drawn first. */
+const AFTER_START_MS = 1000;
 
 /** Joins device, database, services and store. When it rejects, no stored file has been touched. */
 export async function openWallet(
@@ -19,6 +21,7 @@ export async function openWallet(
   const services = createServices(context, contents.settings);
   const { documentFiles, today, disclaimer, lock, reminders } = services;
 
+  await documentFiles.loadDamaged();
   // Neither is needed to read the wallet, so a full disk does not keep it shut.
   await device.files.prepare().catch(report);
   await documentFiles.sweep().catch(report);
@@ -37,6 +40,10 @@ export async function openWallet(
     reminders: reminders.current(),
   });
 
+  const sizeCheck = setTimeout(
+    () => documentFiles.checkSizes(contents.documents).catch(report),
+    AFTER_START_MS,
+  );
   const stops = [
     database.onCommit(change => store.dispatch(changeCommitted(change))),
     documentFiles.onPresenceChange(storedFiles =>
@@ -54,7 +61,7 @@ export async function openWallet(
     today.start(),
     lock.start(),
     reminders.start(),
-    checkSizesSoon(context, documentFiles, contents.documents),
+    () => clearTimeout(sizeCheck),
     device.lifecycle.onChange(
       presence =>
         presence === 'active' && documentFiles.checkAll().catch(report),

@@ -7,15 +7,17 @@ import type {
 } from '../types/records';
 import { createSerialQueue } from '../utils/serialQueue';
 import { createSignal, type Subscribe } from '../utils/signal';
+import { DAMAGED_FILES, NOTED_FILES, type FileRow } from './fileRows';
 import { migrate } from './migrate';
 import { createRepository, type Repository } from './repository';
 import { createSettingsRepository, type SettingsRepository } from './settings';
-import { NOTED_FILES, TABLES, type NotedFile } from './tables';
+import { TABLES } from './tables';
 import { inTransaction } from './transaction';
 
 export type Repositories = { [C in Collection]: Repository<RecordOf[C]> } & {
   settings: SettingsRepository;
-  notedFiles: Repository<NotedFile>;
+  notedFiles: Repository<FileRow>;
+  damagedFiles: Repository<FileRow>;
 };
 
 type Readers = {
@@ -82,6 +84,7 @@ export async function connect(sql: SqlConnection): Promise<Database> {
       change.settings = settings;
     }),
     notedFiles: createRepository(sql, NOTED_FILES, () => undefined),
+    damagedFiles: createRepository(sql, DAMAGED_FILES, () => undefined),
   };
 
   return {

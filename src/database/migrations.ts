@@ -106,6 +106,11 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     )`,
     'INSERT INTO REMINDERS SELECT * FROM OLD_REMINDERS',
     'DROP TABLE OLD_REMINDERS',
+    `CREATE TABLE DAMAGED_FILES (
+      id TEXT PRIMARY KEY NOT NULL,
+      fileHash TEXT NOT NULL,
+      mimeType TEXT NOT NULL
+    )`,
   ],
 ];
 

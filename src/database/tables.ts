@@ -1,5 +1,5 @@
 import { RUNS_LISTED } from '../constants';
-import type { Collection, FileFacts, RecordOf } from '../types/records';
+import type { Collection, RecordOf } from '../types/records';
 import type { TableOf } from './repository';
 
 export const TABLES: { [C in Collection]: TableOf<RecordOf[C]> } = {
@@ -96,14 +96,4 @@ export const TABLES: { [C in Collection]: TableOf<RecordOf[C]> } = {
       state: 'plain',
     },
   },
-};
-
-/** A stored file that an operation under way may leave unused. Its id is its name in storage. */
-export type NotedFile = Pick<FileFacts, 'fileHash' | 'mimeType'> & {
-  id: string;
-};
-
-export const NOTED_FILES: TableOf<NotedFile> = {
-  name: 'NOTED_FILES',
-  columns: { id: 'plain', fileHash: 'plain', mimeType: 'plain' },
 };
