@@ -1,7 +1,8 @@
 import { MAX_FILE_BYTES } from '../constants';
 import { shownName } from '../rules/fileNames';
 import { fileTypeOf, LEADING_BYTES } from '../rules/fileType';
-import type { PickedFile, WalletPath } from '../types/device';
+import { isIncompletePicture } from '../rules/incompletePicture';
+import type { FileAddress, PickedFile, WalletPath } from '../types/device';
 import { WalletError } from '../types/errors';
 import type { StagedFile } from '../types/records';
 import type { ServiceContext } from './context';
@@ -46,6 +47,11 @@ export function createIntake({ device, report }: ServiceContext) {
       fileSize,
       fileName: shownName(picked.name, mimeType),
       fileHash: await files.sha256(path),
+      incomplete: await isIncompletePicture(
+        mimeType,
+        fileSize,
+        (start, length) => files.read(path, start, length),
+      ),
     };
   }
 
@@ -69,6 +75,8 @@ export function createIntake({ device, report }: ServiceContext) {
         await picked.dispose().catch(report);
       }
     },
+
+    locate: (path: WalletPath): Promise<FileAddress> => files.locate(path),
 
     discard,
   };

@@ -170,4 +170,8 @@ export type WalletChange = { [C in Collection]?: RowChanges<RecordOf[C]> } & {
 };
 
 /** A picked file that waits in staging until its form is saved. */
-export type StagedFile = FileFacts & { path: WalletPath };
+export type StagedFile = FileFacts & {
+  path: WalletPath;
+  /** A JPEG or PNG that is cut short. */
+  incomplete: boolean;
+};

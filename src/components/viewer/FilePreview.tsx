@@ -1,40 +1,67 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles, type Theme } from '../../theme';
 import type { MimeType } from '../../types/records';
 import CannotDisplay from './CannotDisplay';
 import ImageReader from './ImageReader';
+import OpeningCover from './OpeningCover';
 import PdfReader from './PdfReader';
+import SmallPreview from './SmallPreview';
 
 type Props = {
-  uri: string;
+  /** Undefined while the file is looked for, and null when it is gone. One preview shows one file. */
+  uri: string | null | undefined;
   mimeType: MimeType;
   label: string;
-  /** Shown in place of a file that cannot be drawn. */
-  failureText: string;
+  /** Only the first page or the picture, which takes no touches. */
+  small?: boolean;
+  /** Shown at full size in place of a file that cannot be drawn. */
+  failureText?: string;
+  onFail?(): void;
 };
 
-/** Shows a stored file, and fills its parent. */
+/** Fills its parent. */
 export default function FilePreview({
   uri,
   mimeType,
   label,
+  small,
   failureText,
+  onFail,
 }: Props) {
+  const { t } = useTranslation();
   const styles = useThemedStyles(makeStyles);
-  const [failedUri, setFailedUri] = useState<string>();
-  const onFail = useCallback(() => setFailedUri(uri), [uri]);
-  const Reader = mimeType === 'application/pdf' ? PdfReader : ImageReader;
+  const [drawingFailed, setDrawingFailed] = useState(false);
+  const fail = useCallback(() => setDrawingFailed(true), []);
+  const failed = drawingFailed || uri === null;
+  const isPdf = mimeType === 'application/pdf';
 
-  return (
-    <View style={styles.preview}>
-      {failedUri === uri ? (
-        <CannotDisplay message={failureText} />
-      ) : (
-        <Reader key={uri} uri={uri} label={label} onFail={onFail} />
-      )}
-    </View>
-  );
+  const reportFailure = useEffectEvent(() => onFail?.());
+  useEffect(() => {
+    if (failed) {
+      reportFailure();
+    }
+  }, [failed]);
+
+  function content() {
+    if (small) {
+      return <SmallPreview {...{ uri, isPdf, failed }} onFail={fail} />;
+    }
+    if (failed) {
+      return (
+        <CannotDisplay message={failureText ?? t('viewer.cannotDisplay')} />
+      );
+    }
+    const Reader = isPdf ? PdfReader : ImageReader;
+    return uri ? (
+      <Reader uri={uri} label={label} onFail={fail} />
+    ) : (
+      <OpeningCover />
+    );
+  }
+
+  return <View style={styles.preview}>{content()}</View>;
 }
 
 const makeStyles = ({ colors }: Theme) =>

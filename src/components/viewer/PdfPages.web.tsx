@@ -1,12 +1,14 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import PdfThumbnail from './PdfThumbnail.web';
-import type { PdfPagesProps } from './pdfContract';
+import { THUMBNAIL_SIZE, type PdfPagesProps } from './pdfContract';
 import type { PdfSession } from './pdfSession.web';
 import { MIN_ZOOM } from './zoom';
 import ZoomButtons from './ZoomButtons';
 
 function thumbnailsOf({ pdf }: PdfSession) {
-  return (page: number) => <PdfThumbnail pdf={pdf} page={page} />;
+  return (page: number) => (
+    <PdfThumbnail pdf={pdf} page={page} size={THUMBNAIL_SIZE} />
+  );
 }
 
 export default function PdfPages({

@@ -20,3 +20,5 @@ export type PdfPagesProps = {
   /** Carries no cause, because a renderer's message may hold the file's path. */
   onFail(): void;
 };
+
+export type PdfFirstPageProps = Pick<PdfPagesProps, 'uri' | 'onFail'>;

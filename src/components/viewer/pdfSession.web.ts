@@ -34,7 +34,11 @@ GlobalWorkerOptions.workerSrc = workerUrl;
 const resource = (folder: string) =>
   new URL(`pdfjs/${folder}/`, document.baseURI).href;
 
-function load(url: string, signal: AbortSignal): Promise<PDFDocumentProxy> {
+export function openPdf(
+  url: string,
+  signal: AbortSignal,
+): Promise<PDFDocumentProxy> {
+  signal.throwIfAborted();
   const task = getDocument({
     url,
     cMapUrl: resource('cmaps'),
@@ -73,7 +77,7 @@ export async function startPdfSession(
   };
   const viewer = new PDFViewer(options);
   linkService.setViewer(viewer);
-  // Stops the drawing before `load` ends the worker. The library's types omit null.
+  // Stops the drawing before `openPdf` ends the worker. The library's types omit null.
   signal.addEventListener('abort', () =>
     viewer.setDocument(null as unknown as PDFDocumentProxy),
   );
@@ -87,7 +91,7 @@ export async function startPdfSession(
     }
   });
 
-  const pdf = await load(uri, signal);
+  const pdf = await openPdf(uri, signal);
   // The viewer asks for these too, and leaves a rejection unhandled if it is closed while it waits.
   await Promise.allSettled([
     pdf.getPage(1),

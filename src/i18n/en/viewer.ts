@@ -1,5 +1,6 @@
 export const viewer = {
   cannotDisplay: 'Cannot display; share to open elsewhere.',
+  cannotDisplayShort: 'Cannot display',
   opening: 'Opening the file',
   position: 'Page {{page}} of {{total}}',
   goToPage: 'Go to page {{page}}',
