@@ -114,11 +114,11 @@ test('the weight is echoed in grams or refused', async ({ page }) => {
     [' 249 G ', 'Saved as 249 g'],
     ['0.249', FRACTION],
     ['0,9 kg', 'Saved as 900 g'],
-    ['1e3', RANGE],
+    ['25001', RANGE],
     ['1.050', 'Saved as 1050 g'],
     ['249.5', FRACTION],
     ['25 kg', 'Saved as 25000 g'],
-    ['2 lb', RANGE],
+    ['2 lb', 'Enter one number in g or kg, such as 249 g'],
     ['0', 'Saved as 0 g'],
   ]) {
     await weight.fill(typed);

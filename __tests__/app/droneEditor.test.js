@@ -108,7 +108,7 @@ describe('errors', () => {
     expect(alerts()).toEqual([
       'Enter a name',
       'Use at most 100 characters',
-      expect.stringContaining('from 0 to 25000 g'),
+      'Enter one number in g or kg, such as 249 g',
       'Use at most 2000 characters',
     ]);
     expect(focusedLabel()).toBe('Name');

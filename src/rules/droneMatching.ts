@@ -1,52 +1,81 @@
 import type { Drone } from '../types/records';
+import { cleanCode } from './typedText';
 
-/** Ignores letter case, spaces and hyphens. */
-const squeeze = (text: string): string =>
-  text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s\-‐-―−]/g, '');
+/** DJI prints a long and a short form of one serial. Fewer characters than this could match by chance. */
+const MIN_SHORT_SERIAL = 11;
+/** Shorter words occur in nearly every serial number. */
+const MIN_CODE_SEARCH = 3;
 
-const tidyName = (text: string): string =>
-  text.normalize('NFKC').trim().toLowerCase().replace(/\s+/g, ' ');
+const lowered = (text: string | null) => cleanCode(text ?? '').toLowerCase();
 
-/** As `squeeze`, and accents too. */
-const searchable = (text: string): string =>
-  squeeze(text)
+const squeezed = (text: string) => text.replace(/[ -]/g, '');
+
+const searchable = (text: string | null) =>
+  lowered(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
 
-function finderBy(
-  drones: readonly Drone[],
-  field: 'name' | 'serialNumber',
-  fold: (text: string) => string,
-) {
-  const known = new Map(drones.map(drone => [fold(drone[field] ?? ''), drone]));
-  known.delete('');
-  return (typed: string): Drone | undefined => known.get(fold(typed));
-}
+const liesWithin = (short: string, long: string) =>
+  short.length >= MIN_SHORT_SERIAL && long.includes(short);
 
 /** Finds which of the other drones already has a name or a serial number. */
 export function repeatFinder(others: readonly Drone[]) {
+  const serialOf = (text: string | null) => squeezed(lowered(text));
+  const names = new Map(others.map(drone => [lowered(drone.name), drone]));
+  const serials = new Map(
+    others.map(drone => [serialOf(drone.serialNumber), drone]),
+  );
+  names.delete('');
+  serials.delete('');
   return {
-    name: finderBy(others, 'name', tidyName),
-    serialNumber: finderBy(others, 'serialNumber', squeeze),
+    name: (typed: string): Drone | undefined => names.get(lowered(typed)),
+    serialNumber(typed: string): Drone | undefined {
+      const serial = serialOf(typed);
+      return (
+        serials.get(serial) ??
+        [...serials].find(
+          ([other]) => liesWithin(serial, other) || liesWithin(other, serial),
+        )?.[1]
+      );
+    },
   };
 }
 
-/** The drones in whose name, model, serial number or mark every typed word occurs. */
+/**
+ * The drones that match, best first: the name itself, names that start with the query, names that hold
+ * it, then drones with every word in their name, manufacturer, model, serial number or mark.
+ */
 export function searchDrones(
   drones: readonly Drone[],
   query: string,
 ): readonly Drone[] {
-  const words = query.split(/\s+/).map(searchable).filter(Boolean);
-  if (words.length === 0) {
+  const words = searchable(query).split(' ').map(squeezed).filter(Boolean);
+  const whole = words.join('');
+  if (whole === '') {
     return drones;
   }
-  return drones.filter(({ name, model, serialNumber, registrationMark }) => {
-    const fields = [name, model, serialNumber, registrationMark].map(field =>
-      searchable(field ?? ''),
-    );
-    return words.every(word => fields.some(field => field.includes(word)));
-  });
+
+  function rankOf(drone: Drone): number {
+    const fold = (text: string | null) => squeezed(searchable(text));
+    const name = fold(drone.name);
+    if (name.includes(whole)) {
+      return name === whole ? 0 : name.startsWith(whole) ? 1 : 2;
+    }
+    const texts = [name, fold(drone.manufacturer), fold(drone.model)];
+    const codes = [drone.serialNumber, drone.registrationMark].map(fold);
+    const inCodes = (word: string) =>
+      word.length >= MIN_CODE_SEARCH && codes.some(code => code.includes(word));
+    const matches =
+      inCodes(whole) ||
+      codes.some(code => code.startsWith(whole)) ||
+      words.every(
+        word => inCodes(word) || texts.some(text => text.includes(word)),
+      );
+    return matches ? 3 : -1;
+  }
+
+  const ranks = drones.map(rankOf);
+  return [0, 1, 2, 3].flatMap(rank =>
+    drones.filter((_drone, index) => ranks[index] === rank),
+  );
 }

@@ -28,7 +28,7 @@ export const common = {
   secretPart: {
     title: 'This includes the secret part',
     message:
-      'The three characters after the hyphen of an EU operator number are secret. They should not be shown to anyone or marked on a drone. The public part is {{publicPart}}.',
+      'An EU operator number is issued with three secret characters at its end. They should not be shown to anyone, an officer included, or marked on a drone. Without them it reads:\n{{publicPart}}',
     remove: 'Save without the secret part',
     keep: 'Keep as typed',
   },
@@ -45,6 +45,7 @@ export const common = {
   problems: {
     tooLong: `Use at most ${MAX_SHORT_TEXT} characters`,
     date: 'Enter a real date',
+    year: 'Check the year',
     leadDays: `Enter a whole number of days from ${MIN_LEAD_DAYS} to ${MAX_LEAD_DAYS}`,
   },
 } as const;

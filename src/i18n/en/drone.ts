@@ -6,10 +6,10 @@ export const drone = {
   detailTitle: 'Drone',
   none: 'No drone',
   search: 'Search drones',
-  searchHint: 'Name, model, serial or mark',
+  searchHint: 'Name, maker, model, serial or mark',
   noMatchTitle: 'No drone matches',
   noMatchText:
-    'Try part of its name, model, serial number or registration mark.',
+    'Try part of its name, manufacturer, model, serial number or registration mark.',
   noMark: 'No registration mark',
   grams: '{{grams}} g',
   sections: {
@@ -36,10 +36,13 @@ export const drone = {
     nameRequired: 'Enter a name',
     nameTooLong: `Use at most ${MAX_DRONE_NAME} characters`,
     notesTooLong: `Use at most ${MAX_NOTES} characters`,
-    weightFraction: 'Enter whole grams, or add kg',
-    weightRange: `Enter a weight from 0 to ${MAX_WEIGHT_GRAMS} g (${
-      MAX_WEIGHT_GRAMS / 1000
-    } kg), in whole grams`,
+    weight: {
+      fraction: 'Enter whole grams, or add kg',
+      range: `Enter a weight from 0 to ${MAX_WEIGHT_GRAMS} g (${
+        MAX_WEIGHT_GRAMS / 1000
+      } kg), in whole grams`,
+      unreadable: 'Enter one number in g or kg, such as 249 g',
+    },
   },
   sameName: 'Another drone is already named "{{name}}". You can still save.',
   sameSerial: '"{{name}}" has the same serial number. You can still save.',

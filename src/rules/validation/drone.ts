@@ -1,11 +1,26 @@
 import Joi from 'joi';
-import { MAX_DRONE_NAME, MAX_NOTES, MAX_WEIGHT_GRAMS } from '../../constants';
+import { MAX_DRONE_NAME, MAX_NOTES } from '../../constants';
 import type { DroneProfile } from '../../types/records';
 import { readWeight } from '../weight';
-import { optional, optionalText, refuse, requiredText } from './fields';
+import {
+  optional,
+  optionalCode,
+  optionalText,
+  refuse,
+  requiredText,
+} from './fields';
 
-/** A profile as it is stored and backed up. */
-export const DRONE_FIELDS: Record<keyof DroneProfile, Joi.Schema> = {
+const typedWeight = Joi.string().custom((typed: string, helpers) => {
+  const reading = readWeight(typed);
+  return 'grams' in reading
+    ? reading.grams
+    : refuse(helpers, `drone.problems.weight.${reading.refused}`);
+});
+
+export type DroneFormValues = Record<keyof DroneProfile, string>;
+
+/** Turns what was typed into a profile. */
+export const droneForm = Joi.object<DroneProfile>({
   name: requiredText(
     MAX_DRONE_NAME,
     'drone.problems.nameRequired',
@@ -13,33 +28,10 @@ export const DRONE_FIELDS: Record<keyof DroneProfile, Joi.Schema> = {
   ),
   manufacturer: optionalText(),
   model: optionalText(),
-  serialNumber: optionalText(),
-  registrationMark: optionalText(),
-  weightGrams: optional(
-    Joi.number().strict().integer().min(0).max(MAX_WEIGHT_GRAMS),
-  ),
-  notes: optionalText(MAX_NOTES, 'drone.problems.notesTooLong'),
-};
-
-const typedWeight = Joi.string().custom((typed: string, helpers) => {
-  const reading = readWeight(typed);
-  if ('grams' in reading) {
-    return reading.grams;
-  }
-  return refuse(
-    helpers,
-    reading.refused === 'fraction'
-      ? 'drone.problems.weightFraction'
-      : 'drone.problems.weightRange',
-  );
-});
-
-export type DroneFormValues = Record<keyof DroneProfile, string>;
-
-/** Turns what was typed into a profile. */
-export const droneForm = Joi.object<DroneProfile>({
-  ...DRONE_FIELDS,
+  serialNumber: optionalCode,
+  registrationMark: optionalCode,
   weightGrams: optional(typedWeight),
+  notes: optionalText(MAX_NOTES, 'drone.problems.notesTooLong'),
 });
 
 export function droneFormValues(drone?: DroneProfile): DroneFormValues {
@@ -53,3 +45,5 @@ export function droneFormValues(drone?: DroneProfile): DroneFormValues {
     notes: drone?.notes ?? '',
   };
 }
+
+export { DRONE_FIELDS } from './stored';

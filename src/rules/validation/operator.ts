@@ -1,27 +1,34 @@
 import Joi from 'joi';
 import { MAX_OPERATOR_ID, MIN_OPERATOR_ID } from '../../constants';
 import type { OperatorId } from '../../types/records';
-import { optionalDate, saying } from './fields';
+import { withoutSecretPart } from '../operatorNumber';
+import { code, optionalDate, saying } from './fields';
 
 export type OperatorDetails = Pick<OperatorId, 'idText' | 'expiryDate'>;
 
-/** As typed, stored and backed up. The letter case is never changed. */
-export const OPERATOR_FIELDS: Record<keyof OperatorDetails, Joi.Schema> = {
-  idText: Joi.string()
-    .trim()
-    .min(MIN_OPERATOR_ID)
-    .max(MAX_OPERATOR_ID)
-    .pattern(/^[A-Za-z0-9-]+$/)
+export const isOperatorId = (text: string): boolean =>
+  text.length >= MIN_OPERATOR_ID &&
+  text.length <= MAX_OPERATOR_ID &&
+  /^[A-Za-z0-9-]+$/.test(text);
+
+/** The letter case is never changed. A number with its secret part may have spaces, so that Save can offer it without. */
+export const operatorForm = Joi.object<OperatorDetails>({
+  idText: code
+    .custom((text: string, helpers) =>
+      isOperatorId(text) || isOperatorId(withoutSecretPart(text) ?? '')
+        ? text
+        : helpers.error('any.invalid'),
+    )
     .required()
     .messages(saying('operator.problems.idText')),
   expiryDate: optionalDate,
-};
+});
 
-export const operatorForm = Joi.object<OperatorDetails>(OPERATOR_FIELDS);
-
-export const typedOperator = (
+export const operatorFormValues = (
   operator?: OperatorDetails,
 ): Record<keyof OperatorDetails, string> => ({
   idText: operator?.idText ?? '',
   expiryDate: operator?.expiryDate ?? '',
 });
+
+export { OPERATOR_FIELDS } from './stored';

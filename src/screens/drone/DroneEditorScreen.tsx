@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormPage from '../../components/form/FormPage';
@@ -26,25 +25,17 @@ export default function DroneEditorScreen({
   const [others] = useState(() => fleet.filter(({ id }) => id !== droneId));
 
   async function save(typed: DroneProfile) {
-    const mark = typed.registrationMark;
-    const registrationMark =
-      mark === null || mark === drone?.registrationMark
-        ? mark
-        : await checkSecretPart(mark);
-    if (registrationMark === undefined) {
+    const profile = await checkSecretPart(typed, ['registrationMark'], drone);
+    if (!profile) {
       return undefined;
     }
-    const profile = { ...typed, registrationMark };
     if (droneId) {
       await drones.update(droneId, profile);
       return navigation.goBack;
     }
     const added = { droneId: (await drones.add(profile)).id };
     return forDocument
-      ? () =>
-          navigation.dispatch(
-            StackActions.popTo('DocumentEditor', added, { merge: true }),
-          )
+      ? navigation.goBack
       : () => navigation.replace('DroneDetail', added);
   }
 

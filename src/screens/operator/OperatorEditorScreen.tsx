@@ -5,8 +5,9 @@ import FormPage from '../../components/form/FormPage';
 import FormSection from '../../components/form/FormSection';
 import FormText from '../../components/form/FormText';
 import {
+  isOperatorId,
   operatorForm,
-  typedOperator,
+  operatorFormValues,
   type OperatorDetails,
 } from '../../rules/validation/operator';
 import { useServices, useWallet } from '../../store/hooks';
@@ -27,20 +28,22 @@ export default function OperatorEditorScreen({
   const [saved] = useState(useWallet(selectOperator));
 
   async function save(typed: OperatorDetails) {
-    const idText =
-      typed.idText === saved?.idText
-        ? typed.idText
-        : await checkSecretPart(typed.idText);
-    if (idText === undefined) {
+    const details = await checkSecretPart(typed, ['idText'], saved);
+    if (!details) {
       return undefined;
     }
-    await operator.save({ ...typed, idText });
+    // A number that was kept with its secret part may still have spaces.
+    if (!isOperatorId(details.idText)) {
+      editor.form.setError('idText', { message: 'operator.problems.idText' });
+      return undefined;
+    }
+    await operator.save(details);
     return saved ? navigation.goBack : () => navigation.replace('OperatorId');
   }
 
   const editor = useEditor({
     schema: operatorForm,
-    initial: typedOperator(saved),
+    initial: operatorFormValues(saved),
     save,
   });
   const field = (name: keyof OperatorDetails) => ({

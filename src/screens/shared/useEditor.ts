@@ -11,6 +11,9 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useCloseWarning } from '../../components/form/useCloseWarning';
 import { useSheets } from '../../components/sheet/useSheets';
+import type { FormContext } from '../../rules/validation/fields';
+import { useWallet } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/documents';
 import { useAttempt } from './useAttempt';
 
 type Departure = () => void;
@@ -33,8 +36,10 @@ export function useEditor<
   const navigation = useNavigation();
   const { confirm } = useSheets();
   const { attempt, busy } = useAttempt();
+  const today = useWallet(selectToday);
   const leaving = useRef(false);
   const form = useForm<Typed, unknown, Clean>({
+    context: { today } satisfies FormContext,
     mode: 'onTouched',
     defaultValues: initial as DefaultValues<Typed>,
     resolver: joiResolver(schema) as Resolver<Typed, unknown, Clean>,
