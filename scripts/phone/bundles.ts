@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
+import { assertBundleSendsReport } from './bundledSender';
 import {
   type Checks,
   fromRoot,
@@ -14,6 +15,8 @@ const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
+
+const MAX_BYTECODE_BYTES = 5_000_000;
 
 const BROWSER_ONLY =
   /\/src\/(device\/web\/|.*\.web\.tsx?$)|node_modules\/(react-native-web|react-dom|pdfjs-dist|@sqlite\.org)\//;
@@ -47,13 +50,17 @@ function compileBundle(platform: 'android' | 'ios', outDir: string): string {
     `-out=${bytecode}`,
     bundle,
   ]);
-  const size = statSync(bytecode).size.toLocaleString('en');
-  return `${sources.length} modules, ${size} bytes of bytecode`;
+  const { size } = statSync(bytecode);
+  const figure = `${size.toLocaleString('en')} bytes of bytecode`;
+  assert.ok(size <= MAX_BYTECODE_BYTES, `${figure} are too many`);
+  return `${sources.length} modules, ${figure}`;
 }
 
 export const BUNDLE_CHECKS: Checks = {
-  'bundle: Android release compiles, with no browser code': outDir =>
-    compileBundle('android', outDir),
-  'bundle: iOS release compiles, with no browser code': outDir =>
-    compileBundle('ios', outDir),
+  'bundle: Android release compiles to at most 5 MB, with no browser code':
+    outDir => compileBundle('android', outDir),
+  'bundle: iOS release compiles to at most 5 MB, with no browser code':
+    outDir => compileBundle('ios', outDir),
+  'bundle: what is left of Sentry sends a report': outDir =>
+    assertBundleSendsReport(join(outDir, 'android.js')),
 };
