@@ -68,14 +68,26 @@ export const LIBRARY_CHECKS: Checks = {
     return `${patches.length} patches`;
   },
 
-  // `files.append` sends its pieces together, and another queue could shuffle a backup.
-  'react-native-blob-util takes its calls in order on iOS'() {
-    const source = readText(
-      'node_modules/react-native-blob-util/ios/ReactNativeBlobUtil/ReactNativeBlobUtil.mm',
+  'the date picker closes its dialog also in a stopped activity'() {
+    const source = readCode(
+      'node_modules/@react-native-community/datetimepicker/android/src/main/java/com/reactcommunity/rndatetimepicker/Common.java',
     );
+    assert.deepEqual(source.match(/\.dismiss\w*\(/g), [
+      '.dismissAllowingStateLoss(',
+    ]);
+  },
+
+  // OnePlus phones have a handler of their own, which overrides every caller of the guarded method.
+  'no keychain handler prompts in a stopped activity'() {
+    const folder =
+      'node_modules/react-native-keychain/android/src/main/java/com/oblador/keychain/resultHandler';
+    const handlers = readdirSync(fromRoot(folder))
+      .map(file => readCode(`${folder}/${file}`))
+      .join('');
+    assert.equal(handlers.match(/\.authenticate\(/g)?.length, 1);
     assert.match(
-      source,
-      /\) methodQueue \{[^}]*DISPATCH_QUEUE_SERIAL\w*\);\s*return commonTaskQueue;/,
+      handlers,
+      /isStateSaved\) \{\s+onAuthenticationError\(.*\s+return prompt\s+\}\s+prompt\.authenticate\(/,
     );
   },
 
