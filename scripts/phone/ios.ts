@@ -73,6 +73,8 @@ export const IOS_CHECKS: Checks = {
       key.endsWith('UsageDescription'),
     );
     assert.deepEqual(usages.map(([key]) => key).sort(), [
+      // Never shown, but the image picker links the camera request and the App Store looks for its string.
+      'NSCameraUsageDescription',
       'NSFaceIDUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
