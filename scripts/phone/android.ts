@@ -11,7 +11,7 @@ import {
   readCode,
   readText,
 } from './project';
-import { findAll, findOne, readXml } from './xml';
+import { findOne, readXml } from './xml';
 
 export const ANDROID_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 export const ANDROID_RES = 'android/app/src/main/res';
@@ -23,6 +23,14 @@ const resourceFiles = () =>
   readdirSync(fromRoot(ANDROID_RES), { recursive: true, encoding: 'utf8' })
     .filter(file => file.endsWith('.xml'))
     .map(file => ({ file, root: readXml(`${ANDROID_RES}/${file}`) }));
+
+const extractionRules = (section: string) =>
+  findOne(
+    readXml(`${ANDROID_RES}/xml/data_extraction_rules.xml`),
+    section,
+  ).children.map(
+    ({ tag, attributes: { domain, path } }) => `${tag} ${domain} ${path}`,
+  );
 
 export const ANDROID_CHECKS: Checks = {
   'Android: name, id, version and minSdk'() {
@@ -90,26 +98,30 @@ export const ANDROID_CHECKS: Checks = {
     );
   },
 
-  'Android: system backup and device transfer take nothing'() {
+  'Android: cloud backup takes nothing'() {
     const { attributes } = findOne(readXml(ANDROID_MANIFEST), 'application');
     assert.equal(attributes['android:allowBackup'], 'false');
     assert.equal(
       attributes['android:dataExtractionRules'],
       '@xml/data_extraction_rules',
     );
-    const rules = readXml(`${ANDROID_RES}/xml/data_extraction_rules.xml`);
-    for (const section of ['cloud-backup', 'device-transfer']) {
-      const excluded = findAll(findOne(rules, section), 'exclude')
-        .filter(rule => rule.attributes.path === '.')
-        .map(rule => rule.attributes.domain);
-      assert.deepEqual(excluded, [
-        'root',
-        'file',
-        'database',
-        'sharedpref',
-        'external',
-      ]);
-    }
+    assert.deepEqual(extractionRules('cloud-backup'), [
+      'exclude root .',
+      'exclude file .',
+      'exclude database .',
+      'exclude sharedpref .',
+      'exclude external .',
+    ]);
+  },
+
+  'Android: device transfer takes the database, the files and the flags'() {
+    assert.deepEqual(extractionRules('device-transfer'), [
+      'include file .',
+      'include database async-storage',
+      'exclude file staging',
+      'exclude file diagnostics.sqlite',
+      'exclude file datastore',
+    ]);
   },
 
   'Android: resources are well formed and refer only to ones that exist'() {
