@@ -105,6 +105,26 @@ test('a tick that the disk refuses is explained and not shown', async ({
   await expect(box(page, ITEMS[0])).toBeChecked();
 });
 
+test('an unfinished run loses a reworded tick, is offered first, and can be discarded', async ({
+  page,
+}) => {
+  await startRunWithoutDrone(page);
+  await box(page, ITEMS[0]).click();
+  await box(page, ITEMS[1]).click();
+  await button(page, 'Back').click();
+  await button(page, 'Edit').click();
+  await fillIn(page, { 'Item 1': 'Parachute armed' });
+  await button(page, 'Save').click();
+  await button(page, 'Start run').click();
+  await button(page, 'Continue run').click();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([
+    ITEMS[1],
+  ]);
+  await button(page, 'Discard run').click();
+  await button(page, 'Discard').click();
+  await expect(shown(page, /^No runs yet/)).toBeVisible();
+});
+
 test('the keyboard moves an item, and the focus stays with it', async ({
   page,
 }) => {

@@ -59,6 +59,19 @@ describe('with drones', () => {
     expect(rowsOf('CHECKLIST_RUNS')).toEqual([]);
   });
 
+  test.each([
+    [['Continue run'], ['Props'], 1],
+    [['Start a new run', 'Wing'], [], 2],
+    [['Discard and start again', 'Wing'], [], 1],
+    [['Discard and start again', 'Cancel', 'Unfinished'], ['Props'], 1],
+  ])('an unfinished run is offered first: %j', async (answers, ticks, runs) => {
+    await tap('Start run', 'Quad', 'Props', 'Back', 'Start run');
+    expect(texts()).toContain(`Quad · ${NOON} · 1 of 3 ticked`);
+    await tap(...answers);
+    expect([pageTitle(), ticked()]).toEqual(['Checklist run', ticks]);
+    expect(rowsOf('CHECKLIST_RUNS')).toHaveLength(runs);
+  });
+
   test('a run whose drone was deleted reads No drone', async () => {
     await tap('Start run', 'Quad', ...ITEMS, 'Complete run', 'Done', 'Back');
     await tap('Home', 'Quad', 'Delete drone', 'Delete');
@@ -119,14 +132,29 @@ describe('with no drones', () => {
     expect(control('Complete run')).toBeDisabled();
   });
 
-  test('a completed run reads the same after the checklist is edited', async () => {
+  test('a completed run names its checklist, and reads the same after the items are edited', async () => {
     await tap(...ITEMS, 'Complete run');
     const before = texts();
+    expect(before).toContain('Take-off');
     await tap('Done', 'Edit', 'Remove item 1', 'Remove item 1');
-    await type('Name', 'Landing');
     await type('Item 1', 'Motors off');
     await tap('Save', 'Completed');
     expect(texts()).toEqual(before);
+  });
+
+  test('a reworded item loses its tick, and a moved one keeps it', async () => {
+    await tap('Props', 'Battery', 'Back', 'Edit');
+    await type('Item 1', 'Parachute armed');
+    await tap('Move item 2 down', 'Save', 'Unfinished');
+    expect(control('Parachute armed')).not.toBeChecked();
+    expect(ticked()).toEqual(['Battery']);
+  });
+
+  test('a run is discarded only after the question', async () => {
+    await tap('Props', 'Discard run', 'Cancel');
+    expect(ticked()).toEqual(['Props']);
+    await tap('Discard run', 'Discard');
+    expect([pageTitle(), rowsOf('CHECKLIST_RUNS')]).toEqual(['Checklist', []]);
   });
 
   test('times follow the phone into another zone', async () => {
@@ -141,6 +169,22 @@ test('a second tap on Start run starts no second run', async () => {
   const start = control('Start run');
   await tap(start, start);
   expect(rowsOf('CHECKLIST_RUNS')).toHaveLength(1);
+});
+
+test('an unfinished run older than the list is offered, and discarding a listed one brings back the 20th', async () => {
+  await openChecklist(async (wallet, list) => {
+    await wallet.services.checklists.startRun(list.id, null);
+    for (let minute = 10; minute < 31; minute++) {
+      setTime(`2027-03-10T11:${minute}:00Z`);
+      await runThrough(wallet, list);
+    }
+    setTime('2027-03-10T11:40:00Z');
+    await wallet.services.checklists.startRun(list.id, null);
+  });
+  await tap('Unfinished', 'Discard run', 'Discard');
+  expect(texts(/^Completed$/)).toHaveLength(20);
+  await tap('Start run');
+  expect(texts()).toContain(`No drone · ${NOON} · 0 of 3 ticked`);
 });
 
 test('the last 20 runs of this checklist are listed, newest first, and all stay stored', async () => {

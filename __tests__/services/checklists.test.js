@@ -8,16 +8,14 @@ import { startWallet } from '../support/wallet';
 const onDisk = () =>
   ['TEMPLATES', 'ITEMS', 'RUNS'].map(table => rowsOf(`CHECKLIST_${table}`));
 
+const TEXTS = ['Props', 'Battery', 'Compass'];
+
 let wallet, checklists, list, props, battery, compass;
 
 beforeEach(async () => {
   wallet = await startWallet();
   ({ checklists } = wallet.services);
-  list = await addChecklist(wallet, 'Take-off', [
-    'Props',
-    'Battery',
-    'Compass',
-  ]);
+  list = await addChecklist(wallet, 'Take-off', TEXTS);
   [props, battery, compass] = list.itemIds;
 });
 
@@ -26,7 +24,10 @@ const storedRun = async () => (await startWallet()).records().runs[0];
 const keepOnly = (...itemIds) =>
   checklists.update(list.id, {
     name: 'Renamed',
-    items: itemIds.map(itemId => ({ itemId, text: 'Reworded' })),
+    items: itemIds.map(itemId => ({
+      itemId,
+      text: TEXTS[list.itemIds.indexOf(itemId)] ?? 'New',
+    })),
   });
 
 test('odd texts come back exactly, in order', async () => {
@@ -53,6 +54,25 @@ test('an edit keeps the ids of items that stay, and leaves every run as it was',
   ]);
   expect(list.itemIds).not.toContain(items[1].id);
   expect(rowsOf('CHECKLIST_RUNS')).toEqual(runs);
+});
+
+test('rewording an item unticks it in unfinished runs only, which alone can be discarded', async () => {
+  const completed = await runThrough(wallet, list);
+  setTime('2027-03-10T11:05:00Z');
+  const open = await checklists.startRun(list.id, null);
+  await checklists.setTick(open.id, props, true);
+  await checklists.update(list.id, {
+    name: 'Take-off',
+    items: [{ itemId: props, text: 'Parachute armed' }],
+  });
+  expect((await storedRun()).checkedItemIds).toEqual([]);
+
+  wallet = await startWallet();
+  await wallet.services.checklists.discardRun(open.id);
+  await wallet.services.checklists.discardRun(completed);
+  expect((await startWallet()).records().runs).toMatchObject([
+    { id: completed, checkedItemIds: list.itemIds },
+  ]);
 });
 
 test('50 ticks asked for at once are all stored', async () => {
@@ -143,15 +163,15 @@ test.each([
   expect([onDisk(), wallet.records()]).toEqual(before);
 });
 
-test('a start loads the last 20 runs of each checklist, and the others stay stored', async () => {
+test('a start loads the last 20 completed runs of each checklist, and the others stay stored', async () => {
   const other = await addChecklist(wallet, 'Landing', ['Motors off']);
-  const oldest = await checklists.startRun(other.id, null);
+  const oldest = await runThrough(wallet, other);
   const started = [];
   for (let minute = 10; minute < 35; minute += 1) {
     setTime(`2027-03-10T12:${minute}:00Z`);
-    started.unshift((await checklists.startRun(list.id, null)).id);
+    started.unshift(await runThrough(wallet, list));
   }
   const { runs } = (await startWallet()).records();
-  expect(runs.map(run => run.id)).toEqual([...started.slice(0, 20), oldest.id]);
+  expect(runs.map(run => run.id)).toEqual([...started.slice(0, 20), oldest]);
   expect(rowsOf('CHECKLIST_RUNS')).toHaveLength(26);
 });

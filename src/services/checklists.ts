@@ -6,16 +6,32 @@ import { existing, timestampOf, type ServiceContext } from './context';
 
 const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
 
+/** Takes items' ticks out of a checklist's unfinished runs. */
+async function untick(
+  tx: Repositories,
+  templateId: string,
+  itemIds: ReadonlySet<string>,
+): Promise<void> {
+  const runs = await tx.runs.where('templateId', [templateId]);
+  await tx.runs.put(
+    runs
+      .filter(run => run.completedAt === null)
+      .map(run => ({
+        ...run,
+        checkedItemIds: run.checkedItemIds.filter(id => !itemIds.has(id)),
+      })),
+  );
+}
+
 export function createChecklists({ device, database }: ServiceContext) {
-  /** Items that stay keep their ids, so the ticks of earlier runs still name them. */
+  /** Items that stay keep their ids, so the ticks of earlier runs still name them. A reworded one must be checked again. */
   async function storeItems(
     tx: Repositories,
     templateId: string,
     drafts: readonly DraftItem[],
   ): Promise<void> {
-    const dropped = new Set(
-      idsOf(await tx.items.where('templateId', [templateId])),
-    );
+    const before = await tx.items.where('templateId', [templateId]);
+    const dropped = new Set(idsOf(before));
     const items = drafts.map(({ itemId, text }, position) => ({
       id: itemId !== null && dropped.delete(itemId) ? itemId : device.newId(),
       templateId,
@@ -24,6 +40,12 @@ export function createChecklists({ device, database }: ServiceContext) {
     }));
     await tx.items.remove([...dropped]);
     await tx.items.put(items);
+    const reworded = before.filter(old =>
+      items.some(({ id, text }) => id === old.id && text !== old.text),
+    );
+    if (reworded.length > 0) {
+      await untick(tx, templateId, new Set(idsOf(reworded)));
+    }
   }
 
   /** Reads the run in the transaction that changes it, so quick ticks build on each other. A completed run is final. */
@@ -96,6 +118,9 @@ export function createChecklists({ device, database }: ServiceContext) {
           { ...run, checkedItemIds: ticked ? [...others, itemId] : others },
         ]);
       }),
+
+    discardRun: (runId: string): Promise<void> =>
+      whileUnfinished(runId, tx => tx.runs.remove([runId])),
 
     /** Leaves the run unfinished unless every item is ticked. */
     completeRun: (runId: string): Promise<void> =>

@@ -39,6 +39,18 @@ export const checklist = {
     title: 'Checklist run',
     start: 'Start run',
     chooseDrone: 'Which drone is this run for?',
+    offer: {
+      title: 'You have an unfinished run',
+      resume: 'Continue run',
+      startNew: 'Start a new run',
+      replace: 'Discard and start again',
+    },
+    discard: {
+      action: 'Discard run',
+      title: 'Discard this run?',
+      message: 'Its ticks are deleted. This cannot be undone.',
+      confirm: 'Discard',
+    },
     complete: 'Complete run',
     completedTitle: 'Run completed',
     completed: 'Completed',

@@ -7,12 +7,11 @@ import PageScroll from '../../components/page/PageScroll';
 import { useSheets } from '../../components/sheet/useSheets';
 import { useServices, useWallet } from '../../store/hooks';
 import { selectTemplate } from '../../store/selectors/checklists';
-import { selectDrones } from '../../store/selectors/drones';
 import type { StackProps } from '../../types/routes';
 import { useAttempt } from '../shared/useAttempt';
-import { useDroneChooser } from '../shared/useDroneChooser';
 import ChecklistOutline from './ChecklistOutline';
 import RecentRuns from './RecentRuns';
+import { useStartRun } from './useStartRun';
 
 export default function ChecklistDetailScreen({
   navigation,
@@ -23,9 +22,8 @@ export default function ChecklistDetailScreen({
   const { checklists } = useServices();
   const { confirm } = useSheets();
   const { attempt } = useAttempt();
-  const chooseDrone = useDroneChooser();
+  const startRun = useStartRun(templateId);
   const template = useWallet(state => selectTemplate(state, templateId));
-  const drones = useWallet(selectDrones);
   const title = t('checklist.detailTitle');
 
   if (!template) {
@@ -41,16 +39,9 @@ export default function ChecklistDetailScreen({
       if (!navigation.isFocused()) {
         return;
       }
-      const droneId =
-        drones.length === 0
-          ? null
-          : await chooseDrone({
-              title: t('checklist.run.chooseDrone'),
-              drones,
-              optional: true,
-            });
-      if (droneId !== undefined) {
-        openRun((await checklists.startRun(templateId, droneId)).id);
+      const run = await startRun();
+      if (run) {
+        openRun(run.id);
       }
     });
 
@@ -89,7 +80,7 @@ export default function ChecklistDetailScreen({
           onPress={remove}
         />
       </PageScroll>
-      <PageFooter step="start">
+      <PageFooter>
         <Button label={t('checklist.run.start')} onPress={start} />
       </PageFooter>
     </Page>

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
 import Notice from '../../components/common/Notice';
-import Panel from '../../components/common/Panel';
 import { useAnnouncement } from '../../components/common/useAnnouncement';
 import PageFooter from '../../components/page/PageFooter';
 import PageScroll from '../../components/page/PageScroll';
@@ -17,19 +16,17 @@ type Props = { run: ChecklistRun; children: ReactNode };
 export default function CompletedRun({ run, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { ticks } = useRunWords(run);
+  const wordsOf = useRunWords(run.templateId);
   const title = t('checklist.run.completedTitle');
   useAnnouncement(title);
   return (
     <>
       <PageScroll>
-        <Notice tone="good" title={title} message={ticks} />
-        <Panel>
-          <RunFacts run={run} />
-        </Panel>
+        <Notice tone="good" title={title} message={wordsOf(run).ticks} />
+        <RunFacts run={run} />
         {children}
       </PageScroll>
-      <PageFooter step="completed">
+      <PageFooter>
         <Button label={t('common.done')} onPress={navigation.goBack} />
       </PageFooter>
     </>

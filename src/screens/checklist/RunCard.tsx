@@ -10,7 +10,8 @@ type Props = { run: ChecklistRun; onOpen: (runId: string) => void };
 
 function RunCard({ run, onOpen }: Props) {
   const styles = useThemedStyles(makeStyles);
-  const { drone, state, started, ticks } = useRunWords(run);
+  const wordsOf = useRunWords(run.templateId);
+  const { drone, state, started, ticks } = wordsOf(run);
   return (
     <Panel onPress={() => onOpen(run.id)}>
       <View style={styles.line}>

@@ -1,16 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
-import Panel from '../../components/common/Panel';
 import Typography from '../../components/common/Typography';
 import PageFooter from '../../components/page/PageFooter';
 import PageScroll from '../../components/page/PageScroll';
+import { useSheets } from '../../components/sheet/useSheets';
 import { allTicked, progressOf } from '../../rules/runProgress';
 import { useServices, useWallet } from '../../store/hooks';
-import {
-  selectItemsOf,
-  selectTemplate,
-} from '../../store/selectors/checklists';
+import { selectItemsOf } from '../../store/selectors/checklists';
 import type { ChecklistRun } from '../../types/records';
 import { useAttempt } from '../shared/useAttempt';
 import RunFacts from './RunFacts';
@@ -23,18 +22,29 @@ export default function UnfinishedRun({ run, children }: Props) {
   const { t } = useTranslation();
   const { checklists } = useServices();
   const { attempt, busy } = useAttempt();
-  const template = useWallet(state => selectTemplate(state, run.templateId));
+  const { confirm } = useSheets();
+  const navigation = useNavigation();
+  const discarding = useAttempt();
   const items = useWallet(state => selectItemsOf(state, run.templateId));
   const progress = progressOf(run, items);
+
+  async function discard(): Promise<void> {
+    if (
+      await confirm(
+        t('checklist.run.discard.title'),
+        t('checklist.run.discard.message'),
+        t('checklist.run.discard.confirm'),
+      )
+    ) {
+      await checklists.discardRun(run.id);
+      navigation.goBack();
+    }
+  }
+
   return (
     <>
       <PageScroll>
-        <Panel>
-          <Typography variant="title" heading={2}>
-            {template?.name}
-          </Typography>
-          <RunFacts run={run} />
-        </Panel>
+        <RunFacts run={run} />
         {items.map(item => (
           <RunItem
             key={item.id}
@@ -43,6 +53,12 @@ export default function UnfinishedRun({ run, children }: Props) {
             ticked={run.checkedItemIds.includes(item.id)}
           />
         ))}
+        <Button
+          kind="destructive"
+          glyph={Trash}
+          label={t('checklist.run.discard.action')}
+          onPress={() => discarding.attempt(discard)}
+        />
         {children}
       </PageScroll>
       <PageFooter>

@@ -3,17 +3,17 @@ import { progressOf } from '../../rules/runProgress';
 import { showTimestamp } from '../../rules/calendar';
 import { useWallet } from '../../store/hooks';
 import { selectItemsOf } from '../../store/selectors/checklists';
-import { selectDrone } from '../../store/selectors/drones';
 import type { ChecklistRun } from '../../types/records';
+import { useDroneNames } from '../shared/useDroneNames';
 
-/** How a run reads. A completed one takes nothing from its template, which may have changed since. */
-export function useRunWords(run: ChecklistRun) {
+/** Puts a checklist's runs into words. A completed run takes nothing from the items, which may have changed since. */
+export function useRunWords(templateId: string) {
   const { t } = useTranslation();
   const timeZone = useWallet(state => state.deviceState.timeZone);
-  const drone = useWallet(state => selectDrone(state, run.droneId));
-  const items = useWallet(state => selectItemsOf(state, run.templateId));
-  return {
-    drone: drone?.name ?? t('drone.none'),
+  const nameOf = useDroneNames();
+  const items = useWallet(state => selectItemsOf(state, templateId));
+  return (run: ChecklistRun) => ({
+    drone: nameOf(run.droneId) ?? t('drone.none'),
     started: showTimestamp(run.startedAt, timeZone),
     ...(run.completedAt === null
       ? {
@@ -28,5 +28,5 @@ export function useRunWords(run: ChecklistRun) {
           }),
           completed: showTimestamp(run.completedAt, timeZone),
         }),
-  };
+  });
 }

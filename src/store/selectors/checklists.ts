@@ -37,6 +37,15 @@ export const selectRun = (
   id: string,
 ): ChecklistRun | undefined => state.records.runs.find(run => run.id === id);
 
+/** The newest one, which may be older than the runs that are listed. */
+export const selectUnfinishedRun = (
+  state: WalletState,
+  templateId: string,
+): ChecklistRun | undefined =>
+  state.records.runs.find(
+    run => run.templateId === templateId && run.completedAt === null,
+  );
+
 /** Newest first, in a new array each time. Stops at the limit, however many runs are stored. */
 export function selectRecentRuns(
   state: WalletState,

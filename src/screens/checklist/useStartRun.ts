@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { useSheets } from '../../components/sheet/useSheets';
+import { useServices, useWallet } from '../../store/hooks';
+import { selectUnfinishedRun } from '../../store/selectors/checklists';
+import { selectDrones } from '../../store/selectors/drones';
+import type { ChecklistRun } from '../../types/records';
+import { useDroneChooser } from '../shared/useDroneChooser';
+import { useRunWords } from './useRunWords';
+
+/** Offers an unfinished run, or else starts one. Gives the run to open, or undefined for Cancel. */
+export function useStartRun(
+  templateId: string,
+): () => Promise<ChecklistRun | undefined> {
+  const { t } = useTranslation();
+  const { checklists } = useServices();
+  const { ask } = useSheets();
+  const chooseDrone = useDroneChooser();
+  const wordsOf = useRunWords(templateId);
+  const drones = useWallet(selectDrones);
+  const unfinished = useWallet(state => selectUnfinishedRun(state, templateId));
+
+  /** The old run goes only once the new one is stored, so Cancel or a failure loses nothing. */
+  async function startNew(discarded?: ChecklistRun) {
+    const droneId =
+      drones.length === 0
+        ? null
+        : await chooseDrone({
+            title: t('checklist.run.chooseDrone'),
+            drones,
+            optional: true,
+          });
+    if (droneId === undefined) {
+      return undefined;
+    }
+    const run = await checklists.startRun(templateId, droneId);
+    if (discarded) {
+      await checklists.discardRun(discarded.id);
+    }
+    return run;
+  }
+
+  return async () => {
+    if (!unfinished) {
+      return startNew();
+    }
+    const { drone, started, ticks } = wordsOf(unfinished);
+    const answer = await ask({
+      title: t('checklist.run.offer.title'),
+      message: [drone, started, ticks].join(' · '),
+      choices: [
+        { answer: 'resume', label: t('checklist.run.offer.resume') },
+        {
+          answer: 'startNew',
+          label: t('checklist.run.offer.startNew'),
+          kind: 'outline',
+        },
+        {
+          answer: 'replace',
+          label: t('checklist.run.offer.replace'),
+          kind: 'destructive',
+        },
+      ],
+    });
+    if (answer === 'resume') {
+      return unfinished;
+    }
+    return answer && startNew(answer === 'replace' ? unfinished : undefined);
+  };
+}
