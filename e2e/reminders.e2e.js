@@ -69,7 +69,7 @@ test('acceptance check 6: reminder scheduling', async ({ page }) => {
   await page.evaluate(() =>
     globalThis.created[0].dispatchEvent(new Event('click')),
   );
-  await expect(heading(page, 'Document')).toBeVisible();
+  await expect(button(page, 'Share file')).toBeVisible();
   await expect(shown(page, 'Was due on 20 Mar 2027')).toBeVisible();
 });
 
@@ -85,7 +85,16 @@ test('acceptance check 7: permission denied', async ({ page }) => {
   const banner = shown(page, 'Notifications are turned off');
   await toggle(page).click();
   await expect(banner).toHaveCount(0);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Reminders')).toHaveAccessibleDescription('Off');
+  await button(page, 'Reminders').click();
   await toggle(page).click();
+  await expect(banner).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Reminders')).toHaveAccessibleDescription(
+    'Blocked',
+  );
+  await button(page, 'Reminders').click();
   await expect(banner).toBeVisible();
   expect(await notificationsAt(page, '2027-03-21T11:00:00Z')).toEqual([]);
 
@@ -97,13 +106,18 @@ test('acceptance check 7: permission denied', async ({ page }) => {
   await expect(shown(page, '22 Mar 2027 at about 09:00')).toBeVisible();
 });
 
-test('a new default lead moves the reminder, which outlives a reload', async ({
+test('a discarded switch changes nothing, and a new default lead moves the reminder, which outlives a reload', async ({
   page,
 }) => {
   await allow(page);
   await openAtNoon(page);
   await importDocument(page, POLICY);
   await openReminders(page);
+  await toggle(page).click();
+  await button(page, 'Back').click();
+  await button(page, 'Discard changes').click();
+  await button(page, 'Reminders').click();
+  await expect(toggle(page)).toBeChecked();
   await field(page, 'Default lead days').fill('91');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText(

@@ -1,5 +1,6 @@
 import { connect, readContents } from './database';
 import { createServices, type Services } from './services';
+import { selectReminderWallet } from './store/selectors/reminders';
 import { changeCommitted } from './store/slices/records';
 import { deviceStateChanged } from './store/slices/deviceState';
 import { createWalletStore, type WalletStore } from './store/store';
@@ -60,7 +61,7 @@ export async function openWallet(
     ),
     today.start(),
     lock.start(),
-    reminders.start(),
+    reminders.start(() => selectReminderWallet(store.getState())),
     () => clearTimeout(sizeCheck),
     device.lifecycle.onChange(
       presence =>

@@ -16,6 +16,7 @@ import {
   startImport,
   tap,
   texts,
+  textsIn,
   wait,
 } from '../support/app';
 import {
@@ -26,6 +27,7 @@ import {
   toBackground,
 } from '../support/handset';
 import { holdToExit, stayAway } from '../support/inspection';
+import { moveToNewPhone } from '../support/newPhone';
 import { faults } from '../support/phone/faults';
 import { PLATFORMS } from '../support/phone/phone';
 import { loseFileOf, rowsOf } from '../support/storage';
@@ -35,6 +37,8 @@ const BANNER = 'Notifications are turned off';
 const AFTER_IT_FIRED = '2027-03-20T08:30:00Z';
 
 const inSight = text => texts().includes(text);
+const viewerIsOpen = () =>
+  Boolean(screen.queryByRole('button', { name: 'Share file' }));
 const times = () => notifications.pending().map(({ at }) => at);
 
 async function savePolicy() {
@@ -70,11 +74,16 @@ describe.each(PLATFORMS)('on %s', platform => {
   test('acceptance check 7: permission denied', async () => {
     notifications.permission = 'denied';
     await launchWithPolicy(({ services }) =>
-      services.reminders.setEnabled(false),
+      services.reminders.saveSettings({ remindersEnabled: false }),
     );
     await tap('Settings', 'Reminders');
     expect(inSight(BANNER)).toBe(false);
     await tap('Expiry reminders');
+    // Android cannot tell a refusal from never having asked until Save has asked.
+    expect(texts(/^No reminder is set until you allow/)).toHaveLength(1);
+    await tap('Save');
+    expect(textsIn('Reminders')).toEqual(['Reminders', 'Blocked']);
+    await tap('Reminders');
     expect(inSight(BANNER)).toBe(true);
     expect([times(), rowsOf('REMINDERS')]).toEqual([[], []]);
 
@@ -92,7 +101,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     notifications.answer = new Promise(resolve => (answer = resolve));
     await launchWith();
     await savePolicy();
-    expect([pageTitle(), notifications.prompts]).toEqual(['Document', 1]);
+    expect([viewerIsOpen(), notifications.prompts]).toEqual([true, 1]);
     await perform(() => answer('granted'));
     expect(inSight('20 Mar 2027 at about 09:00')).toBe(true);
   });
@@ -106,6 +115,18 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(inSight('20 Mar 2027 at about 09:00')).toBe(true);
   });
 
+  test('a wallet transferred to a new phone asks for permission there, and sets its reminders', async () => {
+    await launchWith();
+    await savePolicy();
+    killApp();
+    moveToNewPhone();
+    expect([times(), notifications.permission]).toEqual([[], 'undecided']);
+    await launchApp();
+    await wait(1000);
+    expect(notifications.prompts).toBe(1);
+    expect(times()).toEqual(['2027-03-20T08:00:00.000Z']);
+  });
+
   describe('a tap on a reminder', () => {
     beforeEach(() => {
       notifications.permission = 'granted';
@@ -116,7 +137,7 @@ describe.each(PLATFORMS)('on %s', platform => {
       await perform(() => notifications.tap(options));
     }
 
-    test('starts the app on its document, and only that once', async () => {
+    test('starts the app on its document, and not again when the activity is recreated', async () => {
       await launchWithPolicy();
       killApp();
       await idle();
@@ -135,7 +156,7 @@ describe.each(PLATFORMS)('on %s', platform => {
       await fill({ Name: 'Half typed' });
       await tapReminder({ inBackground: true });
       await tapReminder();
-      expect(pageTitle()).toBe('Document');
+      expect(viewerIsOpen()).toBe(true);
       await tap('Back');
       expect(field('Name').props.value).toBe('Half typed');
       await launchApp();
@@ -151,6 +172,36 @@ describe.each(PLATFORMS)('on %s', platform => {
       expect(field('Issuer').props.value).toBe('Half typed');
     });
 
+    test('for the operator ID opens the operator ID', async () => {
+      await launchWith(({ services }) =>
+        services.operator.save({ idText: 'OP-12345', expiryDate: inDays(40) }),
+      );
+      await wait(1000);
+      await tapReminder();
+      await stayAway(1);
+      await wait(60_000);
+      expect(pageTitle()).toBe('Operator ID');
+      expect(inSight('Was due on 20 Mar 2027')).toBe(true);
+    });
+
+    test('opens its document after the record that it was set for has gone', async () => {
+      await launchWith(async wallet => {
+        const drones = [await wallet.addDrone(), await wallet.addDrone()];
+        const droneIds = drones.map(({ id }) => id);
+        await wallet.addDocument({ droneIds, expiryDate: inDays(40) });
+      });
+      await wait(1000);
+      const [{ id }] = notifications.pending();
+      setTime(AFTER_IT_FIRED);
+      const other = rowsOf('DOCUMENTS').find(record => record.id !== id);
+      await launchWith(({ services }) =>
+        services.documents.setDrones(id, [other.droneId]),
+      );
+      await wait(1000);
+      await tapReminder();
+      expect(inSight('Was due on 20 Mar 2027')).toBe(true);
+    });
+
     test('waits behind the lock', async () => {
       await launchWithPolicy(({ services }) => services.lock.turnOn('Turn on'));
       keychain.answer = 'E_AUTH_CANCELED';
@@ -161,7 +212,7 @@ describe.each(PLATFORMS)('on %s', platform => {
       ).toBeNull();
       keychain.answer = 'pass';
       await tap('Unlock');
-      expect([pageTitle(), inSight('Policy')]).toEqual(['Document', true]);
+      expect([viewerIsOpen(), inSight('Policy')]).toEqual([true, true]);
     });
 
     test('waits until control mode is left', async () => {
@@ -170,7 +221,7 @@ describe.each(PLATFORMS)('on %s', platform => {
       await tapReminder();
       expect(pageTitle()).toBe('Control Mode');
       await holdToExit();
-      expect(control('Share file')).toBeTruthy();
+      expect(viewerIsOpen()).toBe(true);
     });
 
     test('says so when the document was deleted', async () => {
@@ -208,19 +259,36 @@ describe('the Reminders screen', () => {
   });
 
   test('turns reminders off, which the document then says', async () => {
-    await tap('Expiry reminders');
+    await tap('Expiry reminders', 'Save');
     expect(times()).toEqual([]);
-    await tap('Back', 'Documents', 'Policy');
+    expect(textsIn('Reminders')).toEqual(['Reminders', 'Off']);
+    await tap('Documents', 'Policy');
     expect(inSight('None: reminders are turned off in Settings')).toBe(true);
   });
 
-  test('shows a failed save, and leaves the switch as it was', async () => {
-    faults.failAt(/INTO SETTINGS/);
+  test('Discard changes leaves the switch and the lead as they were', async () => {
     await tap('Expiry reminders');
+    await fill({ 'Default lead days': '7' });
+    await tap('Back', 'Discard changes');
+    expect(textsIn('Reminders')).toEqual(['Reminders', '30 days before']);
+    expect(times()).toEqual(['2027-03-20T08:00:00.000Z']);
+  });
+
+  test('shows a failed save, and leaves the setting as it was', async () => {
+    faults.failAt(/INTO SETTINGS/);
+    await tap('Expiry reminders', 'Save');
     expect(inSight('Could not save')).toBe(true);
-    await tap('Close');
+    await tap('Close', 'Back', 'Discard changes', 'Reminders');
     expect(control('Expiry reminders')).toBeChecked();
   });
+});
+
+test('a renewed document says why it has no reminder', async () => {
+  await launchWithPolicy((wallet, renews) =>
+    wallet.addDocument({ title: 'Next', expiryDate: inDays(400), renews }),
+  );
+  await tap('Documents', 'Policy');
+  expect(inSight('None: it has been renewed')).toBe(true);
 });
 
 test('a failing scheduler leaves the document saved, says so, and can be tried again', async () => {

@@ -1,34 +1,38 @@
 import fc from 'fast-check';
 import { addDays, instantIn } from '../../src/rules/calendar';
 import { reminderOutlook } from '../../src/rules/reminderOutlook';
-import {
-  byDueDay,
-  deadlineOf,
-  planReminders,
-} from '../../src/rules/reminderPlan';
+import { planReminders } from '../../src/rules/reminderPlan';
+import { groupBy } from '../../src/utils/groupBy';
+import { compareCodeUnits } from '../../src/utils/sortedRows';
 
 const BERLIN = 'Europe/Berlin';
 const TODAY = '2027-03-10';
 const NOON = Date.parse('2027-03-10T11:00:00Z');
 const iso = instant => new Date(instant).toISOString();
 
-const paper = (id, days, reminderLeadDays = null) => ({
-  id: String(id),
-  title: `Paper ${id}`,
-  expiryDate: days === null ? null : addDays(TODAY, days),
-  reminderLeadDays,
+const paper = (id, days, reminderLeadDays = null) => {
+  const document = {
+    id: String(id),
+    expiryDate: days === null ? null : addDays(TODAY, days),
+    reminderLeadDays,
+  };
+  return { document, records: [document], renewedBy: [] };
+};
+
+const walletOf = (documents, rows, remindersEnabled = true) => ({
+  documents: [...documents].sort((a, b) =>
+    compareCodeUnits(
+      a.document.expiryDate ?? '~',
+      b.document.expiryDate ?? '~',
+    ),
+  ),
+  settings: { defaultLeadDays: 30, remindersEnabled },
+  rowsByRecord: groupBy(rows, row => row.documentId),
+  scheduledRows: rows.filter(row => row.state === 'scheduled'),
 });
 
-const plan = (documents, { now = NOON, rows = new Map() } = {}) =>
-  planReminders(
-    documents
-      .map(document => deadlineOf(document, 30))
-      .filter(Boolean)
-      .sort(byDueDay),
-    rows,
-    now,
-    BERLIN,
-  );
+const plan = (documents, { now = NOON, rows = [] } = {}) =>
+  planReminders(walletOf(documents, rows), now, BERLIN).upcoming;
 
 test.each([
   [BERLIN, '2027-03-27', '2027-03-27T08:00'],
@@ -74,8 +78,8 @@ test('an expired document gets a reminder, however old, and an undated one does 
   expect(
     plan([paper('a', -1), paper('b', -900), paper('c', null)]),
   ).toMatchObject([
-    { deadline: { id: 'b' }, expired: true },
-    { deadline: { id: 'a' }, expired: true },
+    { id: 'b', expired: true },
+    { id: 'a', expired: true },
   ]);
 });
 
@@ -83,31 +87,29 @@ test('on a crowded morning, what has not expired goes first', () => {
   const lapsed = Array.from({ length: 80 }, (_, id) => paper(id, -5));
   const planned = plan([...lapsed, paper('later', 31), paper('soon', 2, 1)]);
   expect(planned).toHaveLength(60);
-  expect(planned.slice(0, 2).map(({ deadline }) => deadline.id)).toEqual([
-    'soon',
-    'later',
-  ]);
+  expect(planned.slice(0, 2).map(({ id }) => id)).toEqual(['soon', 'later']);
 });
 
 test('the plan is the nearest 60 of what dating every document would give', () => {
   const entry = fc.tuple(
-    fc.integer({ min: -60, max: 200 }),
+    fc.integer({ min: -20, max: 500 }),
     fc.integer({ min: 1, max: 90 }),
     fc.boolean(),
   );
   fc.assert(
-    fc.property(fc.array(entry, { maxLength: 250, size: 'max' }), entries => {
+    fc.property(fc.array(entry, { maxLength: 400, size: 'max' }), entries => {
       const documents = entries.map(([days, lead], id) =>
         paper(id, days, lead),
       );
-      const rows = new Map(
-        documents
-          .filter((_, id) => entries[id][2])
-          .map(({ id, expiryDate, reminderLeadDays: leadDays }) => [
-            id,
-            { expiryDate, leadDays, state: 'delivered' },
-          ]),
-      );
+      const rows = documents
+        .filter((_, id) => entries[id][2])
+        .map(({ document }) => ({
+          documentId: document.id,
+          expiryDate: document.expiryDate,
+          leadDays: document.reminderLeadDays,
+          fireAt: iso(NOON),
+          state: 'delivered',
+        }));
       const expected = entries
         .filter(([, , delivered]) => !delivered)
         .map(([days, lead]) => Math.max(days - lead, 1))
@@ -125,31 +127,38 @@ test('the plan is the nearest 60 of what dating every document would give', () =
 describe("a document's outlook", () => {
   const dated = paper(1, 40);
   const row = {
-    expiryDate: dated.expiryDate,
+    documentId: '1',
+    expiryDate: dated.document.expiryDate,
     leadDays: 30,
     fireAt: '2027-03-20T08:00:00.000Z',
     state: 'scheduled',
   };
+  const delivered = { ...row, state: 'delivered' };
+  const others = Array(60).fill({ ...row, documentId: '2' });
   const date = '2027-03-20';
-  const off = { settings: { defaultLeadDays: 30, remindersEnabled: false } };
 
   test.each([
-    [{ kind: 'scheduled', date }, dated, row, {}],
-    [{ kind: 'past', date }, dated, { ...row, state: 'delivered' }, off],
-    [{ kind: 'undated' }, paper(1, null), row, {}],
-    [{ kind: 'off' }, dated, row, off],
-    [{ kind: 'notAllowed' }, dated, row, { permission: 'denied' }],
-    [{ kind: 'failed' }, dated, undefined, { failed: true }],
-    [{ kind: 'queued' }, dated, undefined, { scheduledCount: 60 }],
-    [{ kind: 'setting' }, dated, { ...row, leadDays: 7 }, {}],
-  ])('is %j', (outlook, document, stored, circumstances) => {
+    [{ kind: 'scheduled', date }, dated, [row], {}],
+    [
+      { kind: 'past', date },
+      dated,
+      [delivered],
+      { enabled: false, today: date },
+    ],
+    [{ kind: 'undated' }, paper(1, null), [row], {}],
+    [{ kind: 'off' }, dated, [row], { enabled: false }],
+    [{ kind: 'notAllowed' }, dated, [row], { permission: 'denied' }],
+    [{ kind: 'failed' }, dated, [], { failed: true }],
+    [{ kind: 'queued' }, dated, others, {}],
+    [{ kind: 'setting' }, dated, [{ ...row, leadDays: 7 }], {}],
+    [{ kind: 'setting' }, dated, [delivered], {}],
+  ])('is %j', (outlook, document, rows, { enabled, ...circumstances }) => {
     expect(
-      reminderOutlook(document, stored, {
-        settings: { defaultLeadDays: 30, remindersEnabled: true },
+      reminderOutlook(document, walletOf([document], rows, enabled), {
         permission: 'granted',
         failed: false,
+        today: TODAY,
         timeZone: BERLIN,
-        scheduledCount: 1,
         ...circumstances,
       }),
     ).toEqual(outlook);

@@ -1,5 +1,8 @@
 import { notifications } from '@notifee/react-native';
 import { device } from '../../src/device';
+import { instantIn } from '../../src/rules/calendar';
+import { selectDocument } from '../../src/store/selectors/documents';
+import { selectNotificationSubject } from '../../src/store/selectors/reminders';
 import { backUp, restore } from '../support/backups';
 import {
   freshPhone,
@@ -14,8 +17,13 @@ import {
 import { createMemoryScheduler } from '../support/memoryScheduler';
 import { faults } from '../support/phone/faults';
 import { PLATFORMS } from '../support/phone/phone';
-import { rowsOf, withDatabase } from '../support/storage';
-import { documentDetails, startWallet } from '../support/wallet';
+import { insertRow, rowsOf, withDatabase } from '../support/storage';
+import {
+  documentDetails,
+  droneProfile,
+  pdfFile,
+  startWallet,
+} from '../support/wallet';
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -32,6 +40,13 @@ async function restart(parts) {
   await planned();
 }
 
+/** Starts the app at noon on a later day. */
+async function restartOn(day) {
+  quit();
+  setTime(`${day}T11:00:00Z`);
+  await restart();
+}
+
 async function add(days, fields) {
   const document = await wallet.addDocument({
     expiryDate: inDays(days),
@@ -43,13 +58,12 @@ async function add(days, fields) {
 
 /** Adds one document for each number of days, titled with it, before any plan is made. */
 async function addMany(days) {
-  const first = await wallet.addDocument();
-  for (const count of days) {
-    const { id } = await wallet.services.documents.copyTo(first.id, null);
-    await wallet.services.documents.update(
-      id,
-      documentDetails({ title: String(count), expiryDate: inDays(count) }),
-    );
+  for (const [index, count] of days.entries()) {
+    await wallet.addDocument({
+      title: String(count),
+      referenceNumber: String(index),
+      expiryDate: inDays(count),
+    });
   }
   await planned();
 }
@@ -62,6 +76,8 @@ async function edit(document, fields) {
   );
   await planned();
 }
+
+const saveSettings = changes => wallet.services.reminders.saveSettings(changes);
 
 async function comeBack() {
   toBackground();
@@ -76,7 +92,7 @@ async function storeLock(lockEnabled) {
       .prepare('INSERT OR REPLACE INTO SETTINGS VALUES (1, ?, 1, 30, NULL)')
       .run(Number(lockEnabled)),
   );
-  await wallet.services.reminders.setDefaultLeadDays(30);
+  await saveSettings({ defaultLeadDays: 30 });
   await planned();
 }
 
@@ -84,6 +100,7 @@ const range = (from, count) =>
   Array.from({ length: count }, (_, index) => from + index);
 const times = () => notifications.pending().map(({ at }) => at.slice(0, 16));
 const titles = () => notifications.pending().map(({ title }) => title);
+const bodies = () => notifications.pending().map(({ body }) => body);
 const states = () => rowsOf('REMINDERS').map(({ state }) => state);
 const state = () => wallet.services.reminders.current();
 
@@ -121,6 +138,29 @@ describe('with the in-memory scheduler', () => {
   });
 });
 
+test.each([
+  ['Pacific/Auckland', 'Pacific/Auckland'],
+  ['Pacific/Auckland', 'America/Los_Angeles'],
+  ['Pacific/Kiritimati', 'Pacific/Pago_Pago'],
+  ['Pacific/Pago_Pago', 'Pacific/Kiritimati'],
+])(
+  '"Expired on" fires once in %s, whatever the lead becomes in %s',
+  async (zone, nextZone) => {
+    freshPhone({ zone, time: instantIn(zone, inDays(0), 12) });
+    await restart();
+    await add(0);
+    setTime(instantIn(zone, inDays(1), 9) + 60_000);
+    expect(notifications.shown()).toMatchObject([
+      { body: 'Expired on 10 Mar 2027' },
+    ]);
+    setZone(nextZone);
+    await restart();
+    await saveSettings({ defaultLeadDays: 31 });
+    await planned();
+    expect(times()).toEqual([]);
+  },
+);
+
 describe.each(PLATFORMS)('reminders on %s', platform => {
   beforeEach(async () => {
     freshPhone({ platform });
@@ -150,7 +190,7 @@ describe.each(PLATFORMS)('reminders on %s', platform => {
     });
 
     test('is not asked for while reminders are off', async () => {
-      await wallet.services.reminders.setEnabled(false);
+      await saveSettings({ remindersEnabled: false });
       await add(40);
       expect(notifications.prompts).toBe(0);
     });
@@ -214,14 +254,13 @@ describe.each(PLATFORMS)('reminders on %s', platform => {
   test('the switch and the default lead plan again', async () => {
     await add(40);
     await add(40, { reminderLeadDays: 28 });
-    const { reminders } = wallet.services;
-    await reminders.setDefaultLeadDays(35);
+    await saveSettings({ defaultLeadDays: 35 });
     await planned();
     expect(times()).toEqual(['2027-03-15T08:00', '2027-03-22T08:00']);
-    await reminders.setEnabled(false);
+    await saveSettings({ remindersEnabled: false });
     await planned();
     expect(times()).toEqual([]);
-    await reminders.setEnabled(true);
+    await saveSettings({ remindersEnabled: true });
     await planned();
     expect(times()).toHaveLength(2);
   });
@@ -284,7 +323,7 @@ describe.each(PLATFORMS)('reminders on %s', platform => {
     quit();
     setTime(`${inDays(2)}T11:00:00Z`);
     await restart();
-    await wallet.services.reminders.setDefaultLeadDays(31);
+    await saveSettings({ defaultLeadDays: 31 });
     await planned();
     expect(notifications.shown()).toHaveLength(1);
     expect(titles()).toEqual(['400']);
@@ -303,9 +342,9 @@ describe.each(PLATFORMS)('reminders on %s', platform => {
     ]);
     expect([times(), states()]).toEqual([[], ['delivered']]);
 
-    await wallet.services.reminders.setEnabled(false);
+    await saveSettings({ remindersEnabled: false });
     await planned();
-    await wallet.services.reminders.setEnabled(true);
+    await saveSettings({ remindersEnabled: true });
     await planned();
     expect(times()).toEqual([]);
     await edit(document, { expiryDate: inDays(45) });
@@ -376,7 +415,11 @@ describe.each(PLATFORMS)('reminders on %s', platform => {
     const document = await add(100);
     notifications.calls = [];
     await edit(document, { issuer: 'Allianz' });
-    expect(notifications.calls).toEqual([]);
+    expect(notifications.calls).toEqual([
+      'getNotificationSettings',
+      'isChannelBlocked',
+      'getTriggerNotificationIds',
+    ]);
 
     faults.steps = [];
     await edit(document, { expiryDate: inDays(101) });
@@ -386,6 +429,182 @@ describe.each(PLATFORMS)('reminders on %s', platform => {
     expect(
       faults.steps.filter(step => /FROM DOCUMENTS\s*$/.test(step)),
     ).toEqual([]);
+  });
+
+  test('one that a clock running ahead fired early is set again, and fires once more', async () => {
+    await add(40);
+    setTime('2029-03-10T11:00:00Z');
+    await comeBack();
+    expect([times(), states()]).toEqual([[], ['delivered']]);
+    setTime('2027-03-11T11:00:00Z');
+    await comeBack();
+    expect([times(), states()]).toEqual([['2027-03-20T08:00'], ['scheduled']]);
+    await restartOn('2027-03-21');
+    expect([times(), notifications.shown().length]).toEqual([[], 2]);
+  });
+
+  describe('the operator ID', () => {
+    async function saveOperator(expiryDate) {
+      await wallet.services.operator.save({ idText: 'OP-12345', expiryDate });
+      await planned();
+    }
+
+    test('asks for permission, and has a reminder while it is dated', async () => {
+      await saveOperator(inDays(40));
+      expect(notifications.pending()).toMatchObject([
+        {
+          title: 'Operator ID',
+          body: 'Expires on 19 Apr 2027',
+          at: '2027-03-20T08:00:00.000Z',
+        },
+      ]);
+      await storeLock(true);
+      expect(titles()).toEqual(['A document in your wallet']);
+      await saveOperator(null);
+      expect(times()).toEqual([]);
+    });
+
+    test('is reminded of once', async () => {
+      await saveOperator(inDays(5));
+      await restartOn('2027-03-12');
+      await saveOperator(inDays(5));
+      expect([times(), notifications.shown().length]).toEqual([[], 1]);
+    });
+  });
+
+  describe('a policy for eight drones', () => {
+    let droneIds, policy;
+
+    async function setDrones(ids) {
+      policy = await wallet.services.documents.setDrones(policy.id, ids);
+      await planned();
+    }
+
+    const renew = fields =>
+      add(400, { title: 'Next', droneIds, renews: policy, ...fields });
+
+    /** What a tap on each notification shown so far would open. */
+    const opened = () =>
+      notifications
+        .shown()
+        .map(
+          ({ id }) =>
+            selectNotificationSubject(wallet.store.getState(), id)?.document
+              .title,
+        );
+
+    /** Release 1 set a reminder for each record. */
+    async function setForEachRecord() {
+      const [row] = rowsOf('REMINDERS');
+      for (const { id } of rowsOf('DOCUMENTS')) {
+        if (id !== row.documentId) {
+          const wording = { title: 'Policy', body: 'Expires on 19 Apr 2027' };
+          await device.scheduler.schedule(id, Date.parse(row.fireAt), wording);
+          const ids = { id, documentId: id, scheduledNotificationId: id };
+          insertRow('REMINDERS', { ...row, ...ids });
+        }
+      }
+      expect(times()).toHaveLength(8);
+    }
+
+    beforeEach(async () => {
+      droneIds = [];
+      for (const number of range(1, 8)) {
+        droneIds.push((await wallet.addDrone({ name: `Drone ${number}` })).id);
+      }
+      policy = await add(40, { type: 'insurance', droneIds });
+    });
+
+    test('has one reminder, which follows its drones and hides them behind the lock', async () => {
+      const { drones } = wallet.services;
+      expect(bodies()).toEqual(['Expires on 19 Apr 2027 · 8 drones']);
+      await drones.remove(droneIds[7]);
+      await planned();
+      expect(bodies()).toEqual(['Expires on 19 Apr 2027 · 7 drones']);
+      await setDrones([droneIds[1]]);
+      expect(bodies()).toEqual(['Expires on 19 Apr 2027 · Drone 2']);
+      await drones.update(droneIds[1], droneProfile({ name: '<b>Mavic' }));
+      await planned();
+      expect(bodies()).toEqual(['Expires on 19 Apr 2027 · <b>Mavic']);
+      await storeLock(true);
+      expect(bodies()).toEqual(['Expires on 19 Apr 2027']);
+    });
+
+    test('loses its reminder when renewed, and has it back after Undo renewal', async () => {
+      const next = await renew();
+      expect(titles()).toEqual(['Next']);
+      await wallet.services.documents.undoRenewal(policy.id, next.id);
+      await planned();
+      expect(titles()).toEqual(['Policy', 'Next']);
+    });
+
+    test('keeps its reminder for the drone that a renewal leaves out', async () => {
+      await renew({ droneIds: droneIds.slice(1) });
+      expect(bodies()[0]).toBe('Expires on 19 Apr 2027 · Drone 1');
+    });
+
+    test('keeps its reminder when the renewal leaves a gap', async () => {
+      await renew({ issueDate: inDays(55) });
+      expect(titles()).toEqual(['Policy', 'Next']);
+    });
+
+    test('fires once when the record that had the reminder goes, before or after', async () => {
+      await setDrones(droneIds.filter(id => id !== policy.droneId));
+      expect(times()).toEqual(['2027-03-20T08:00']);
+      await restartOn('2027-03-21');
+      const { droneIds: left } = selectDocument(
+        wallet.store.getState(),
+        policy.id,
+      );
+      await setDrones(left.filter(id => id !== policy.droneId));
+      await restart();
+      expect([times(), opened()]).toEqual([[], ['Policy']]);
+    });
+
+    test.each([
+      ['pending', '2027-03-12', 1],
+      ['delivered', '2027-03-21', 0],
+    ])(
+      'does not repeat a %s reminder when an older record joins it',
+      async (_, day, left) => {
+        const older = await add(40, {
+          title: 'Older',
+          expiryDate: null,
+          file: pdfFile('Policy'),
+        });
+        withDatabase(database =>
+          database
+            .prepare(
+              "UPDATE DOCUMENTS SET createdAt = '2020-01-01T00:00:00.000Z' WHERE id = ?",
+            )
+            .run(older.id),
+        );
+        await restartOn(day);
+        const { title, type, expiryDate } = policy;
+        const { id: droneId } = await wallet.addDrone();
+        await edit(older, { title, type, expiryDate, droneId });
+        expect(
+          selectDocument(wallet.store.getState(), older.id).records,
+        ).toHaveLength(9);
+        expect(times()).toHaveLength(left);
+        await restartOn('2027-03-23');
+        expect([times(), opened()]).toEqual([[], ['Policy']]);
+      },
+    );
+
+    test('from release 1 keeps one of its eight pending reminders', async () => {
+      await setForEachRecord();
+      await restart();
+      expect(bodies()).toEqual(['Expires on 19 Apr 2027 · 8 drones']);
+      expect(states().filter(one => one === 'scheduled')).toHaveLength(1);
+    });
+
+    test('from release 1 repeats none that was delivered, and each still opens it', async () => {
+      await setForEachRecord();
+      await restartOn('2027-03-21');
+      await setDrones([droneIds[4]]);
+      expect([times(), opened()]).toEqual([[], Array(8).fill('Policy')]);
+    });
   });
 
   describe('failures', () => {

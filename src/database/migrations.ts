@@ -93,11 +93,11 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE INDEX DOCUMENTS_BY_RENEWED ON DOCUMENTS (renewsId)',
     'ALTER TABLE DOCUMENTS ADD COLUMN copiedAt TEXT',
     'ALTER TABLE DRONES ADD COLUMN copiedAt TEXT',
-    // Rebuilt without its foreign key, because a reminder may be the operator ID's.
+    // Rebuilt without its constraints: a reminder may be the operator ID's, and a record inherits those of removed ones.
     'ALTER TABLE REMINDERS RENAME TO OLD_REMINDERS',
     `CREATE TABLE REMINDERS (
       id TEXT PRIMARY KEY NOT NULL,
-      documentId TEXT NOT NULL UNIQUE,
+      documentId TEXT NOT NULL,
       expiryDate TEXT NOT NULL,
       leadDays INTEGER NOT NULL,
       fireAt TEXT NOT NULL,
@@ -106,6 +106,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     )`,
     'INSERT INTO REMINDERS SELECT * FROM OLD_REMINDERS',
     'DROP TABLE OLD_REMINDERS',
+    'CREATE INDEX REMINDERS_BY_DOCUMENT ON REMINDERS (documentId)',
     `CREATE TABLE DAMAGED_FILES (
       id TEXT PRIMARY KEY NOT NULL,
       fileHash TEXT NOT NULL,

@@ -6,34 +6,41 @@ type Listener = (notificationId: string) => void;
 
 let listener: Listener | undefined;
 /** A tap that came before the wallet was open. */
-let unheard: string | undefined;
+let earlyTap: string | undefined;
 
-function tapped(notificationId: string | undefined): void {
-  unheard = listener ? undefined : notificationId;
+function emitTap(notificationId: string | undefined): void {
+  earlyTap = listener ? undefined : notificationId;
   if (notificationId) {
     listener?.(notificationId);
   }
 }
 
-/** Android keeps each tap until it is asked for. Failing to read one only leaves the user where they are. */
-const takeKeptTap = () => notifee.getInitialNotification().catch(() => null);
+/**
+ * Android keeps a tap until it is asked for. After that, notifee answers from the intent that started
+ * the activity, each time that the activity is recreated. Only the real tap has a `pressAction`.
+ */
+async function takeKeptTap(): Promise<string | undefined> {
+  // A failure only leaves the user where they are.
+  const kept = await notifee.getInitialNotification().catch(() => null);
+  return kept?.pressAction && kept.notification.id;
+}
 
-async function handle({ type, detail }: Event): Promise<void> {
+async function onEvent({ type, detail }: Event): Promise<void> {
   if (type === EventType.PRESS) {
-    tapped(detail.notification?.id);
-    // Or it would open the document again when the activity is next created.
+    emitTap(detail.notification?.id);
+    // Android has also kept this tap, and would give it again at the next start.
     takeKeptTap();
   }
 }
 
-notifee.onForegroundEvent(handle);
-notifee.onBackgroundEvent(handle);
+notifee.onForegroundEvent(onEvent);
+notifee.onBackgroundEvent(onEvent);
 
 /** The tap that starts the app is an event on iOS, and has to be asked for on Android. */
 export function onNotificationTap(next: Listener): Unsubscribe {
   listener = next;
-  tapped(unheard);
-  takeKeptTap().then(kept => kept && tapped(kept.notification.id));
+  emitTap(earlyTap);
+  takeKeptTap().then(id => id && emitTap(id));
   return () => {
     if (listener === next) {
       listener = undefined;

@@ -5,33 +5,48 @@ import {
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSheets } from '../components/sheet/useSheets';
+import type { Subject } from '../rules/reminderPlan';
 import { useServices, useWallet } from '../store/hooks';
-import { selectDocument } from '../store/selectors/documents';
+import { selectNotificationSubject } from '../store/selectors/reminders';
 import type { StackRoutes } from '../types/routes';
 
-/** Opens the document of a tapped reminder, once the wallet is unlocked and out of control mode. */
+type Route = { name: string; params?: object };
+
+function belongsTo(subject: Subject, { name, params = {} }: Route): boolean {
+  return 'records' in subject
+    ? 'documentId' in params &&
+        subject.records.some(({ id }) => id === params.documentId)
+    : name === 'OperatorId' || name === 'OperatorEditor';
+}
+
+/** An open form counts too: a second one over it would be undone by saving the first. */
+const isOpen = (subject: Subject, routes: readonly Route[]) =>
+  routes.some(
+    (route, index) =>
+      belongsTo(subject, route) &&
+      (route.name.endsWith('Editor') || index === routes.length - 1),
+  );
+
+/** Opens what a tapped reminder is about, once the wallet is unlocked and out of control mode. */
 export function useReminderTaps(
   navigation: NavigationContainerRefWithCurrent<StackRoutes>,
 ): void {
   const { t } = useTranslation();
   const { reminders } = useServices();
   const { showMessage } = useSheets();
-  const documentId = useWallet(({ deviceState }) =>
-    deviceState.lock.locked ? null : deviceState.reminders.tappedDocumentId,
+  const tappedId = useWallet(({ deviceState }) =>
+    deviceState.lock.locked ? null : deviceState.reminders.tappedId,
   );
-  const exists = useWallet(state =>
-    Boolean(selectDocument(state, documentId ?? undefined)),
+  const subject = useWallet(state =>
+    tappedId === null ? undefined : selectNotificationSubject(state, tappedId),
   );
 
   useEffect(() => {
-    if (documentId === null) {
+    if (tappedId === null) {
       return;
     }
     function open(): void {
-      if (
-        !navigation.isReady() ||
-        reminders.current().tappedDocumentId !== documentId
-      ) {
+      if (!navigation.isReady() || reminders.current().tappedId !== tappedId) {
         return;
       }
       const routes = navigation.getRootState()?.routes ?? [];
@@ -39,23 +54,20 @@ export function useReminderTaps(
         return;
       }
       reminders.tapHandled();
-      // Over its own form it could be edited twice, and the older form would then undo the newer one.
-      const alreadyOpen = routes.some(
-        ({ name, params = {} }, index) =>
-          'documentId' in params &&
-          params.documentId === documentId &&
-          (name === 'DocumentEditor' || index === routes.length - 1),
-      );
-      if (!exists) {
+      if (!subject) {
         showMessage(t('reminder.gone.title'), t('reminder.gone.message'));
-      } else if (!alreadyOpen) {
+      } else if (!isOpen(subject, routes)) {
         // Pushed, so that Back returns to whatever was open, a half-filled form included.
         navigation.dispatch(
-          StackActions.push('DocumentViewer', { documentId }),
+          'records' in subject
+            ? StackActions.push('DocumentViewer', {
+                documentId: subject.document.id,
+              })
+            : StackActions.push('OperatorId'),
         );
       }
     }
     open();
     return navigation.addListener('state', open);
-  }, [documentId, exists, navigation, reminders, t, showMessage]);
+  }, [tappedId, subject, navigation, reminders, t, showMessage]);
 }

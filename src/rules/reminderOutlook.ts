@@ -1,57 +1,66 @@
 import { MAX_PENDING_REMINDERS } from '../constants';
-import type {
-  CalendarDate,
-  Reminder,
-  Settings,
-  WalletDocument,
-} from '../types/records';
-import type { ReminderState } from '../types/reminders';
+import type { CalendarDate, Reminder } from '../types/records';
+import type { ReminderState, ReminderWallet } from '../types/reminders';
 import { dayIn } from './calendar';
-import { deadlineOf, isSetFor } from './reminderPlan';
+import { deadlineOf, isRenewed, isSetFor, type Subject } from './reminderPlan';
 
-/** When a document's reminder fires, or why it has none. */
+/** When a reminder fires, or why there is none. */
 export type ReminderOutlook =
   | { kind: 'scheduled' | 'past'; date: CalendarDate }
   | {
-      kind: 'undated' | 'off' | 'notAllowed' | 'failed' | 'queued' | 'setting';
+      kind:
+        | 'undated'
+        | 'renewed'
+        | 'off'
+        | 'notAllowed'
+        | 'failed'
+        | 'queued'
+        | 'setting';
     };
 
 type Circumstances = Pick<ReminderState, 'permission' | 'failed'> & {
-  settings: Settings;
+  today: CalendarDate;
   timeZone: string;
-  scheduledCount: number;
 };
 
-/** Promises a reminder only on the word of its row, which is stored after the system has taken it. */
+/** Promises a reminder only if it has a row, since a row is stored after the system has taken it. */
 export function reminderOutlook(
-  document: WalletDocument,
-  stored: Reminder | undefined,
-  { settings, permission, failed, ...at }: Circumstances,
+  subject: Subject,
+  wallet: ReminderWallet,
+  { permission, failed, today, timeZone }: Circumstances,
 ): ReminderOutlook {
-  const deadline = deadlineOf(document, settings.defaultLeadDays);
+  const deadline = deadlineOf(subject, wallet);
   if (!deadline) {
     return { kind: 'undated' };
   }
-  const row = stored && isSetFor(stored, deadline) ? stored : undefined;
-  const dateOf = ({ fireAt }: Reminder) =>
-    dayIn(at.timeZone, Date.parse(fireAt));
-
-  if (row?.state === 'delivered') {
-    return { kind: 'past', date: dateOf(row) };
+  if (isRenewed(subject)) {
+    return { kind: 'renewed' };
   }
-  if (!settings.remindersEnabled) {
+  const dateIn = (state: Reminder['state']) => {
+    const row = deadline.rows.find(
+      one => one.state === state && isSetFor(one, deadline, today),
+    );
+    return row && dayIn(timeZone, Date.parse(row.fireAt));
+  };
+  const delivered = dateIn('delivered');
+  const scheduled = dateIn('scheduled');
+
+  // A later date is that of a reminder delivered under a clock that ran ahead.
+  if (delivered && delivered <= today && !scheduled) {
+    return { kind: 'past', date: delivered };
+  }
+  if (!wallet.settings.remindersEnabled) {
     return { kind: 'off' };
   }
   if (permission === 'denied' || permission === 'undecided') {
     return { kind: 'notAllowed' };
   }
-  if (row?.state === 'scheduled') {
-    return { kind: 'scheduled', date: dateOf(row) };
+  if (scheduled) {
+    return { kind: 'scheduled', date: scheduled };
   }
   if (failed) {
     return { kind: 'failed' };
   }
-  return {
-    kind: at.scheduledCount >= MAX_PENDING_REMINDERS ? 'queued' : 'setting',
-  };
+  const full = wallet.scheduledRows.length >= MAX_PENDING_REMINDERS;
+  return { kind: full ? 'queued' : 'setting' };
 }

@@ -1,51 +1,86 @@
-import { MAX_PENDING_REMINDERS, REMINDER_HOUR } from '../constants';
-import type { CalendarDate, Reminder, WalletDocument } from '../types/records';
-import { compareCodeUnits } from '../utils/sortedRows';
-import { dateOfDay, dayIn, dayNumber, instantIn } from './calendar';
+import {
+  MAX_LEAD_DAYS,
+  MAX_PENDING_REMINDERS,
+  REMINDER_HOUR,
+} from '../constants';
+import type {
+  CalendarDate,
+  DocumentWithStatus,
+  OperatorId,
+  Reminder,
+} from '../types/records';
+import type { ReminderWallet } from '../types/reminders';
+import { addDays, dateOfDay, dayIn, dayNumber, instantIn } from './calendar';
+import { stillCounts } from './renewal';
 
-/** A dated document, with the day on which its lead begins. */
+/** What a reminder is about. */
+export type Subject = DocumentWithStatus | OperatorId;
+
 export type Deadline = {
+  subject: Subject;
+  /** A document's first record, or the operator ID. */
   id: string;
-  title: string;
   expiryDate: CalendarDate;
   leadDays: number;
-  dueDay: number;
+  /** The stored reminders of all of its records. */
+  rows: readonly Reminder[];
 };
 
-export type PlannedReminder = {
-  deadline: Deadline;
+export type PlannedReminder = Deadline & {
   fireAt: number;
-  /** Whether the document will have expired by then. */
+  /** Whether the subject will have expired by then. */
   expired: boolean;
 };
 
+export type ReminderPlan = {
+  /** Nearest first. */
+  upcoming: readonly PlannedReminder[];
+  /** One row for each reminder whose time has passed. The system may have yet to show it. */
+  fired: readonly Reminder[];
+};
+
+const NONE: readonly Reminder[] = [];
+
+/** Null when there is no expiry date. */
 export function deadlineOf(
-  { id, title, expiryDate, reminderLeadDays }: WalletDocument,
-  defaultLeadDays: number,
+  subject: Subject,
+  { rowsByRecord, settings }: ReminderWallet,
 ): Deadline | null {
+  const document = 'records' in subject ? subject : undefined;
+  const { id, expiryDate } = 'records' in subject ? subject.document : subject;
   if (expiryDate === null) {
     return null;
   }
-  const leadDays = reminderLeadDays ?? defaultLeadDays;
-  const dueDay = dayNumber(expiryDate) - leadDays;
-  return { id, title, expiryDate, leadDays, dueDay };
+  return {
+    subject,
+    id,
+    expiryDate,
+    leadDays: document?.document.reminderLeadDays ?? settings.defaultLeadDays,
+    rows:
+      document && document.records.length > 1
+        ? document.records.flatMap(one => rowsByRecord.get(one.id) ?? NONE)
+        : rowsByRecord.get(id) ?? NONE,
+  };
 }
 
-export const byDueDay = (a: Deadline, b: Deadline): number =>
-  a.dueDay - b.dueDay || compareCodeUnits(a.id, b.id);
+export const isRenewed = (subject: Subject): boolean =>
+  'records' in subject && !stillCounts(subject);
 
 /**
- * One reminder per document, expiry date and lead: a row for other ones says nothing about these.
- * One set for after the expiry date stands for every lead, or a new default would repeat them all.
+ * There is one reminder per expiry date and lead. From the expiry date on the lead is ignored, or a
+ * new default would remind of every old document again.
  */
-export const isSetFor = (row: Reminder, deadline: Deadline): boolean =>
-  row.expiryDate === deadline.expiryDate &&
-  (row.leadDays === deadline.leadDays ||
-    row.fireAt > `${row.expiryDate}T23:59`);
+export const isSetFor = (
+  row: Reminder,
+  { expiryDate, leadDays }: Deadline,
+  today: CalendarDate,
+): boolean =>
+  row.expiryDate === expiryDate &&
+  (row.leadDays === leadDays || expiryDate <= today);
 
+/** Goes by the time, so that a reminder delivered under a clock that ran ahead is set again. */
 export const hasFired = (row: Reminder, now: number): boolean =>
-  row.state === 'delivered' ||
-  (row.state === 'scheduled' && Date.parse(row.fireAt) <= now);
+  row.state !== 'cancelled' && Date.parse(row.fireAt) <= now;
 
 /** Reading a zone's rules is slow on Hermes, and each plan asks for the same mornings. */
 const mornings = new Map<string, number>();
@@ -58,41 +93,62 @@ function morningOf(timeZone: string, day: number): number {
   return instant;
 }
 
-/** What should be pending, nearest first. `deadlines` are in `byDueDay` order, and `rows` by document. */
 export function planReminders(
-  deadlines: readonly Deadline[],
-  rows: ReadonlyMap<string, Reminder>,
+  wallet: ReminderWallet,
   now: number,
   timeZone: string,
-): PlannedReminder[] {
-  const today = dayNumber(dayIn(timeZone, now));
-  const firstDay = now < morningOf(timeZone, today) ? today : today + 1;
-  const firstDate = dateOfDay(firstDay);
+): ReminderPlan {
+  const today = dayIn(timeZone, now);
+  const day = dayNumber(today);
+  const firstDay = now < morningOf(timeZone, day) ? day : day + 1;
 
-  const found = [];
-  for (const deadline of deadlines) {
-    if (deadline.dueDay > firstDay && found.length >= MAX_PENDING_REMINDERS) {
+  const fired: Reminder[] = [];
+  const expired: { deadline: Deadline; day: number }[] = [];
+  const ahead: typeof expired = [];
+
+  function add(subject: Subject): void {
+    const deadline = isRenewed(subject) ? null : deadlineOf(subject, wallet);
+    if (!deadline) {
+      return;
+    }
+    const row = deadline.rows.find(
+      one => isSetFor(one, deadline, today) && hasFired(one, now),
+    );
+    if (row) {
+      fired.push(row);
+      return;
+    }
+    const expiryDay = dayNumber(deadline.expiryDate);
+    (expiryDay < firstDay ? expired : ahead).push({
+      deadline,
+      day: Math.max(expiryDay - deadline.leadDays, firstDay),
+    });
+  }
+
+  if (wallet.operator) {
+    add(wallet.operator);
+  }
+  // With 60 documents found, one that expires more than the longest lead later cannot be nearer.
+  let lastExpiry: CalendarDate | undefined;
+  for (const one of wallet.documents) {
+    const { expiryDate } = one.document;
+    if (expiryDate === null || (lastExpiry && expiryDate > lastExpiry)) {
       break;
     }
-    const row = rows.get(deadline.id);
-    if (!(row && isSetFor(row, deadline) && hasFired(row, now))) {
-      const day = Math.max(deadline.dueDay, firstDay);
-      found.push({ deadline, day, expired: deadline.expiryDate < firstDate });
+    add(one);
+    if (ahead.length > MAX_PENDING_REMINDERS) {
+      lastExpiry ??= addDays(expiryDate, MAX_LEAD_DAYS);
     }
   }
 
-  // On a crowded morning, what can still be renewed in time goes first.
-  return found
-    .sort(
-      (a, b) =>
-        a.day - b.day ||
-        Number(a.expired) - Number(b.expired) ||
-        compareCodeUnits(a.deadline.expiryDate, b.deadline.expiryDate),
-    )
+  // The sort is stable, so on a crowded morning what can still be renewed in time goes first.
+  const upcoming = [...ahead, ...expired.slice(0, MAX_PENDING_REMINDERS)]
+    .sort((a, b) => a.day - b.day)
     .slice(0, MAX_PENDING_REMINDERS)
-    .map(({ deadline, day, expired }) => ({
-      deadline,
-      expired,
-      fireAt: morningOf(timeZone, day),
+    .map(found => ({
+      ...found.deadline,
+      fireAt: morningOf(timeZone, found.day),
+      expired: dayNumber(found.deadline.expiryDate) < found.day,
     }));
+  return { upcoming, fired };
 }

@@ -57,7 +57,7 @@ export async function readDocument(
 
 /**
  * Removes records and mends what named them. With an `heir`, a record of the same document, their
- * renewals and reminder pass to it. Without one, their renewals renew what they renewed.
+ * renewals and reminders pass to it. Without one, their renewals renew what they renewed.
  */
 export async function removeRecords(
   tx: Repositories,
@@ -82,14 +82,12 @@ export async function removeRecords(
   );
 
   const reminders = await tx.reminders.where('documentId', ids);
-  await tx.reminders.remove(reminders.map(reminder => reminder.id));
-  const [reminder] = reminders;
-  if (
-    heir &&
-    reminder &&
-    (await tx.reminders.where('documentId', [heir.id])).length === 0
-  ) {
-    await tx.reminders.put([{ ...reminder, documentId: heir.id }]);
+  if (heir) {
+    await tx.reminders.put(
+      reminders.map(reminder => ({ ...reminder, documentId: heir.id })),
+    );
+  } else {
+    await tx.reminders.remove(reminders.map(reminder => reminder.id));
   }
   await tx.documents.remove(ids);
 }

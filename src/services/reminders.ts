@@ -1,11 +1,15 @@
 import { DAY_MS } from '../rules/calendar';
-import type { Unsubscribe } from '../types/unsubscribe';
+import { planReminders } from '../rules/reminderPlan';
 import type { WalletChange } from '../types/records';
-import type { ReminderState } from '../types/reminders';
+import type {
+  ReminderSettings,
+  ReminderState,
+  ReminderWallet,
+} from '../types/reminders';
+import type { Unsubscribe } from '../types/unsubscribe';
 import { createSerialQueue } from '../utils/serialQueue';
 import { createSignal } from '../utils/signal';
 import type { ServiceContext } from './context';
-import { createReminderLedger } from './reminderLedger';
 import { createReminderSync } from './reminderSync';
 import type { Today } from './today';
 
@@ -14,14 +18,18 @@ const AFTER_START_MS = 500;
 /** Lets the system show a reminder before its place goes to the next. */
 const AFTER_FIRING_MS = 60_000;
 
-const savesDatedDocument = ({ documents }: WalletChange) =>
-  [...(documents?.values() ?? [])].some(document => document?.expiryDate);
+const affectsReminders = (change: WalletChange) =>
+  change.documents ?? change.operatorIds ?? change.drones ?? change.settings;
+
+const savesExpiryDate = ({ documents, operatorIds }: WalletChange) =>
+  [...(documents?.values() ?? []), ...(operatorIds?.values() ?? [])].some(
+    record => record?.expiryDate,
+  );
 
 /** Keeps reminders in line with the wallet by itself: nothing that saves waits for it or hears of its failures. */
 export function createReminders(context: ServiceContext, today: Today) {
   const { database, report } = context;
   const { scheduler, clock, lifecycle } = context.device;
-  const ledger = createReminderLedger(database);
   const sync = createReminderSync(context);
   const inTurn = createSerialQueue();
   const changed = createSignal<ReminderState>();
@@ -29,14 +37,15 @@ export function createReminders(context: ServiceContext, today: Today) {
   let state: ReminderState = {
     permission: null,
     failed: false,
-    tappedDocumentId: null,
+    tappedId: null,
   };
-  let following = false;
-  /** The plan that is about to be made, and the one after the next reminder. */
-  let soon: ReturnType<typeof setTimeout> | undefined;
-  let later: ReturnType<typeof setTimeout> | undefined;
-  let permissionNeeded = false;
-  let asked = false;
+  /** Set while the service runs. */
+  let readWallet: (() => ReminderWallet) | undefined;
+  let nextPlanTimer: ReturnType<typeof setTimeout> | undefined;
+  let afterFiringTimer: ReturnType<typeof setTimeout> | undefined;
+  let expiryDateSaved = false;
+  let permissionAsked = false;
+  let lockWasEnabled: boolean | undefined;
 
   function update(changes: Partial<ReminderState>): void {
     const keys = Object.keys(changes) as (keyof ReminderState)[];
@@ -51,49 +60,66 @@ export function createReminders(context: ServiceContext, today: Today) {
     update({ failed: true });
   }
 
-  async function plan(): Promise<void> {
+  async function planAndApply(): Promise<void> {
     const permission = await scheduler.permissionState();
     update({ permission });
-    const held = new Set(await scheduler.pending());
-    const mayAsk = permission === 'undecided' && permissionNeeded && !asked;
-    permissionNeeded = false;
-    if (permission === 'undecided' && !mayAsk && held.size === 0) {
-      // Nothing can be set or needs cancelling, so the wallet is not even read.
-      update({ failed: false });
+    const pending = new Set(await scheduler.pending());
+    const wallet = readWallet?.();
+    if (!wallet) {
       return;
     }
-    const wallet = await ledger.read();
-    if (mayAsk && wallet.settings.remindersEnabled) {
+    const { remindersEnabled, lockEnabled } = wallet.settings;
+    const granted = permission === 'granted';
+
+    // A wallet that was transferred to a new phone brings its rows, but no alarms and no permission.
+    const transferred = pending.size === 0 && wallet.scheduledRows.length > 0;
+    const wanted = remindersEnabled && (expiryDateSaved || transferred);
+    expiryDateSaved = false;
+    if (wanted && !granted && !permissionAsked) {
       // Not awaited: the prompt may stay open for as long as the user likes.
       askPermission();
     }
-    const { failed, nextFireAt } = await sync(
+
+    const { upcoming, fired } =
+      granted && remindersEnabled
+        ? planReminders(wallet, clock.now(), clock.timeZone())
+        : { upcoming: [], fired: [] };
+    // A late reminder cannot be reworded, so turning the lock on cancels it.
+    const lockTurnedOn = lockEnabled && lockWasEnabled === false;
+    const errors = await sync(
+      { upcoming, fired: lockTurnedOn ? [] : fired },
       wallet,
-      held,
-      permission === 'granted',
+      pending,
     );
-    update({ failed });
-    clearTimeout(later);
-    if (following && nextFireAt !== undefined) {
-      const wait = nextFireAt + AFTER_FIRING_MS - clock.now();
-      later = setTimeout(refresh, Math.min(wait, DAY_MS));
+    if (errors.length > 0) {
+      // Only the first: sixty alike would push everything else out of the diagnostics queue.
+      fail(errors[0]);
+    } else {
+      lockWasEnabled = lockEnabled;
+      update({ failed: false });
+    }
+
+    clearTimeout(afterFiringTimer);
+    if (readWallet && upcoming[0]) {
+      const wait = upcoming[0].fireAt + AFTER_FIRING_MS - clock.now();
+      afterFiringTimer = setTimeout(refresh, Math.min(wait, DAY_MS));
     }
   }
 
   /** Checks the permission and plans again. Never rejects. */
   function refresh(): Promise<void> {
-    clearTimeout(soon);
-    soon = undefined;
-    return inTurn(plan).catch(fail);
+    clearTimeout(nextPlanTimer);
+    nextPlanTimer = undefined;
+    return inTurn(planAndApply).catch(fail);
   }
 
   function refreshIn(ms: number): void {
-    clearTimeout(soon);
-    soon = setTimeout(refresh, ms);
+    clearTimeout(nextPlanTimer);
+    nextPlanTimer = setTimeout(refresh, ms);
   }
 
   function askPermission(): Promise<void> {
-    asked = true;
+    permissionAsked = true;
     return scheduler.requestPermission().then(refresh, fail);
   }
 
@@ -106,25 +132,23 @@ export function createReminders(context: ServiceContext, today: Today) {
     askPermission,
     firesWhenClosed: scheduler.firesWhenClosed,
     openSettings: openSettings && (() => openSettings().catch(report)),
-    tapHandled: () => update({ tappedDocumentId: null }),
+    tapHandled: () => update({ tappedId: null }),
 
-    async setEnabled(remindersEnabled: boolean): Promise<void> {
-      await database.write(tx => tx.settings.update({ remindersEnabled }));
-      if (remindersEnabled) {
+    async saveSettings(changes: Partial<ReminderSettings>): Promise<void> {
+      await database.write(tx => tx.settings.update(changes));
+      if (changes.remindersEnabled) {
         askPermission();
       }
     },
 
-    setDefaultLeadDays: (defaultLeadDays: number): Promise<void> =>
-      database.write(tx => tx.settings.update({ defaultLeadDays })),
-
-    start(): Unsubscribe {
-      following = true;
+    /** `read` gives the wallet as of the last commit. Reading thousands of rows again would slow every save. */
+    start(read: () => ReminderWallet): Unsubscribe {
+      readWallet = read;
       refreshIn(AFTER_START_MS);
       const stops = [
         database.onCommit(change => {
-          if (ledger.note(change)) {
-            permissionNeeded ||= savesDatedDocument(change);
+          if (affectsReminders(change)) {
+            expiryDateSaved ||= savesExpiryDate(change);
             refreshIn(0);
           }
         }),
@@ -132,17 +156,17 @@ export function createReminders(context: ServiceContext, today: Today) {
         lifecycle.onChange(presence => {
           if (presence === 'active') {
             refreshIn(0);
-          } else if (soon !== undefined) {
+          } else if (nextPlanTimer !== undefined) {
             // Timers stop in the background.
             refresh();
           }
         }),
-        scheduler.onTap(tappedDocumentId => update({ tappedDocumentId })),
+        scheduler.onTap(tappedId => update({ tappedId })),
       ];
       return () => {
-        following = false;
-        clearTimeout(soon);
-        clearTimeout(later);
+        readWallet = undefined;
+        clearTimeout(nextPlanTimer);
+        clearTimeout(afterFiringTimer);
         stops.forEach(stop => stop());
       };
     },

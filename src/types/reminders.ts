@@ -1,3 +1,10 @@
+import type {
+  DocumentWithStatus,
+  Drone,
+  OperatorId,
+  Reminder,
+  Settings,
+} from './records';
 import type { Unsubscribe } from './unsubscribe';
 
 /** `undecided` until the user has answered the system's prompt. */
@@ -27,8 +34,8 @@ export interface ReminderScheduler {
   openSettings: (() => Promise<void>) | null;
   /** False in a browser, where a reminder needs the page to be open. */
   firesWhenClosed: boolean;
-  /** For one listener. It also hears of the tap that started the app. */
-  onTap(listener: (documentId: string) => void): Unsubscribe;
+  /** For one listener. It is also given the tap that started the app. */
+  onTap(listener: (notificationId: string) => void): Unsubscribe;
 }
 
 export type ReminderState = {
@@ -36,6 +43,22 @@ export type ReminderState = {
   permission: PermissionState | null;
   /** Whether the last try to set the reminders left any of them unset. */
   failed: boolean;
-  /** The document whose notification was tapped, until it has been opened. */
-  tappedDocumentId: string | null;
+  /** The notification that was tapped, until its document has been opened. */
+  tappedId: string | null;
+};
+
+export type ReminderSettings = Pick<
+  Settings,
+  'remindersEnabled' | 'defaultLeadDays'
+>;
+
+/** What reminders are planned from. */
+export type ReminderWallet = {
+  /** Soonest expiry first, undated last. */
+  documents: readonly DocumentWithStatus[];
+  operator: OperatorId | undefined;
+  dronesById: ReadonlyMap<string, Drone>;
+  settings: Settings;
+  rowsByRecord: ReadonlyMap<string, readonly Reminder[]>;
+  scheduledRows: readonly Reminder[];
 };

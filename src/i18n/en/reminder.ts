@@ -5,7 +5,7 @@ const TIME = `${String(REMINDER_HOUR).padStart(2, '0')}:00`;
 export const reminder = {
   title: 'Reminders',
   enabled: 'Expiry reminders',
-  enabledHint: `One for each dated document, at about ${TIME}.`,
+  enabledHint: `One for each dated document and the operator ID, at about ${TIME}.`,
   timing: 'Timing',
   lead: 'Default lead days',
   leadHint:
@@ -13,7 +13,9 @@ export const reminder = {
   pageOnly: 'In a browser, reminders fire only while this page is open.',
   notification: {
     channel: 'Expiry reminders',
-    unnamed: 'A document in your wallet',
+    hidden: 'A document in your wallet',
+    operatorId: 'Operator ID',
+    drones: '{{count}} drones',
     expires: 'Expires on {{date}}',
     expired: 'Expired on {{date}}',
   },
@@ -44,6 +46,7 @@ export const reminder = {
     past: 'Was due on {{date}}',
     setting: 'Being set',
     undated: 'None: there is no expiry date',
+    renewed: 'None: it has been renewed',
     off: 'None: reminders are turned off in Settings',
     notAllowed: 'None: notifications are not allowed',
     failed: 'None: it could not be set',

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
+import Panel from '../../components/common/Panel';
 import Page from '../../components/page/Page';
 import PageScroll from '../../components/page/PageScroll';
 import { useWallet } from '../../store/hooks';
 import { selectOperator } from '../../store/selectors/operator';
 import type { StackProps } from '../../types/routes';
+import DocumentReminder from '../reminder/DocumentReminder';
 import OperatorPanel from './OperatorPanel';
 
 export default function OperatorIdScreen({
@@ -25,6 +27,11 @@ export default function OperatorIdScreen({
     >
       <PageScroll tabIndex={0}>
         {operator && <OperatorPanel operator={operator} />}
+        {operator?.expiryDate && (
+          <Panel>
+            <DocumentReminder document={operator} />
+          </Panel>
+        )}
       </PageScroll>
     </Page>
   );

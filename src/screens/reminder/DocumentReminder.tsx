@@ -5,19 +5,22 @@ import Typography from '../../components/common/Typography';
 import { showDate } from '../../rules/calendar';
 import { useServices, useWallet } from '../../store/hooks';
 import { selectReminderOutlook } from '../../store/selectors/reminders';
-import type { WalletDocument } from '../../types/records';
+import type { OperatorId, WalletDocument } from '../../types/records';
 import ReminderNotice from './ReminderNotice';
 
-type Props = { document: WalletDocument };
+type Props = { document: WalletDocument | OperatorId };
 
-/** When a document's reminder will fire, or why it has none. */
+/** When the reminder of a document or the operator ID will fire, or why it has none. */
 export default function DocumentReminder({ document }: Props) {
   const { t } = useTranslation();
   const { firesWhenClosed } = useServices().reminders;
   const outlook = useWallet(
-    state => selectReminderOutlook(state, document),
+    state => selectReminderOutlook(state, document.id),
     shallowEqual,
   );
+  if (!outlook) {
+    return null;
+  }
   const { kind } = outlook;
   const value = t(`reminder.outlook.${kind}`, {
     date: 'date' in outlook ? showDate(outlook.date) : '',

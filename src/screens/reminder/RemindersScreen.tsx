@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/common/Notice';
 import RowGroup from '../../components/common/RowGroup';
@@ -6,10 +7,9 @@ import SwitchRow from '../../components/common/SwitchRow';
 import FormPage from '../../components/form/FormPage';
 import FormSection from '../../components/form/FormSection';
 import FormText from '../../components/form/FormText';
-import { leadForm } from '../../rules/validation/reminder';
+import { reminderForm } from '../../rules/validation/reminder';
 import { useServices, useWallet } from '../../store/hooks';
 import type { StackProps } from '../../types/routes';
-import { useAttempt } from '../shared/useAttempt';
 import { useEditor } from '../shared/useEditor';
 import ReminderNotice from './ReminderNotice';
 
@@ -18,15 +18,21 @@ export default function RemindersScreen({
 }: StackProps<'Reminders'>) {
   const { t } = useTranslation();
   const { reminders } = useServices();
-  const { attempt } = useAttempt();
   const settings = useWallet(state => state.records.settings);
   const editor = useEditor({
-    schema: leadForm,
-    initial: { defaultLeadDays: String(settings.defaultLeadDays) },
-    async save({ defaultLeadDays }) {
-      await reminders.setDefaultLeadDays(defaultLeadDays);
+    schema: reminderForm,
+    initial: {
+      remindersEnabled: settings.remindersEnabled,
+      defaultLeadDays: String(settings.defaultLeadDays),
+    },
+    async save(values) {
+      await reminders.saveSettings(values);
       return navigation.goBack;
     },
+  });
+  const { field: enabled } = useController({
+    control: editor.form.control,
+    name: 'remindersEnabled',
   });
 
   // A browser's permission can change without the page ever being hidden.
@@ -40,11 +46,11 @@ export default function RemindersScreen({
         <SwitchRow
           label={t('reminder.enabled')}
           hint={t('reminder.enabledHint')}
-          value={settings.remindersEnabled}
-          onChange={enabled => attempt(() => reminders.setEnabled(enabled))}
+          value={enabled.value}
+          onChange={enabled.onChange}
         />
       </RowGroup>
-      {settings.remindersEnabled && <ReminderNotice />}
+      {enabled.value && <ReminderNotice />}
       {!reminders.firesWhenClosed && (
         <Notice tone="info" title={t('reminder.pageOnly')} />
       )}

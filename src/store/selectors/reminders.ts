@@ -2,35 +2,65 @@ import {
   reminderOutlook,
   type ReminderOutlook,
 } from '../../rules/reminderOutlook';
-import type { WalletDocument } from '../../types/records';
+import type { Subject } from '../../rules/reminderPlan';
+import type { ReminderWallet } from '../../types/reminders';
+import { groupBy } from '../../utils/groupBy';
 import type { WalletState } from '../store';
+import { selectDocument, selectDocuments } from './documents';
+import { selectDronesById } from './drones';
 import { memoized } from './memoized';
+import { selectOperator } from './operator';
 
-const selectRows = (state: WalletState) => state.records.reminders;
-
-const selectRowsByDocument = memoized(
-  [selectRows],
-  rows => new Map(rows.map(row => [row.documentId, row])),
+const selectRows = memoized(
+  [(state: WalletState) => state.records.reminders],
+  rows => ({
+    rowsByRecord: groupBy(rows, row => row.documentId),
+    scheduledRows: rows.filter(row => row.state === 'scheduled'),
+  }),
 );
 
-const selectScheduledCount = memoized(
-  [selectRows],
-  rows => rows.filter(row => row.state === 'scheduled').length,
-);
+export const selectReminderWallet = (state: WalletState): ReminderWallet => ({
+  documents: selectDocuments(state),
+  operator: selectOperator(state),
+  dronesById: selectDronesById(state),
+  settings: state.records.settings,
+  ...selectRows(state),
+});
 
+function selectSubject(
+  state: WalletState,
+  id: string | undefined,
+): Subject | undefined {
+  const operator = selectOperator(state);
+  return operator?.id === id ? operator : selectDocument(state, id);
+}
+
+/** A notification has the id of the record that it was set for. If that record has gone, its row names the heir. */
+export const selectNotificationSubject = (
+  state: WalletState,
+  notificationId: string,
+): Subject | undefined =>
+  selectSubject(state, notificationId) ??
+  selectSubject(
+    state,
+    state.records.reminders.find(
+      row => row.scheduledNotificationId === notificationId,
+    )?.documentId,
+  );
+
+/** By the id of the operator ID, or of any of a document's records. */
 export function selectReminderOutlook(
   state: WalletState,
-  document: WalletDocument,
-): ReminderOutlook {
-  const { timeZone, reminders } = state.deviceState;
-  return reminderOutlook(
-    document,
-    selectRowsByDocument(state).get(document.id),
-    {
+  id: string,
+): ReminderOutlook | undefined {
+  const subject = selectSubject(state, id);
+  const { today, timeZone, reminders } = state.deviceState;
+  return (
+    subject &&
+    reminderOutlook(subject, selectReminderWallet(state), {
       ...reminders,
-      settings: state.records.settings,
+      today,
       timeZone,
-      scheduledCount: selectScheduledCount(state),
-    },
+    })
   );
 }

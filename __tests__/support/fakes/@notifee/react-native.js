@@ -21,6 +21,8 @@ let triggers;
 let channels;
 let tray;
 let initial;
+/** The notification whose tap started Android's activity. It outlasts recreation, and a killed process. */
+let launchedBy;
 let running = false;
 
 const onAndroid = () => phone.os === 'android';
@@ -103,11 +105,13 @@ export const notifications = {
     if (onAndroid() && notification.android.pressAction?.id !== 'default') {
       return;
     }
-    const event = { type: EventType.PRESS, detail: { notification } };
+    const detail = { notification, pressAction: { id: 'default' } };
+    const event = { type: EventType.PRESS, detail };
     if (onAndroid()) {
       // Kept until it is asked for, even when the app was running.
-      initial = { notification };
+      initial = detail;
       if (!running) {
+        launchedBy = notification;
         return;
       }
     }
@@ -124,6 +128,7 @@ onNewPhone(() => {
   channels = new Set();
   tray = [];
   initial = null;
+  launchedBy = null;
   Object.assign(notifications, {
     permission: 'undecided',
     answer: 'granted',
@@ -210,7 +215,8 @@ export default {
     native('getInitialNotification', () => {
       const found = initial;
       initial = null;
-      return found;
+      // Notifee.java falls back on the activity's intent, and takes only the notification from it.
+      return found ?? (launchedBy && { notification: launchedBy });
     }),
   onForegroundEvent(observer) {
     observers.foreground.push(observer);
