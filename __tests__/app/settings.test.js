@@ -1,5 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { control, launchWith, pageTitle, tap, texts } from '../support/app';
+import {
+  control,
+  launchWith,
+  pageTitle,
+  tap,
+  texts,
+  textsIn,
+  wait,
+} from '../support/app';
+import { backUp } from '../support/backups';
 import { withSentry } from '../support/diagnostics';
 
 async function open(...rows) {
@@ -22,6 +31,21 @@ test('Settings has the lock, and each of its rows opens its page', async () => {
     expect(pageTitle()).toBe(row);
     await tap('Back');
   }
+});
+
+test('each row shows its present value', async () => {
+  const values = () =>
+    ['Reminders', 'Backup', 'Diagnostics', 'About'].map(row => textsIn(row)[1]);
+  await open();
+  await wait(1000);
+  expect(values()).toEqual(['Not allowed yet', 'Never', 'Not sent', '1.4.2']);
+
+  await launchWith(async wallet => {
+    await wallet.addDocument();
+    await backUp(wallet);
+  });
+  await tap('Settings', 'Reminders', 'Allow notifications', 'Back');
+  expect(values().slice(0, 2)).toEqual(['30 days before', '10 Mar 2027']);
 });
 
 test('the disclaimer can be read again', async () => {

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLargeText, useThemedStyles, type Theme } from '../../theme';
 import LineIcon, { type Glyph } from './LineIcon';
@@ -9,21 +9,36 @@ import Typography from './Typography';
 type Props = {
   label: string;
   hint?: string;
+  /** The present value of the setting that the row opens. */
+  value?: string;
   glyph?: Glyph;
   onPress?: () => void;
-  /** A value or a control at the row's end, in place of the arrow. */
+  /** A control at the row's end, in place of the arrow. */
   children?: ReactNode;
 };
 
 export default function ListRow({
   label,
   hint,
+  value,
   glyph,
   onPress,
   children,
 }: Props) {
   const styles = useThemedStyles(makeStyles);
   const largeText = useLargeText();
+  const valueId = useId();
+  const shownValue = value ? (
+    <Typography id={valueId} color="inkMuted">
+      {value}
+    </Typography>
+  ) : null;
+  // The row keeps one name whatever its value, which a screen reader gives next.
+  const spoken = value && {
+    'aria-label': label,
+    accessibilityHint: value,
+    'aria-describedby': valueId,
+  };
   const note = hint ? (
     <Typography variant="meta" color="inkMuted">
       {hint}
@@ -38,14 +53,16 @@ export default function ListRow({
       )}
       <View style={styles.words}>
         <Typography>{label}</Typography>
+        {largeText && shownValue}
         {!hintBelow && note}
       </View>
+      {!largeText && shownValue}
       {children ?? (onPress && <LineIcon glyph={ChevronRight} size={18} />)}
       {hintBelow && note && <View style={styles.below}>{note}</View>}
     </>
   );
   return onPress ? (
-    <Tappable onPress={() => onPress()} style={styles.row}>
+    <Tappable onPress={() => onPress()} style={styles.row} {...spoken}>
       {content}
     </Tappable>
   ) : (

@@ -15,6 +15,17 @@ export const settings = {
     DisclaimerText: 'Disclaimer',
     About: 'About',
   },
+  values: {
+    off: 'Off',
+    denied: 'Blocked',
+    undecided: 'Not allowed yet',
+    failed: 'Not all set',
+    lead_one: '{{count}} day before',
+    lead_other: '{{count}} days before',
+    never: 'Never',
+    sent: 'Sent to Sentry',
+    unsent: 'Not sent',
+  },
   diagnostics: {
     sent: {
       title: 'Error reports go to Sentry',

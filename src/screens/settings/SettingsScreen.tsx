@@ -11,6 +11,7 @@ import Page from '../../components/page/Page';
 import PageScroll from '../../components/page/PageScroll';
 import type { TabProps } from '../../types/routes';
 import AppLockRow from '../lock/AppLockRow';
+import { useSettingValues } from './useSettingValues';
 
 const GLYPHS = {
   Reminders: Bell,
@@ -23,10 +24,12 @@ const GLYPHS = {
 
 export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
   const { t } = useTranslation();
+  const values = useSettingValues();
   const rowFor = (route: keyof typeof GLYPHS) => (
     <ListRow
       glyph={GLYPHS[route]}
       label={t(`settings.pages.${route}`)}
+      value={values[route]}
       onPress={() => navigation.navigate(route)}
     />
   );
