@@ -36,6 +36,11 @@ function pdfOfSize(bytes) {
   };
 }
 
+const halfOf = ({ buffer, ...file }) => ({
+  ...file,
+  buffer: buffer.subarray(0, Math.floor(buffer.length / 2)),
+});
+
 test('the status flips at midnight with the screen open', async ({ page }) => {
   await page.clock.install({ time: new Date('2030-06-14T22:00:00+02:00') });
   await openWallet(page);
@@ -145,7 +150,7 @@ test.describe(() => {
     );
     await button(page, 'Save').click();
     await expectPdfPage(page, 1, 1);
-    await expect(shown(page, 'Mavic')).toBeVisible();
+    await expect(shown(page, 'Insurance, Mavic')).toBeVisible();
   });
 
   test('a half-typed expiry date is an error, not an undated document', async ({
@@ -181,13 +186,46 @@ test.describe(() => {
     }
   });
 
-  test('replacing the file shows the new one, asks about the dates and drops the old bytes', async ({
+  test('the form shows the file and what is wrong with it, with Expiry date in view', async ({
     page,
   }) => {
-    const photo = makePng();
-    await importDocument(page, { title: 'Licence', expiry: FAR_AHEAD });
+    await page.setViewportSize({ width: 390, height: 844 });
+    await startImport(page, makePdf({ pages: 2 }));
+    await expect(field(page, 'Expiry date')).toBeInViewport({ ratio: 1 });
+    await card(page, 'View full screen').click();
+    await expectPdfPage(page, 1, 2);
+    await button(page, 'Back').click();
+
+    for (const [file, warning] of [
+      [halfOf(makePdf()), 'Cannot display'],
+      [halfOf(makePng()), 'This picture is incomplete'],
+    ]) {
+      await button(page, 'Back').click();
+      await button(page, 'Discard changes').click();
+      await button(page, 'Add document').click();
+      await pickFile(page, file);
+      await expect(page.getByText(warning).first()).toBeInViewport();
+      await expect(field(page, 'Expiry date')).toBeInViewport({ ratio: 1 });
+    }
+  });
+
+  test('Replace shows the new file first, and drops the old bytes only on "Use new file"', async ({
+    page,
+  }) => {
+    const [file, photo] = [makePdf(), makePng()];
+    await importDocument(page, { file, title: 'Licence', expiry: FAR_AHEAD });
+    await button(page, 'Replace file').click();
+    await pickFile(page, halfOf(file));
+    await expect(page.getByRole('alert')).toHaveText(/^Cannot display/);
+    await button(page, 'Keep current file').click();
+    expect(sha256((await download(page)).bytes)).toBe(sha256(file.buffer));
+    await expect.poll(() => filesIn(page, 'staging')).toEqual([]);
+
     await button(page, 'Replace file').click();
     await pickFile(page, photo);
+    await expectPicture(page, photo.name);
+    await button(page, 'Use new file').click();
+    await expect(sheet(page)).toContainText('Expiry date 1 Mar 2099');
     await button(page, 'Dates are right').click();
 
     await expectPicture(page, 'Licence');

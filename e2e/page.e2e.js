@@ -44,7 +44,7 @@ test('Space presses radios, checkboxes, switches and choice fields', async ({
   await radio(page, 'Other').press('Space');
   await expect(radio(page, 'Other')).toBeChecked();
   await page.getByRole('combobox', { name: 'Drone' }).press('Space');
-  await radio(sheet(page), 'No drone').press('Space');
+  await button(sheet(page), 'Done').press('Space');
   await expect(sheet(page)).toHaveCount(0);
   await fillIn(page, { Title: 'Manual' });
   await button(page, 'Save').click();

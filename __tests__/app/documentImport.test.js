@@ -26,7 +26,7 @@ import {
 import { disk, DISK_BYTES } from '../support/phone/disk';
 import { faults } from '../support/phone/faults';
 import { PLATFORMS } from '../support/phone/phone';
-import { OPENINGS } from '../support/sampleBytes';
+import { makeJpeg, makePng, OPENINGS } from '../support/sampleBytes';
 import { leftovers, rowsOf, storedHashes } from '../support/storage';
 import { pdfFile } from '../support/wallet';
 
@@ -57,7 +57,7 @@ describe.each(PLATFORMS)('importing on %s', platform => {
       'Policy or reference number': '000-123',
       'Reminder lead days': '14',
     });
-    await tap('Insurance', field('Drone'), 'Quad');
+    await tap('Insurance', field('Drone'), 'Quad', 'Done');
     await pickDate('Issue date', '2027-01-01');
     await pickDate('Expiry date', '2027-12-31');
     await tap('Save');
@@ -76,7 +76,12 @@ describe.each(PLATFORMS)('importing on %s', platform => {
       },
     ]);
     expect(texts()).toEqual(
-      expect.arrayContaining(['Quad', 'Allianz', '000-123', '1 Jan 2027']),
+      expect.arrayContaining([
+        'Insurance, Quad',
+        'Allianz',
+        '000-123',
+        '1 Jan 2027',
+      ]),
     );
     await tap('Back');
     expect(textsIn('Liability')).toContain('Valid');
@@ -153,8 +158,68 @@ describe('importing', () => {
     expect(screen.getAllByLabelText('Copying the file')).not.toHaveLength(0);
   });
 
+  test('a leftover filter does not hide the new document', async () => {
+    await startImport(pdfFile('First'));
+    await tap('Other', 'Save', 'Back', 'Expired');
+    await startImport({ ...pdfFile('Second'), name: 'Second.pdf' });
+    await tap('Other', 'Save', 'Back');
+    expect(textsIn('Second')).toContain('Validity not confirmed');
+  });
+
+  test.each([
+    ['a.pdf', pdfFile().bytes.subarray(0, 300), 'Cannot display'],
+    ['a.png', makePng().subarray(0, -20), 'This picture is incomplete'],
+    ['a.jpg', makeJpeg().subarray(0, -20), 'This picture is incomplete'],
+  ])(
+    'the form warns of half of %s, and saves it',
+    async (name, bytes, warning) => {
+      await startImport({ name, bytes });
+      expect(
+        screen.getByText(warning, { includeHiddenElements: true }),
+      ).toBeOnTheScreen();
+      expect(texts()).toContain(
+        'Check the original. You can still save this copy.',
+      );
+      await tap('Other', 'Save');
+      expect(rowsOf('DOCUMENTS')).toHaveLength(1);
+    },
+  );
+
   describe('with the form open', () => {
     beforeEach(() => startImport(pdfFile()));
+
+    test('the file opens to the whole screen, and the form waits as it was', async () => {
+      await fill({ Title: 'Liability' });
+      await tap('View full screen');
+      expect(texts()).toContain('Page 1 of 1');
+      await tap('Back', 'Other', 'Save');
+      expect(rowsOf('DOCUMENTS')).toMatchObject([{ title: 'Liability' }]);
+    });
+
+    test.each([
+      ['Save without the secret part', 'DEU87astrdge12kc'],
+      ['Keep as typed', 'DEU87astrdge12kc-xyz'],
+    ])(
+      'a secret part in the title and the number: %s',
+      async (answer, saved) => {
+        await fill({
+          Title: 'e-ID DEU87astrdge12kc-xyz',
+          'Policy or reference number': '\u202dDEU87astrdge12kc\u2013xyz',
+        });
+        await tap('Other', 'Save', 'Cancel');
+        expect(rowsOf('DOCUMENTS')).toEqual([]);
+        await tap('Save', answer);
+        expect(rowsOf('DOCUMENTS')).toMatchObject([
+          { title: `e-ID ${saved}`, referenceNumber: saved },
+        ]);
+      },
+    );
+
+    test('a year of another calendar is refused', async () => {
+      await pickDate('Expiry date', '2569-03-01');
+      await tap('Other', 'Save');
+      expect(alerts()).toEqual([expect.stringMatching(/^Check the year/)]);
+    });
 
     test('errors stand beside their fields, keep what was typed and clear when fixed', async () => {
       await fill({ Title: ' ', Issuer: 'Allianz', 'Reminder lead days': '91' });
@@ -219,7 +284,7 @@ describe('importing', () => {
         [save, save].forEach(tapped => fireEvent.press(tapped)),
       );
       expect(rowsOf('DOCUMENTS')).toHaveLength(1);
-      expect(pageTitle()).toBe('Document');
+      expect(pageTitle()).toBe('scan');
     });
 
     test('a trip to the background loses neither the text nor the file', async () => {

@@ -59,7 +59,7 @@ test('a stored file that was cut short reads File missing until it is picked aga
 
   await pickFile(pdfFile('Policy'));
   await stayAway(5);
-  expect([pageTitle(), texts(STATUS)]).toEqual(['Document', ['Valid']]);
+  expect([pageTitle(), texts(STATUS)]).toEqual(['Policy', ['Valid']]);
   expect(fs.statSync(storedFileOf(document)).size).toBe(document.fileSize);
 });
 
@@ -99,5 +99,5 @@ test('a sound file stays present when a record has the wrong size for it', async
   await tap('Documents');
   expect(textsIn('Policy')).toContain('Valid');
   await tap('Restored');
-  expect([pageTitle(), texts(STATUS)]).toEqual(['Document', ['Valid']]);
+  expect([pageTitle(), texts(STATUS)]).toEqual(['Restored', ['Valid']]);
 });

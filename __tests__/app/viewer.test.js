@@ -6,8 +6,6 @@ import {
   launchWith,
   pageTitle,
   perform,
-  pickDate,
-  pickFile,
   tap,
   texts,
   textsIn,
@@ -15,9 +13,8 @@ import {
 } from '../support/app';
 import { inDays } from '../support/handset';
 import { faults } from '../support/phone/faults';
-import { makePdf, makePng, OPENINGS, sha256 } from '../support/sampleBytes';
+import { makePdf, makePng, OPENINGS } from '../support/sampleBytes';
 import {
-  leftovers,
   loseFileOf,
   rowsOf,
   storedFileOf,
@@ -43,7 +40,9 @@ test('a PDF is drawn from storage, and a thumbnail turns to its page', async () 
   expect(screen.getByTestId('pdf')).toHaveProp('source', {
     uri: `file://${storedFileOf(document)}`,
   });
-  expect(texts()).toEqual(expect.arrayContaining(['Page 1 of 4', 'No drone']));
+  expect(texts()).toEqual(
+    expect.arrayContaining(['Page 1 of 4', 'Other, No drone']),
+  );
   await tap('Go to page 3');
   expect(texts()).toContain('Page 3 of 4');
 });
@@ -126,7 +125,7 @@ test('a cancelled share says nothing, and a failed one is explained', async () =
   await open();
   shareSheet.outcome = 'cancel';
   await tap('Share file');
-  expect(pageTitle()).toBe('Document');
+  expect(pageTitle()).toBe('Policy');
   shareSheet.outcome = 'fail';
   await tap('Share file');
   expect(pageTitle()).toBe('Could not share the file');
@@ -138,49 +137,6 @@ test('clearing the expiry date takes Valid away, in the list too', async () => {
   expect(texts()).toContain('Validity not confirmed');
   await tap('Back');
   expect(textsIn('Policy')).toContain('Validity not confirmed');
-});
-
-describe('replacing the file', () => {
-  test('with other bytes keeps the record and asks to check the dates', async () => {
-    const { id } = await open();
-    await tap('Replace file');
-    await pickFile(pdfFile('Renewal', { pages: 2 }));
-    expect(pageTitle()).toBe('Check the dates');
-
-    await tap('Edit dates');
-    await pickDate('Expiry date', '2029-01-31');
-    await tap('Save');
-    expect(texts()).toEqual(
-      expect.arrayContaining(['Page 1 of 2', 'Expires 31 Jan 2029']),
-    );
-    expect(rowsOf('DOCUMENTS')).toMatchObject([{ id }]);
-    expect(storedHashes()).toEqual([sha256(makePdf('Renewal', { pages: 2 }))]);
-  });
-
-  test('with the same bytes asks nothing', async () => {
-    await open();
-    await tap('Replace file');
-    await pickFile(pdfFile());
-    expect(texts()).toContain('Page 1 of 1');
-  });
-
-  test('with an unsupported one changes nothing', async () => {
-    await open();
-    const before = walletOnDisk();
-    await tap('Replace file');
-    await pickFile({ name: 'a.pdf', bytes: OPENINGS.docx });
-    expect(pageTitle()).toBe('Unsupported or too large');
-    expect(walletOnDisk()).toEqual(before);
-    expect(leftovers()).toEqual([]);
-  });
-
-  test('that is missing with a photo asks to check the dates', async () => {
-    await open(pdfFile(), loseFileOf);
-    await pickFile(picture, 'Photo library');
-    await tap('Dates are right');
-    expect(texts()).toContain('Valid');
-    expect(storedHashes()).toEqual([sha256(picture.bytes)]);
-  });
 });
 
 describe('deleting', () => {

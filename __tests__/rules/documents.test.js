@@ -25,7 +25,7 @@ test('only a title and a type are needed', () => {
   expect(check({})).toEqual({
     title: 'Policy',
     type: 'other',
-    droneId: null,
+    droneIds: [],
     issuer: null,
     referenceNumber: null,
     issueDate: null,
@@ -39,8 +39,10 @@ test('only a title and a type are needed', () => {
 });
 
 test('insurance needs a drone', () => {
-  expect(check({ type: 'insurance' })).toEqual({ droneId: 'Choose a drone' });
-  expect(check({ type: 'insurance', droneId: 'd1' }).droneId).toBe('d1');
+  expect(check({ type: 'insurance' })).toEqual({ droneIds: 'Choose a drone' });
+  expect(check({ type: 'insurance', droneIds: ['d1'] }).droneIds).toEqual([
+    'd1',
+  ]);
 });
 
 test('expiry may be on the issue date but not before it', () => {

@@ -53,7 +53,8 @@ describe.each(PLATFORMS)('stored documents on %s', platform => {
   });
 
   test('replacing keeps the record and deletes the old bytes', async () => {
-    expect(await replace(policy, picture)).toEqual({ differs: true });
+    const replaced = await replace(policy, picture);
+    expect(wallet.records().documents).toEqual([replaced]);
     expect(wallet.records().documents).toEqual([
       {
         ...policy,
@@ -75,7 +76,7 @@ describe.each(PLATFORMS)('stored documents on %s', platform => {
     'picking the same bytes for a file that is %s leaves them stored',
     async (_state, harm) => {
       harm(policy);
-      expect(await replace(policy, pdfFile())).toEqual({ differs: false });
+      expect(await replace(policy, pdfFile())).toEqual(policy);
       expect(storedHashes()).toEqual([policy.fileHash]);
       expect(wallet.statusOf(policy)).toBe('valid');
     },
@@ -115,15 +116,17 @@ describe.each(PLATFORMS)('stored documents on %s', platform => {
   );
 
   test('a deleted record cannot be edited, linked or replaced back to life', async () => {
+    const staged = await wallet.stage(picture);
     const drone = await wallet.addDrone();
     await documents.remove(policy.id);
     for (const call of [
       () => documents.update(policy.id, documentDetails()),
       () => documents.link([policy.id], drone.id),
-      () => replace(policy, picture),
+      () => documents.replaceFile(policy.id, staged),
     ]) {
       await expect(call()).rejects.toMatchObject({ code: 'recordGone' });
     }
+    await wallet.services.intake.discard(staged);
     expect(rowsOf('DOCUMENTS')).toEqual([]);
     expect([...storedHashes(), ...leftovers()]).toEqual([]);
   });

@@ -8,7 +8,6 @@ const {
   heading,
   radio,
   sheet,
-  shown,
 } = require('./controls');
 const { makePdf } = require('./files');
 
@@ -50,13 +49,13 @@ async function addDrone(page, name, values = {}) {
   await button(page, 'Add drone').click();
   await fillIn(page, { Name: name, ...values });
   await button(page, 'Save').click();
-  await expect(heading(page, 'Drone')).toBeVisible();
+  await expect(button(page, 'Link existing document')).toBeVisible();
 }
 
 async function openDrone(page, name) {
   await goToTab(page, 'Home');
   await card(page, name).click();
-  await expect(heading(page, 'Drone')).toBeVisible();
+  await expect(button(page, 'Link existing document')).toBeVisible();
 }
 
 async function openDocument(page, title) {
@@ -78,15 +77,20 @@ async function startImport(page, file, source) {
   await pickFile(page, file, source);
 }
 
-/** Picks a drone in the open sheet. */
+/** Picks the one drone of a checklist run, in the open sheet. */
 function chooseDrone(page, name) {
-  return sheet(page)
-    .getByRole('radio')
-    .filter({ has: page.getByText(name, { exact: true }) })
-    .click();
+  return radio(sheet(page), name).click();
 }
 
-/** Fills the document form without saving it. */
+/** Ticks or unticks a document's drones, or "All drones", in the open sheet. */
+async function tickDrones(page, ...names) {
+  for (const name of names) {
+    await sheet(page).getByRole('checkbox', { name, exact: true }).click();
+  }
+  await button(sheet(page), 'Done').click();
+}
+
+/** Fills the document form without saving it. `drone` is a name or a list of names. */
 async function describeDocument(
   page,
   { title, type = 'Other', drone, expiry, values },
@@ -99,7 +103,7 @@ async function describeDocument(
   await radio(page, type).click();
   if (drone) {
     await page.getByRole('combobox', { name: 'Drone' }).click();
-    await chooseDrone(page, drone);
+    await tickDrones(page, ...[drone].flat());
   }
 }
 
@@ -113,7 +117,7 @@ async function importDocument(page, { file, source, ...details }) {
   await describeDocument(page, details);
   await button(page, 'Save').click();
   await expect(button(page, 'Share file')).toBeVisible();
-  await expect(shown(page, details.title)).toBeVisible();
+  await expect(heading(page, details.title)).toBeVisible();
 }
 
 /** Presses a button and gives the download that follows, as `{ name, bytes }`. */
@@ -129,10 +133,11 @@ async function download(page, buttonName = 'Share file') {
 
 /** From the viewer or the repair screen. Ends on the screen that it was opened from. */
 async function deleteDocument(page) {
+  const title = await page.getByRole('heading', { level: 1 }).elementHandle();
   await button(page, 'Delete').click();
   await button(sheet(page), 'Delete').click();
   await expect(sheet(page)).toHaveCount(0);
-  await expect(heading(page, /^(Repair d|D)ocument$/)).toHaveCount(0);
+  await title.waitForElementState('hidden');
 }
 
 /** From the drone's detail screen or editor. Ends on Home. */
@@ -170,4 +175,5 @@ module.exports = {
   retitleDocument,
   startImport,
   tab,
+  tickDrones,
 };

@@ -12,8 +12,11 @@ import ChecklistEditorScreen from '../screens/checklist/ChecklistEditorScreen';
 import ChecklistRunScreen from '../screens/checklist/ChecklistRunScreen';
 import ControlDocumentScreen from '../screens/control/ControlDocumentScreen';
 import ControlModeScreen from '../screens/control/ControlModeScreen';
+import ChooseRenewalScreen from '../screens/document/ChooseRenewalScreen';
 import DocumentEditorScreen from '../screens/document/DocumentEditorScreen';
 import DocumentViewerScreen from '../screens/document/DocumentViewerScreen';
+import FullFileScreen from '../screens/document/FullFileScreen';
+import ReplaceFileScreen from '../screens/document/ReplaceFileScreen';
 import DroneDetailScreen from '../screens/drone/DroneDetailScreen';
 import DroneEditorScreen from '../screens/drone/DroneEditorScreen';
 import LinkDocumentsScreen from '../screens/drone/LinkDocumentsScreen';
@@ -73,6 +76,9 @@ export default function WalletNavigator() {
         />
         <Stack.Screen name="DocumentEditor" component={DocumentEditorScreen} />
         <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+        <Stack.Screen name="FullFile" component={FullFileScreen} />
+        <Stack.Screen name="ReplaceFile" component={ReplaceFileScreen} />
+        <Stack.Screen name="ChooseRenewal" component={ChooseRenewalScreen} />
         <Stack.Screen
           name="ChecklistDetail"
           component={ChecklistDetailScreen}

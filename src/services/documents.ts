@@ -98,20 +98,21 @@ export function createDocuments(
         return amend(tx, stored, { content, droneIds });
       }),
 
-    /** Keeps the records. `differs` tells whether the new bytes are other than the old. */
-    replaceFile: (
-      id: string,
-      staged: StagedFile,
-    ): Promise<{ differs: boolean }> =>
-      documentFiles
-        .commit([staged], async (tx, release) => {
+    /** Keeps the records, and gives the first. When it rejects, the file is still staged. */
+    async replaceFile(id: string, staged: StagedFile): Promise<WalletDocument> {
+      const first = await documentFiles.commit(
+        [staged],
+        async (tx, release) => {
           const stored = await readDocument(tx, id);
           const content = { ...stored.content, ...factsOf(staged) };
-          await amend(tx, stored, { content });
+          const amended = await amend(tx, stored, { content });
           await release(stored.content);
-          return { differs: stored.content.fileHash !== staged.fileHash };
-        })
-        .finally(() => intake.discard(staged)),
+          return amended;
+        },
+      );
+      await intake.discard(staged);
+      return first;
+    },
 
     remove: (id: string): Promise<void> =>
       documentFiles.commit([], async (tx, release) => {

@@ -7,7 +7,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { StagedFile, Status } from './records';
+import type { FileFacts, StagedFile, Status } from './records';
 
 export type DocumentFilter = 'all' | Status;
 
@@ -21,15 +21,24 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   DroneDetail: { droneId: string };
-  /** Adds a drone when there is no id. `forDocument` hands the new drone back to the document form. */
+  /** Adds a drone when there is no id. `forDocument` goes back after saving, to the choice of a document's drones. */
   DroneEditor: { droneId?: string; forDocument?: boolean } | undefined;
   LinkDocuments: { droneId: string };
+  UnassignedDocuments: undefined;
   RelinkInsurance: undefined;
-  /** Has `staged` for an import, or `documentId` for an edit. `droneId` is the drone to choose. */
-  DocumentEditor: ({ staged: StagedFile } | { documentId: string }) & {
-    droneId?: string;
-  };
+  /** Adds a staged file, for a drone or as a renewal if one is named, or edits a document. */
+  DocumentEditor:
+    | {
+        staged: StagedFile;
+        droneId?: string;
+        renewsId?: string;
+        documentId?: never;
+      }
+    | { documentId: string; staged?: never; droneId?: never; renewsId?: never };
   DocumentViewer: { documentId: string };
+  FullFile: { file: FileFacts | StagedFile };
+  ReplaceFile: { documentId: string; staged: StagedFile };
+  ChooseRenewal: { documentId: string };
   ChecklistDetail: { templateId: string };
   /** Adds a checklist when there is no id. */
   ChecklistEditor: { templateId: string } | undefined;

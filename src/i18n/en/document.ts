@@ -11,8 +11,6 @@ export const document = {
   source: {
     message:
       'A PDF, JPEG, PNG or HEIC file of up to 50 MB. A copy is kept on this device.',
-    replacing:
-      'The file that you choose takes the place of this one, which cannot be brought back. To keep both, add the new one as another document.',
     file: 'Choose file',
     photo: 'Photo library',
     copying: 'Copying the file',
@@ -24,11 +22,11 @@ export const document = {
     pilot_licence: 'Pilot licence',
     other: 'Other',
   },
-  sections: { what: 'What it is', who: 'Who issued it', when: 'Dates' },
+  sections: { main: 'About this document', more: 'More details' },
   fields: {
     title: 'Title',
     type: 'Type',
-    droneId: 'Drone',
+    droneIds: 'Drone',
     issuer: 'Issuer',
     referenceNumber: 'Policy or reference number',
     issueDate: 'Issue date',
@@ -41,6 +39,8 @@ export const document = {
   megabytes: '{{size}}\u00a0MB',
   hints: {
     undated: 'Without one, the document reads "Validity not confirmed".',
+    oldExpiry: 'The old expiry date is {{date}}.',
+    issueDate: 'If it starts later than it was issued, enter its first day.',
     lead_one: 'Leave empty for your default, {{count}} day before expiry.',
     lead_other: 'Leave empty for your default, {{count}} days before expiry.',
   },
@@ -48,6 +48,8 @@ export const document = {
     titleRequired: 'Enter a title',
     typeRequired: 'Choose a type',
     droneRequired: 'Choose a drone',
+    expiryRequired: 'Enter the new expiry date',
+    expiryNotLater: 'A renewal must expire later than the old one',
     expiryBeforeIssue: 'Expiry must not be before the issue date',
   },
   check: {
@@ -58,29 +60,89 @@ export const document = {
   enlarge: 'Hide details',
   shrink: 'Show details',
   share: 'Share file',
-  replace: 'Replace file',
+  file: {
+    open: 'View full screen',
+    incomplete: 'This picture is incomplete',
+    advice: 'Check the original. You can still save this copy.',
+    cannotDisplay:
+      'Cannot display. Once it is saved, you can share it to open elsewhere.',
+  },
+  replace: {
+    action: 'Replace file',
+    message:
+      'For a better copy of the same paper. You will see the new file before anything changes. For next year’s paper, use Renew.',
+    title: 'New file',
+    cannotDisplay:
+      'Cannot display the new file. It may be damaged or need a password.',
+    final: 'The current file cannot be brought back.',
+    use: 'Use new file',
+    keep: 'Keep current file',
+  },
+  renewal: {
+    action: 'Renew',
+    title: 'Renew document',
+    message:
+      'Add the document that follows this one. This one is kept as proof, and stops counting once the new one takes over.',
+    fromWallet: 'Already in the wallet',
+    chooseTitle: 'Choose the renewal',
+    chooseLead:
+      'Tap the document that follows this one. These are of the same type and expire later.',
+    emptyTitle: 'Nothing here can renew it',
+    emptyText:
+      'A renewal is a document of the same type that expires later. Go back and choose its file.',
+    opens: { next: 'Renewed by "{{title}}"', old: 'Renews "{{title}}"' },
+    undo: 'Undo renewal',
+    stillCounts: 'This one still counts',
+    stillCountsFor: 'This one still counts for {{drones}}',
+    takesOver:
+      'A renewal takes over only for the drones that it covers, and only if it expires later. After a gap, it takes over on its issue date.',
+  },
+  copy: {
+    title: 'A restore added this copy',
+    message:
+      'The backup and the wallet had different versions of this document. Check this one against its file, then keep it or delete it.',
+    keep: 'Keep',
+  },
   checkDates: {
     title: 'Check the dates',
-    message:
-      "This is a different file from the one that the record had. Check that the record's dates match the new file.",
+    message: 'The file has changed. Does it show these dates?\n\n{{dates}}',
+    issueDate: 'Issue date {{date}}',
     edit: 'Edit dates',
     keep: 'Dates are right',
   },
+  drones: {
+    title: 'Drones',
+    all: 'All drones',
+    chosen: '{{chosen}} of {{total}} chosen',
+    noneYet: 'There are no drones in the wallet yet.',
+    covers: 'Covers',
+  },
   link: {
-    assign: 'Link to a drone',
-    move: 'Move to another drone',
-    copy: 'Copy to another drone',
-    unlink: 'Unlink from drone',
-    copiedTitle: 'Copied',
-    copied:
-      '"{{name}}" now has its own record of this document. Editing or deleting one leaves the other as it is.',
+    title: 'Link documents',
+    lead: 'Choose the documents that also cover "{{name}}". Other drones keep theirs.',
+    unassigned: 'Unassigned',
+    elsewhere: 'Linked to other drones',
+    confirm_zero: 'Link documents',
+    confirm_one: 'Link {{count}} document',
+    confirm_other: 'Link {{count}} documents',
+    emptyTitle: 'Nothing to link',
+    emptyText:
+      'There are no other documents in the wallet. Go back and use Add document to import one.',
+  },
+  relink: {
+    title: 'Relink insurance',
+    lead: 'This insurance was kept when its drone was deleted. Choose the drones that it covers, or delete it.',
+    choose: 'Choose a drone',
   },
   remove: {
     title: 'Delete "{{title}}"?',
-    message:
-      'The record and its file are removed from this device. This cannot be undone.',
-    sharedMessage:
-      'This record is removed. Its file stays, because another record uses it.',
+    covers_one: 'It covers {{count}} drone.',
+    covers_other:
+      'It covers {{count}} drones, and is deleted for all of them. To take it from only some, use Drones.',
+    renewal: 'The document that it renews will count again.',
+    fileGoes: 'Its file is removed from this device. This cannot be undone.',
+    fileStays:
+      'Its file stays, because another document uses it. This cannot be undone.',
   },
   repair: {
     title: 'Repair document',

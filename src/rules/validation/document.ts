@@ -1,11 +1,16 @@
 import Joi from 'joi';
 import { DOCUMENT_TYPES, MAX_SHORT_TEXT } from '../../constants';
-import type { DocumentDetails } from '../../types/records';
+import type {
+  CalendarDate,
+  DocumentDetails,
+  DocumentInput,
+  SharedDetails,
+} from '../../types/records';
 import { isCalendarDate } from '../calendar';
 import { needsDrone } from '../linking';
 import {
-  leadDays,
   optional,
+  optionalCode,
   optionalDate,
   optionalText,
   refuse,
@@ -23,8 +28,15 @@ const expiryDate = optionalDate.custom((expiry: string, helpers) => {
     : expiry;
 });
 
-/** Details as they are stored and backed up. Insurance may lack a drone here, as after its drone was deleted. */
-export const DOCUMENT_FIELDS: Record<keyof DocumentDetails, Joi.Schema> = {
+export { DOCUMENT_FIELDS } from './stored';
+
+export type DocumentFormValues = Record<keyof SharedDetails, string> &
+  Pick<DocumentInput, 'droneIds'>;
+
+const droneIds = Joi.array().items(Joi.string());
+
+/** Turns what was typed and chosen into a document. Stored records have rules of their own. */
+export const documentForm = Joi.object<DocumentInput>({
   title: requiredText(
     MAX_SHORT_TEXT,
     'document.problems.titleRequired',
@@ -33,36 +45,37 @@ export const DOCUMENT_FIELDS: Record<keyof DocumentDetails, Joi.Schema> = {
   type: Joi.valid(...DOCUMENT_TYPES)
     .required()
     .messages(saying('document.problems.typeRequired')),
-  droneId: optional(Joi.string()),
+  droneIds: droneIds.when('type', {
+    is: Joi.valid(...DOCUMENT_TYPES.filter(needsDrone)).required(),
+    then: droneIds.min(1).messages(saying('document.problems.droneRequired')),
+  }),
   issuer: optionalText(),
-  referenceNumber: optionalText(),
+  referenceNumber: optionalCode,
   issueDate: optionalDate,
   expiryDate,
-  reminderLeadDays: optional(leadDays),
-};
-
-export type DocumentFormValues = Record<keyof DocumentDetails, string>;
-
-/** Turns what was typed and chosen into details. */
-export const documentForm = Joi.object<DocumentDetails>({
-  ...DOCUMENT_FIELDS,
-  droneId: Joi.when('type', {
-    is: Joi.valid(...DOCUMENT_TYPES.filter(needsDrone)).required(),
-    then: Joi.string()
-      .required()
-      .messages(saying('document.problems.droneRequired')),
-    otherwise: DOCUMENT_FIELDS.droneId,
-  }),
   reminderLeadDays: optional(typedLeadDays),
 });
 
+/** The form of a renewal, which must expire later than the document that it renews. */
+export const renewalForm = (oldExpiry: CalendarDate) =>
+  documentForm.fork('expiryDate', schema =>
+    schema
+      .required()
+      .messages({ 'any.required': 'document.problems.expiryRequired' })
+      .custom((expiry: string, helpers) =>
+        expiry > oldExpiry
+          ? expiry
+          : refuse(helpers, 'document.problems.expiryNotLater'),
+      ),
+  );
+
 export function documentFormValues(
-  details: Partial<DocumentDetails>,
+  details: Partial<DocumentInput>,
 ): DocumentFormValues {
   return {
     title: details.title ?? '',
     type: details.type ?? '',
-    droneId: details.droneId ?? '',
+    droneIds: details.droneIds ?? [],
     issuer: details.issuer ?? '',
     referenceNumber: details.referenceNumber ?? '',
     issueDate: details.issueDate ?? '',

@@ -1,86 +1,86 @@
-import FileText from 'lucide-react-native/icons/file-text';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFile } from '../../components/business/describeFile';
-import ListRow from '../../components/common/ListRow';
-import RowGroup from '../../components/common/RowGroup';
 import FormPage from '../../components/form/FormPage';
 import { suggestedTitle } from '../../rules/fileNames';
 import {
   documentForm,
   documentFormValues,
+  renewalForm,
 } from '../../rules/validation/document';
-import { useServices, useWallet } from '../../store/hooks';
-import { selectDocument } from '../../store/selectors/documents';
-import type { DocumentDetails } from '../../types/records';
+import { useServices } from '../../store/hooks';
+import type { DocumentInput } from '../../types/records';
 import type { StackProps } from '../../types/routes';
 import { useEditor } from '../shared/useEditor';
+import { useSecretPartCheck } from '../shared/useSecretPartCheck';
 import DocumentFields from './DocumentFields';
+import FileCard from './FileCard';
+import { useDiscardOnLeaving } from './useDiscardOnLeaving';
+import { useDocument } from './useDocument';
 
 export default function DocumentEditorScreen({
   navigation,
   route,
 }: StackProps<'DocumentEditor'>) {
-  const { params } = route;
-  const { droneId } = params;
-  const staged = 'staged' in params ? params.staged : undefined;
+  const { staged, droneId, renewsId, documentId } = route.params;
   const { t } = useTranslation();
-  const { documents, intake } = useServices();
-  const document = useWallet(state =>
-    'documentId' in params
-      ? selectDocument(state, params.documentId)?.document
-      : undefined,
-  );
-  const file = staged ?? document;
+  const { documents } = useServices();
+  const checkSecretPart = useSecretPartCheck();
+  const source = useDocument(documentId ?? renewsId);
+  const oldExpiry = (renewsId && source?.document.expiryDate) || undefined;
+  const file =
+    staged ??
+    (source?.status === 'file_missing' ? undefined : source?.document);
 
-  async function save({ droneId: chosen, ...shared }: DocumentDetails) {
-    const details = { ...shared, droneIds: chosen ? [chosen] : [] };
-    if ('documentId' in params) {
-      await documents.update(params.documentId, details);
-      return navigation.goBack;
+  function initialValues(): Partial<DocumentInput> {
+    if (!source) {
+      return {
+        title: suggestedTitle(staged?.fileName ?? ''),
+        droneIds: droneId ? [droneId] : [],
+      };
     }
-    const { id } = await documents.add(details, params.staged);
-    return () => navigation.replace('DocumentViewer', { documentId: id });
+    const stored = { ...source.document, droneIds: source.droneIds };
+    return renewsId ? { ...stored, issueDate: null, expiryDate: null } : stored;
+  }
+
+  async function save(typed: DocumentInput) {
+    const input = await checkSecretPart(
+      typed,
+      ['title', 'referenceNumber'],
+      source?.document,
+    );
+    if (!input) {
+      return undefined;
+    }
+    const sourceId = source?.document.id;
+    const { id } = await (staged
+      ? documents.add(input, staged, sourceId ?? renewsId)
+      : documents.update(sourceId ?? documentId, input));
+    // An edit or a renewal was started in the viewer, which then shows what was saved.
+    const show = source ? navigation.popTo : navigation.replace;
+    return () => show('DocumentViewer', { documentId: id });
   }
 
   const editor = useEditor({
-    schema: documentForm,
-    initial: documentFormValues(
-      document ?? { title: suggestedTitle(staged?.fileName ?? ''), droneId },
-    ),
+    schema: oldExpiry ? renewalForm(oldExpiry) : documentForm,
+    initial: documentFormValues(initialValues()),
     unsaved: staged !== undefined,
     save,
   });
-  const { setValue, getValues } = editor.form;
 
-  // The drone editor hands back the drone that it added.
-  useEffect(() => {
-    if (droneId && droneId !== getValues('droneId')) {
-      setValue('droneId', droneId, { shouldDirty: true, shouldValidate: true });
-    }
-  }, [droneId, getValues, setValue]);
-
-  // A file is staged only while its form is open.
-  useEffect(
-    () => () => {
-      if (staged) {
-        intake.discard(staged);
-      }
-    },
-    [intake, staged],
-  );
+  useDiscardOnLeaving(staged);
 
   return (
     <FormPage
-      title={t(staged ? 'document.add' : 'document.editTitle')}
+      title={t(
+        renewsId
+          ? 'document.renewal.title'
+          : staged
+          ? 'document.add'
+          : 'document.editTitle',
+      )}
       editor={editor}
     >
-      {file && (
-        <RowGroup>
-          <ListRow glyph={FileText} label={describeFile(t, file)} />
-        </RowGroup>
-      )}
-      <DocumentFields />
+      {file && <FileCard file={file} />}
+      <DocumentFields oldExpiry={oldExpiry} />
     </FormPage>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useWatch } from 'react-hook-form';
@@ -10,35 +9,30 @@ import { useField } from '../../components/form/useField';
 import { useFocusRequest } from '../../components/form/useFocusRequest';
 import { needsDrone } from '../../rules/linking';
 import { useWallet } from '../../store/hooks';
-import { selectDrone, selectDrones } from '../../store/selectors/drones';
-import type { DocumentDetails } from '../../types/records';
-import type { StackNavigation } from '../../types/routes';
-import { useDroneChooser } from '../shared/useDroneChooser';
+import { selectDrones } from '../../store/selectors/drones';
+import type { DocumentInput } from '../../types/records';
+import { useDroneList } from './useDroneList';
+import { useDronesChoice } from './useDronesChoice';
+
+const MOST_NAMED = 3;
 
 export default function DroneField() {
   const { t } = useTranslation();
-  const navigation = useNavigation<StackNavigation>();
-  const chooseDrone = useDroneChooser();
-  const { value, onChange, error, ref } = useField('droneId');
+  const { chooseDrones, addDrone } = useDronesChoice();
+  const { value, onChange, error, ref } =
+    useField<DocumentInput['droneIds']>('droneIds');
   const { control, focusRequests } = useFocusRequest(ref);
   const required = needsDrone(
-    useWatch<DocumentDetails, 'type'>({ name: 'type' }),
+    useWatch<DocumentInput, 'type'>({ name: 'type' }),
   );
-  const drones = useWallet(selectDrones);
-  const chosen = useWallet(state => selectDrone(state, value));
-  const label = t('document.fields.droneId');
-  const addDrone = () =>
-    navigation.navigate('DroneEditor', { forDocument: true });
+  const hasDrones = useWallet(state => selectDrones(state).length > 0);
+  const names = useDroneList(value, MOST_NAMED);
+  const label = t('document.fields.droneIds');
 
   async function choose(): Promise<void> {
-    const droneId = await chooseDrone({
-      title: label,
-      drones,
-      chosenId: value || null,
-      optional: !required,
-    });
-    if (droneId !== undefined) {
-      onChange(droneId ?? '');
+    const chosen = await chooseDrones(value, required);
+    if (chosen) {
+      onChange(chosen);
     }
   }
 
@@ -53,19 +47,19 @@ export default function DroneField() {
         <ChoiceBox
           ref={control}
           label={label}
-          shown={chosen?.name}
+          shown={names ?? undefined}
           placeholder={t('drone.none')}
           glyph={ChevronDown}
           invalid={Boolean(error)}
-          onPress={drones.length > 0 ? choose : addDrone}
+          onPress={choose}
         />
       </FieldFrame>
-      {drones.length === 0 && (
+      {!hasDrones && (
         <Button
           kind="outline"
           glyph={Plus}
           label={t('drone.add')}
-          onPress={addDrone}
+          onPress={() => addDrone().then(onChange)}
         />
       )}
     </>

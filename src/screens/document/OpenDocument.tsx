@@ -1,32 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import Replace from 'lucide-react-native/icons/replace';
 import Share from 'lucide-react-native/icons/share-2';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
 import IconButton from '../../components/common/IconButton';
 import Page from '../../components/page/Page';
 import PageScroll from '../../components/page/PageScroll';
+import { useServices } from '../../store/hooks';
 import type { DocumentWithStatus } from '../../types/records';
 import type { StackNavigation } from '../../types/routes';
-import DocumentReminder from '../reminder/DocumentReminder';
-import DocumentPanes from '../shared/DocumentPanes';
+import { useAttempt } from '../shared/useAttempt';
 import { useFileCheck } from '../shared/useFileCheck';
+import DetailsAndActions from './DetailsAndActions';
+import FileAndDetails from './FileAndDetails';
 import FileRepair from './FileRepair';
-import LinkActions from './LinkActions';
-import { useFileActions } from './useFileActions';
+import { useReplace } from './useReplace';
 
 /** The viewer, or the repair screen in its place while the file is missing. */
-export default function OpenDocument(rated: DocumentWithStatus) {
-  const { document, status } = rated;
+export default function OpenDocument(entry: DocumentWithStatus) {
+  const { document, status } = entry;
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const unchecked = useFileCheck(document);
-  const { share, replace, remove } = useFileActions(document);
+  const { documents } = useServices();
+  const { attempt } = useAttempt();
+  const { replace, repair } = useReplace(document);
 
   if (unchecked) {
     return (
-      <Page title={t('document.viewerTitle')}>
+      <Page title={document.title}>
         <PageScroll>{unchecked}</PageScroll>
       </Page>
     );
@@ -41,22 +42,13 @@ export default function OpenDocument(rated: DocumentWithStatus) {
       }
     />
   );
-  const deletion = (
-    <Button
-      kind="destructive"
-      glyph={Trash}
-      label={t('common.delete')}
-      onPress={remove}
-    />
-  );
 
   if (status === 'file_missing') {
     return (
       <Page title={t('document.repair.title')} action={edit}>
         <PageScroll>
-          <FileRepair {...rated} onPick={replace} />
-          <LinkActions document={document} />
-          {deletion}
+          <FileRepair onPick={repair} />
+          <DetailsAndActions entry={entry} />
         </PageScroll>
       </Page>
     );
@@ -64,29 +56,23 @@ export default function OpenDocument(rated: DocumentWithStatus) {
 
   return (
     <Page
-      title={t('document.viewerTitle')}
+      title={document.title}
       action={
         <>
           <IconButton
             glyph={Share}
             label={t('document.share')}
-            onPress={share}
+            onPress={() =>
+              attempt(() => documents.share(document), 'shareFailed')
+            }
           />
           {edit}
         </>
       }
     >
-      <DocumentPanes {...rated}>
-        <DocumentReminder document={document} />
-        <LinkActions document={document} />
-        <Button
-          kind="outline"
-          glyph={Replace}
-          label={t('document.replace')}
-          onPress={replace}
-        />
-        {deletion}
-      </DocumentPanes>
+      <FileAndDetails document={document}>
+        <DetailsAndActions entry={entry} onReplace={replace} />
+      </FileAndDetails>
     </Page>
   );
 }

@@ -7,7 +7,7 @@ import { DOCUMENT_TYPES } from '../../constants';
 
 export default function TypeField() {
   const { t } = useTranslation();
-  const { value, onChange, error, ref } = useField('type', ['droneId']);
+  const { value, onChange, error, ref } = useField('type', ['droneIds']);
   const { control, focusRequests } = useFocusRequest(ref);
   const label = t('document.fields.type');
   return (

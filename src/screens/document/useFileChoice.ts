@@ -19,25 +19,23 @@ export function useFileChoice() {
     );
   }
 
+  const sourceChoices = [
+    { answer: 'file', label: t('document.source.file'), glyph: FolderOpen },
+    {
+      answer: 'photo',
+      label: t('document.source.photo'),
+      glyph: ImageGlyph,
+      kind: 'outline',
+    },
+  ] as const;
+
   async function askAndStage(
     title: string,
     message: string,
   ): Promise<StagedFile | null> {
-    const source = await ask<FileSource>({
-      title,
-      message,
-      choices: [
-        { answer: 'file', label: t('document.source.file'), glyph: FolderOpen },
-        {
-          answer: 'photo',
-          label: t('document.source.photo'),
-          glyph: ImageGlyph,
-          kind: 'outline',
-        },
-      ],
-    });
+    const source = await ask({ title, message, choices: sourceChoices });
     return source ? stageFrom(source) : null;
   }
 
-  return { stageFrom, askAndStage };
+  return { sourceChoices, stageFrom, askAndStage };
 }

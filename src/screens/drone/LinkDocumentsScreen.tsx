@@ -6,14 +6,14 @@ import Button from '../../components/common/Button';
 import Typography from '../../components/common/Typography';
 import Page from '../../components/page/Page';
 import PageFooter from '../../components/page/PageFooter';
-import PageList from '../../components/page/PageList';
-import SectionHeading from '../../components/page/SectionHeading';
+import PageSections from '../../components/page/PageSections';
 import { useServices, useWallet } from '../../store/hooks';
 import { selectDocuments } from '../../store/selectors/documents';
 import { selectDrone } from '../../store/selectors/drones';
 import type { StackProps } from '../../types/routes';
-import { keyOfListed, listGroups } from '../shared/listing';
+import { keyOfDocument } from '../shared/DocumentRow';
 import { useAttempt } from '../shared/useAttempt';
+import { useRenewedLast } from '../shared/useRenewedLast';
 import LinkCandidate from './LinkCandidate';
 
 export default function LinkDocumentsScreen({
@@ -25,25 +25,29 @@ export default function LinkDocumentsScreen({
   const { documents } = useServices();
   const { attempt, busy } = useAttempt();
   const name = useWallet(state => selectDrone(state, droneId)?.name ?? '');
-  const rated = useWallet(selectDocuments);
+  const all = useWallet(selectDocuments);
   const [chosen, setChosen] = useState<readonly string[]>([]);
 
-  const rows = useMemo(
-    () =>
-      listGroups([
-        [
-          t('drone.link.unassigned'),
-          rated.filter(({ document }) => document.droneId === null),
-        ],
-        [
-          t('drone.link.elsewhere'),
-          rated.filter(
-            ({ document }) =>
-              document.droneId !== null && document.droneId !== droneId,
-          ),
-        ],
-      ]),
-    [droneId, rated, t],
+  const candidates = useMemo(
+    () => all.filter(({ droneIds }) => !droneIds.includes(droneId)),
+    [all, droneId],
+  );
+  const { current, renewedSection } = useRenewedLast(candidates);
+  const sections = useMemo(
+    () => [
+      {
+        key: 'unassigned',
+        title: t('document.link.unassigned'),
+        data: current.filter(({ droneIds }) => droneIds.length === 0),
+      },
+      {
+        key: 'elsewhere',
+        title: t('document.link.elsewhere'),
+        data: current.filter(({ droneIds }) => droneIds.length > 0),
+      },
+      renewedSection,
+    ],
+    [current, renewedSection, t],
   );
 
   const toggle = useCallback(
@@ -61,40 +65,36 @@ export default function LinkDocumentsScreen({
     });
 
   return (
-    <Page title={t('drone.link.title')}>
-      <PageList
-        data={rows}
-        keyExtractor={keyOfListed}
+    <Page title={t('document.link.title')}>
+      <PageSections
+        sections={sections}
+        keyExtractor={keyOfDocument}
         header={
-          rows.length > 0 && (
+          candidates.length > 0 && (
             <Typography color="inkMuted">
-              {t('drone.link.lead', { name })}
+              {t('document.link.lead', { name })}
             </Typography>
           )
         }
         blank={
           <BlankSlate
             glyph={Link}
-            title={t('drone.link.emptyTitle')}
-            message={t('drone.link.emptyText')}
+            title={t('document.link.emptyTitle')}
+            message={t('document.link.emptyText')}
           />
         }
-        renderRow={row =>
-          typeof row === 'string' ? (
-            <SectionHeading title={row} />
-          ) : (
-            <LinkCandidate
-              {...row}
-              checked={chosen.includes(row.document.id)}
-              onToggle={toggle}
-            />
-          )
-        }
+        renderRow={row => (
+          <LinkCandidate
+            {...row}
+            checked={chosen.includes(row.document.id)}
+            onToggle={toggle}
+          />
+        )}
       />
-      {rows.length > 0 && (
+      {candidates.length > 0 && (
         <PageFooter>
           <Button
-            label={t('drone.link.confirm', { count: chosen.length })}
+            label={t('document.link.confirm', { count: chosen.length })}
             disabled={chosen.length === 0}
             busy={busy}
             onPress={link}

@@ -1,73 +1,49 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
-import Notice from '../../components/common/Notice';
-import Panel from '../../components/common/Panel';
+import ButtonPair from '../../components/common/ButtonPair';
 import Typography from '../../components/common/Typography';
 import Page from '../../components/page/Page';
 import PageList from '../../components/page/PageList';
-import { useServices, useWallet } from '../../store/hooks';
+import { useWallet } from '../../store/hooks';
 import { selectNeedingDrone } from '../../store/selectors/documents';
-import { selectDrones } from '../../store/selectors/drones';
-import type { StackProps } from '../../types/routes';
-import ConnectedSummary from '../shared/ConnectedSummary';
-import { keyOfListed } from '../shared/listing';
-import { useAttempt } from '../shared/useAttempt';
-import { useDroneChooser } from '../shared/useDroneChooser';
+import { useChangeDrones } from '../document/useChangeDrones';
+import { useDeleteDocument } from '../document/useDeleteDocument';
+import DocumentRow, { keyOfDocument } from '../shared/DocumentRow';
+import { useLeaveWhen } from '../shared/useLeaveWhen';
 
-export default function RelinkInsuranceScreen({
-  navigation,
-}: StackProps<'RelinkInsurance'>) {
+export default function RelinkInsuranceScreen() {
   const { t } = useTranslation();
-  const { documents } = useServices();
-  const { attempt } = useAttempt();
-  const chooseDrone = useDroneChooser();
-  const drones = useWallet(selectDrones);
+  const changeDrones = useChangeDrones();
+  const deleteDocument = useDeleteDocument();
   const unassigned = useWallet(selectNeedingDrone);
-
-  const relink = (documentId: string) =>
-    attempt(async () => {
-      const droneId = await chooseDrone({
-        title: t('drone.relink.choose'),
-        drones,
-      });
-      if (droneId) {
-        await documents.link([documentId], droneId);
-        if (unassigned.length === 1) {
-          navigation.goBack();
-        }
-      }
-    });
+  useLeaveWhen(unassigned.length === 0);
 
   return (
-    <Page title={t('drone.relink.title')}>
+    <Page title={t('document.relink.title')}>
       <PageList
         data={unassigned}
-        keyExtractor={keyOfListed}
+        keyExtractor={keyOfDocument}
         header={
-          unassigned.length > 0 && (
-            <>
-              <Typography color="inkMuted">{t('drone.relink.lead')}</Typography>
-              {drones.length === 0 && (
-                <Button
-                  label={t('drone.add')}
-                  onPress={() => navigation.navigate('DroneEditor')}
-                />
-              )}
-            </>
-          )
+          <Typography color="inkMuted">{t('document.relink.lead')}</Typography>
         }
-        blank={<Notice tone="good" title={t('drone.relink.finished')} />}
-        renderRow={rated => (
-          <Panel>
-            <ConnectedSummary {...rated} />
-            {drones.length > 0 && (
+        renderRow={entry => (
+          <>
+            <DocumentRow {...entry} />
+            <ButtonPair>
               <Button
                 kind="outline"
-                label={t('drone.relink.choose')}
-                onPress={() => relink(rated.document.id)}
+                label={t('document.relink.choose')}
+                onPress={() => changeDrones(entry)}
               />
-            )}
-          </Panel>
+              <Button
+                kind="destructive"
+                glyph={Trash}
+                label={t('common.delete')}
+                onPress={() => deleteDocument(entry)}
+              />
+            </ButtonPair>
+          </>
         )}
       />
     </Page>

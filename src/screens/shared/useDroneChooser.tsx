@@ -1,7 +1,5 @@
-import DroneChooser, {
-  type DroneChoice,
-} from '../../components/business/DroneChooser';
 import { useSheets } from '../../components/sheet/useSheets';
+import DroneChooser, { type DroneChoice } from './DroneChooser';
 
 /** Asks for a drone. Gives its id, null for "No drone", or undefined for Cancel. */
 export function useDroneChooser(): (

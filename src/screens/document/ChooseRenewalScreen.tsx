@@ -1,0 +1,64 @@
+import Files from 'lucide-react-native/icons/files';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import BlankSlate from '../../components/common/BlankSlate';
+import Panel from '../../components/common/Panel';
+import Typography from '../../components/common/Typography';
+import Page from '../../components/page/Page';
+import PageList from '../../components/page/PageList';
+import { renewalCandidates } from '../../rules/linking';
+import { useServices, useWallet } from '../../store/hooks';
+import { selectDocuments } from '../../store/selectors/documents';
+import type { StackProps } from '../../types/routes';
+import ConnectedSummary from '../shared/ConnectedSummary';
+import { keyOfDocument } from '../shared/DocumentRow';
+import { useAttempt } from '../shared/useAttempt';
+import { useDocument } from './useDocument';
+
+export default function ChooseRenewalScreen({
+  navigation,
+  route,
+}: StackProps<'ChooseRenewal'>) {
+  const { documentId } = route.params;
+  const { t } = useTranslation();
+  const { documents } = useServices();
+  const { attempt } = useAttempt();
+  const old = useDocument(documentId);
+  const all = useWallet(selectDocuments);
+  // As on opening, so that the chosen one stays while the screen slides away.
+  const [candidates] = useState(() => (old ? renewalCandidates(old, all) : []));
+
+  const renewWith = (newId: string) =>
+    attempt(async () => {
+      await documents.renewWith(documentId, newId);
+      navigation.popTo('DocumentViewer', { documentId });
+    });
+
+  return (
+    <Page title={t('document.renewal.chooseTitle')}>
+      <PageList
+        data={candidates}
+        keyExtractor={keyOfDocument}
+        header={
+          candidates.length > 0 && (
+            <Typography color="inkMuted">
+              {t('document.renewal.chooseLead')}
+            </Typography>
+          )
+        }
+        blank={
+          <BlankSlate
+            glyph={Files}
+            title={t('document.renewal.emptyTitle')}
+            message={t('document.renewal.emptyText')}
+          />
+        }
+        renderRow={entry => (
+          <Panel onPress={() => renewWith(entry.document.id)}>
+            <ConnectedSummary {...entry} />
+          </Panel>
+        )}
+      />
+    </Page>
+  );
+}

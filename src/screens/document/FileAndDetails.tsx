@@ -1,0 +1,51 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/common/Button';
+import PageScroll from '../../components/page/PageScroll';
+import { useThemedStyles, type Theme } from '../../theme';
+import type { WalletDocument } from '../../types/records';
+import FileView from '../shared/FileView';
+
+type Props = { document: WalletDocument; children: ReactNode };
+
+/** The file above and its details below. Each scrolls by itself, so zooming never fights the page. */
+export default function FileAndDetails({ document, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(makeStyles);
+  const [detailed, setDetailed] = useState(true);
+  return (
+    <>
+      <View style={styles.file}>
+        <FileView file={document} label={document.title} />
+      </View>
+      <View style={[styles.details, detailed && styles.open]}>
+        <Button
+          kind="quiet"
+          glyph={detailed ? ChevronDown : ChevronUp}
+          label={t(detailed ? 'document.enlarge' : 'document.shrink')}
+          onPress={() => setDetailed(!detailed)}
+        />
+        {detailed && (
+          <PageScroll tabIndex={0} contentContainerStyle={styles.content}>
+            {children}
+          </PageScroll>
+        )}
+      </View>
+    </>
+  );
+}
+
+const makeStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    file: { flex: 5 },
+    details: {
+      borderTopWidth: 1,
+      borderTopColor: colors.outline,
+      backgroundColor: colors.raised,
+    },
+    open: { flex: 4 },
+    content: { paddingTop: 0 },
+  });

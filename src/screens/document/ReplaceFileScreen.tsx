@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeFile } from '../../components/business/describeFile';
+import Button from '../../components/common/Button';
+import Notice from '../../components/common/Notice';
+import Typography from '../../components/common/Typography';
+import Page from '../../components/page/Page';
+import PageFooter from '../../components/page/PageFooter';
+import { useSheets } from '../../components/sheet/useSheets';
+import { useServices } from '../../store/hooks';
+import { useLargeText } from '../../theme';
+import type { StackProps } from '../../types/routes';
+import FileView from '../shared/FileView';
+import { useAttempt } from '../shared/useAttempt';
+import { useDatesCheck } from './useDatesCheck';
+import { useDiscardOnLeaving } from './useDiscardOnLeaving';
+import { useDocument } from './useDocument';
+
+/** Shows the new file while the current one still exists. Nothing changes before "Use new file". */
+export default function ReplaceFileScreen({
+  navigation,
+  route,
+}: StackProps<'ReplaceFile'>) {
+  const { documentId, staged } = route.params;
+  const { t } = useTranslation();
+  const { documents } = useServices();
+  const { showWaiting } = useSheets();
+  const { attempt } = useAttempt();
+  const checkDates = useDatesCheck();
+  const largeText = useLargeText();
+  // As on opening, so that the words hold while the screen slides away.
+  const [before] = useState(useDocument(documentId));
+  const [unreadable, setUnreadable] = useState(false);
+  useDiscardOnLeaving(staged);
+
+  const hasFile = before?.status !== 'file_missing';
+  const doubtful = unreadable || staged.incomplete;
+
+  const replace = () =>
+    attempt(async () => {
+      const saved = await showWaiting(
+        t('document.source.copying'),
+        documents.replaceFile(documentId, staged),
+      );
+      navigation.popTo('DocumentViewer', { documentId: saved.id });
+      if (saved.fileHash !== before?.document.fileHash) {
+        await checkDates(saved);
+      }
+    });
+
+  return (
+    <Page title={t('document.replace.title')}>
+      <FileView
+        file={staged}
+        label={staged.fileName}
+        failureText={t('document.replace.cannotDisplay')}
+        onFail={() => setUnreadable(true)}
+      />
+      <PageFooter>
+        {staged.incomplete && (
+          <Notice tone="danger" title={t('document.file.incomplete')} />
+        )}
+        {!largeText && (
+          <Typography variant="fact" color="inkMuted" centered>
+            {describeFile(t, staged)}
+            {hasFile && `\n${t('document.replace.final')}`}
+          </Typography>
+        )}
+        <Button
+          kind={doubtful ? 'destructive' : 'main'}
+          label={t('document.replace.use')}
+          onPress={replace}
+        />
+        <Button
+          kind={doubtful ? 'main' : 'outline'}
+          label={t(hasFile ? 'document.replace.keep' : 'common.cancel')}
+          onPress={navigation.goBack}
+        />
+      </PageFooter>
+    </Page>
+  );
+}

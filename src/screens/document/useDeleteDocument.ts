@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { useSheets } from '../../components/sheet/useSheets';
+import { useServices, useWallet } from '../../store/hooks';
+import { selectDocuments } from '../../store/selectors/documents';
+import type { DocumentWithStatus } from '../../types/records';
+import { useAttempt } from '../shared/useAttempt';
+
+/** Says what deleting a document reaches, asks, and deletes it. */
+export function useDeleteDocument() {
+  const { t } = useTranslation();
+  const { documents } = useServices();
+  const { confirm } = useSheets();
+  const { attempt } = useAttempt();
+  const all = useWallet(selectDocuments);
+
+  function consequences({
+    document,
+    droneIds,
+    renews,
+    renewedBy,
+  }: DocumentWithStatus) {
+    const fileIsShared = all.some(
+      ({ document: other }) =>
+        other.fileHash === document.fileHash && other.id !== document.id,
+    );
+    return [
+      droneIds.length > 0 &&
+        t('document.remove.covers', { count: droneIds.length }),
+      renews.length > 0 &&
+        renewedBy.length === 0 &&
+        t('document.remove.renewal'),
+      t(`document.remove.${fileIsShared ? 'fileStays' : 'fileGoes'}`),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  }
+
+  return (entry: DocumentWithStatus) =>
+    attempt(async () => {
+      const { id, title } = entry.document;
+      if (
+        await confirm(
+          t('document.remove.title', { title }),
+          consequences(entry),
+          t('common.delete'),
+        )
+      ) {
+        await documents.remove(id);
+      }
+    });
+}

@@ -1,0 +1,28 @@
+import { useEffect, useRef } from 'react';
+import { useWallet } from '../../store/hooks';
+import { selectDocument } from '../../store/selectors/documents';
+import type { DocumentWithStatus } from '../../types/records';
+
+/**
+ * The document of the record that a route names. Unticking a drone can remove that record, so
+ * the document is then found by another of the records that it last had.
+ */
+export function useDocument(
+  recordId: string | undefined,
+): DocumentWithStatus | undefined {
+  const lastIds = useRef<ReadonlySet<string>>(new Set());
+  const entry = useWallet(
+    state =>
+      selectDocument(state, recordId) ??
+      selectDocument(
+        state,
+        state.records.documents.find(({ id }) => lastIds.current.has(id))?.id,
+      ),
+  );
+  useEffect(() => {
+    if (entry) {
+      lastIds.current = new Set(entry.records.map(record => record.id));
+    }
+  }, [entry]);
+  return entry;
+}
