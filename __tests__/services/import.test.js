@@ -24,6 +24,16 @@ import { documentDetails, pdfFile, startWallet } from '../support/wallet';
 const LIMIT = 50 * 1024 * 1024;
 const PDF = 'application/pdf';
 const pdf = makePdf();
+const before = text => Buffer.concat([Buffer.from(text), pdf]);
+const heicOfBrand = brand =>
+  Buffer.from(`\0\0\0\x1cftyp${brand}\0\0\0\0mif1heic${brand}`, 'latin1');
+
+/** The start of a PKCS #7 envelope, the PDF, and bytes that stand for the signature. */
+const signed = Buffer.concat([
+  Buffer.from('3082091306092a864886f70d010702a0820904', 'hex'),
+  pdf,
+  Buffer.alloc(1400, 0x30),
+]);
 
 function pdfOfSize(size) {
   const file = userFile({ bytes: pdf });
@@ -55,6 +65,17 @@ describe.each(PLATFORMS)('import on %s', platform => {
     ['a.pdf', PDF, makePng(), 'image/png', 'a.png'],
     ['a.jpeg', null, makeJpeg(), 'image/jpeg', 'a.jpg'],
     ['late.pdf', null, Buffer.from(`mail header\n${pdf}`), PDF, 'late.pdf'],
+    ['late', null, before('mail header\n'), PDF, 'late.pdf'],
+    ['xml', null, before('<?xml version="1.0"?>\n'), PDF, 'xml.pdf'],
+    ['json', null, before('{"status":"ok"}\n'), PDF, 'json.pdf'],
+    ['marked', null, before('\ufeff\r\n'), PDF, 'marked.pdf'],
+    ['error.pdf', null, Buffer.from('{"error":401}'), PDF, 'error.pdf'],
+    ['a.pdf.p7m', 'application/pkcs7-mime', signed, PDF, 'a.pdf.p7m'],
+    ['a.PDF.P7M', null, signed, PDF, 'a.pdf.P7M'],
+    ['a.p7m', null, signed, PDF, 'a.pdf.p7m'],
+    ['a.pdf.p7m.p7m', null, signed, PDF, 'a.pdf.p7m.p7m'],
+    ['burst.hif', null, heicOfBrand('msf1'), 'image/heic', 'burst.heic'],
+    ['a', 'video/mp4', heicOfBrand('hevc'), 'image/heic', 'a.heic'],
     ['half.pdf', PDF, pdf.subarray(0, pdf.length / 2), PDF, 'half.pdf'],
     ['unknown', PDF, Buffer.from('no known format'), PDF, 'unknown.pdf'],
   ])(
@@ -124,6 +145,14 @@ describe.each(PLATFORMS)('import on %s', platform => {
       { name: 'a.png', type: 'image/png', bytes: Buffer.from('just text') },
       'fileUnsupported',
     ));
+
+  test.each([
+    ['a ZIP file that holds a PDF', 'a.pdf', before('PK\x03\x04\x14\0')],
+    ['XML that holds no PDF', 'a.xml', Buffer.from('<?xml version="1.0"?>')],
+    ['a signed file that is no PDF', 'a.xml.p7m', signed.subarray(0, 19)],
+  ])('%s is refused', (_what, name, bytes) =>
+    expectRefused({ name, bytes }, 'fileUnsupported'),
+  );
 
   test.each(['file', 'photo'])('an empty %s is refused', source =>
     expectRefused({ name: 'a.pdf', bytes: '' }, 'fileEmpty', source),

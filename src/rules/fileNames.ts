@@ -18,8 +18,13 @@ export function storedPath(file: Content): WalletPath {
 const clip = (text: string, length: number): string =>
   [...text].slice(0, length).join('').trim();
 
+/** Ends the name of a file that is wrapped in its signature, once for each signer. */
+const SIGNED_ENDING = /(\.p7m){1,2}$/i;
+
 const stemOf = (fileName: string): string =>
-  fileName.replace(/\.(pdf|jpe?g|png|hei[cf])$/i, '');
+  fileName
+    .replace(SIGNED_ENDING, '')
+    .replace(/\.(pdf|jpe?g|png|hei[cf]|hif)$/i, '');
 
 /** The name to show for a picked file. */
 export function shownName(picked: string | null, mimeType: MimeType): string {
@@ -29,7 +34,7 @@ export function shownName(picked: string | null, mimeType: MimeType): string {
   );
 }
 
-/** 60 characters of four bytes each and an extension stay under the 255 bytes that file systems allow. */
+/** 60 characters of four bytes each and the endings stay under the 255 bytes that file systems allow. */
 const MAX_SHARED_STEM = 60;
 
 /** A name that every file system takes, ending as the content says it should. */
@@ -38,9 +43,10 @@ export function sharedName({ fileName, mimeType }: FileFacts): string {
     // eslint-disable-next-line no-control-regex -- control characters are what it removes
     .replace(/[\u0000-\u001f/\\:*?"<>|%#]+/g, '_')
     .replace(/^[.\s_]+/, '');
-  return `${clip(stem, MAX_SHARED_STEM) || 'document'}.${
-    FILE_EXTENSIONS[mimeType]
-  }`;
+  const signed =
+    mimeType === 'application/pdf' && fileName.match(SIGNED_ENDING)?.[0];
+  const ending = `.${FILE_EXTENSIONS[mimeType]}${signed || ''}`;
+  return `${clip(stem, MAX_SHARED_STEM) || 'document'}${ending}`;
 }
 
 export function suggestedTitle(fileName: string): string {

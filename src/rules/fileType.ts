@@ -1,16 +1,22 @@
 import { filetypemime, register } from 'magic-bytes.js';
 import type { MimeType } from '../types/records';
+import { fromAnyBytes } from '../utils/utf8';
 
 /** How much of a file's start is needed to tell its type. */
 export const LEADING_BYTES = 1024;
 
-// 10-bit HEIC has a brand of its own, which the library would take for a video.
-register(
-  'heif',
-  [...'ftypheix'].map(letter => `0x${letter.charCodeAt(0).toString(16)}`),
-  { mime: 'image/heif' },
-  4,
-);
+// The library would take these brands of HEIC for videos: 10-bit, layered, and bursts.
+for (const brand of 'heix heim heis hevc hevx hevm hevs msf1'.split(' ')) {
+  register(
+    'heif',
+    [...`ftyp${brand}`].map(letter => `0x${letter.charCodeAt(0).toString(16)}`),
+    { mime: 'image/heif' },
+    4,
+  );
+}
+
+/** A download may have a line of XML or JSON, or mail headers, before its PDF header. */
+const TEXT_TYPE = /^(text\/|message\/|application\/(json|xml|x-subrip)$)/;
 
 const STORED_AS: Record<string, MimeType> = {
   'application/pdf': 'application/pdf',
@@ -22,19 +28,25 @@ const STORED_AS: Record<string, MimeType> = {
 
 type Claims = { name: string | null; declaredType: string | null };
 
-/** Content decides. Only unknown content is taken at its word, and only as a PDF: unreadable PDFs are kept. */
+/**
+ * Content decides. Text or unknown content is a PDF if it holds a PDF header, or if its name or the
+ * picker says so, because unreadable PDFs are kept.
+ */
 export function fileTypeOf(
   leadingBytes: Uint8Array,
   { name, declaredType }: Claims,
 ): MimeType | null {
-  const guesses = filetypemime(leadingBytes).filter(Boolean);
+  const guesses = filetypemime(leadingBytes).filter(
+    guess => guess && !TEXT_TYPE.test(guess),
+  );
   if (guesses.length > 0) {
     return guesses.map(guess => STORED_AS[guess]).find(Boolean) ?? null;
   }
-  const claimsPdf =
-    /\.pdf\s*$/i.test(name ?? '') ||
+  const isPdf =
+    fromAnyBytes(leadingBytes.subarray(0, LEADING_BYTES)).includes('%PDF-') ||
+    /\.pdf(\.p7m)*\s*$/i.test(name ?? '') ||
     /^application\/(x-)?pdf\b/i.test(declaredType ?? '');
-  return claimsPdf ? 'application/pdf' : null;
+  return isPdf ? 'application/pdf' : null;
 }
 
 /** The type under which import stored these bytes. Only a PDF can have content that is not recognised. */
