@@ -10,16 +10,16 @@ export default function ImageReader({ uri, label, onFail }: Props) {
   const [size, setSize] = useState<Size>();
 
   useEffect(() => {
-    let wanted = true;
+    let mounted = true;
     Image.getSize(
       uri,
       (width, height) =>
-        wanted &&
+        mounted &&
         (width > 0 && height > 0 ? setSize({ width, height }) : onFail()),
-      () => wanted && onFail(),
+      () => mounted && onFail(),
     );
     return () => {
-      wanted = false;
+      mounted = false;
     };
   }, [uri, onFail]);
 

@@ -4,14 +4,11 @@ import { FlatList, StyleSheet, type ViewToken } from 'react-native';
 import { useThemedStyles, type Theme } from '../../theme';
 import type { OpenPdf } from './pdfContract';
 import ThumbnailCell, { CELL_WIDTH } from './ThumbnailCell';
+import { MAX_DRAWN, useDrawnPages } from './useDrawnPages';
 
 type Props = { pdf: OpenPdf; current: number; onChoose(page: number): void };
 
-/** On a phone each drawn thumbnail opens the whole document. The rest are blank, numbered pages. */
-const MAX_DRAWN = 7;
-
-/** Pages that fly past are never drawn. */
-const VIEWABILITY = { itemVisiblePercentThreshold: 30, minimumViewTime: 120 };
+const VIEWABILITY = { itemVisiblePercentThreshold: 30 };
 
 const cellLayout = (_pages: unknown, index: number) => ({
   index,
@@ -28,9 +25,7 @@ export default function ThumbnailStrip({ pdf, current, onChoose }: Props) {
     () => Array.from({ length: pdf.pageCount }, (_, index) => index + 1),
     [pdf.pageCount],
   );
-  const drawn = [...inView]
-    .sort((a, b) => Math.abs(a - current) - Math.abs(b - current))
-    .slice(0, MAX_DRAWN);
+  const drawn = useDrawnPages(inView, current);
 
   const onViewableItemsChanged = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<number>[] }) =>

@@ -6,11 +6,14 @@ import ZoomButtons from './ZoomButtons';
 
 type Props = { uri: string; label: string; size: Size; onFail(): void };
 
-/** Android would decode at the view's size. Spread, because React Native's types lack the multiplier. */
-const SHARP_WHEN_ZOOMED = {
-  resizeMethod: 'resize',
-  resizeMultiplier: 3,
-} as const;
+/** Android's canvas refuses a bitmap of more than 100 MB, at four bytes a pixel. */
+const MAX_FULL_SIZE_PIXELS = 21_000_000;
+
+/** Spread, because React Native's types lack the multiplier. */
+const SHRUNK = { resizeMethod: 'resize', resizeMultiplier: 3 } as const;
+
+/** Any other method makes Android shrink the long side to 2,048 px or less, which blurs small print. */
+const FULL_SIZE = { resizeMethod: 'none' } as const;
 
 export default function ZoomableImage({ uri, label, size, onFail }: Props) {
   const { zoom, zoomBy, gesture, fitted, transform, onLayout } =
@@ -25,7 +28,9 @@ export default function ZoomableImage({ uri, label, size, onFail }: Props) {
               accessible
               aria-label={label}
               resizeMode="contain"
-              {...SHARP_WHEN_ZOOMED}
+              {...(size.width * size.height > MAX_FULL_SIZE_PIXELS
+                ? SHRUNK
+                : FULL_SIZE)}
               style={styles.picture}
               onError={onFail}
             />

@@ -23,7 +23,7 @@ import {
 export function useImageZoom(picture: Size) {
   const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
   const framing = useRef(WHOLE_PICTURE);
-  // A gesture moves these without rendering; `zoom` follows when it ends.
+  // A gesture moves these without rendering; `zoom` is set when the gesture ends.
   const [shift] = useState(() => new Animated.ValueXY());
   const [scale] = useState(() => new Animated.Value(MIN_ZOOM));
   const [zoom, setZoom] = useState(MIN_ZOOM);
