@@ -1,6 +1,7 @@
 import fs from 'fs';
 import { SCHEMA_VERSION } from '../../src/database/migrations';
 import { device } from '../../src/device';
+import { storedPath } from '../../src/rules/fileNames';
 import { freshPhone, inDays, quit } from '../support/handset';
 import { disk } from '../support/phone/disk';
 import { faults } from '../support/phone/faults';
@@ -40,7 +41,9 @@ describe.each(PLATFORMS)('starting on %s', platform => {
     moveContainer();
     wallet = await startWallet();
     expect(wallet.statusOf(document)).toBe('valid');
-    const { uri } = await wallet.services.documents.locate(document);
+    const { uri } = await wallet.services.fileDisplay.locate(
+      storedPath(document),
+    );
     expect(sha256(fs.readFileSync(new URL(uri).pathname))).toBe(
       document.fileHash,
     );

@@ -15,6 +15,7 @@ import HomeScreen from '../screens/home/HomeScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import { useActiveTheme } from '../theme';
 import type { TabRoutes } from '../types/routes';
+import { usePdfPreload } from './usePdfPreload';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -36,6 +37,7 @@ export default function WalletTabs() {
   const { t } = useTranslation();
   const { colors, fonts } = useActiveTheme();
   const { bottom } = useSafeAreaInsets();
+  usePdfPreload();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({

@@ -1,7 +1,7 @@
 import type { MimeType } from '../types/records';
 
 /** Gives fewer bytes at the end of the file. */
-type ReadRange = (start: number, length: number) => Promise<Uint8Array>;
+export type ReadRange = (start: number, length: number) => Promise<Uint8Array>;
 
 /** Each read is a trip to native code. A picture that needs more steps is not called incomplete. */
 const MAX_STEPS = 500;

@@ -7,6 +7,7 @@ import { createControlMode } from './controlMode';
 import { createDisclaimer } from './disclaimer';
 import { createDocuments } from './documents';
 import { createDrones } from './drones';
+import { createFileDisplay } from './fileDisplay';
 import { createIntake } from './intake';
 import { createLock } from './lock';
 import { createOperator } from './operator';
@@ -26,6 +27,7 @@ export function createServices(
     documentFiles,
     intake,
     today,
+    fileDisplay: createFileDisplay(context),
     about: createAbout(context),
     disclaimer: createDisclaimer(context),
     drones: createDrones(context),

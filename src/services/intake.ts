@@ -2,7 +2,7 @@ import { MAX_FILE_BYTES } from '../constants';
 import { shownName } from '../rules/fileNames';
 import { fileTypeOf, LEADING_BYTES } from '../rules/fileType';
 import { isIncompletePicture } from '../rules/incompletePicture';
-import type { FileAddress, PickedFile, WalletPath } from '../types/device';
+import type { PickedFile, WalletPath } from '../types/device';
 import { WalletError } from '../types/errors';
 import type { StagedFile } from '../types/records';
 import type { ServiceContext } from './context';
@@ -75,8 +75,6 @@ export function createIntake({ device, report }: ServiceContext) {
         await picked.dispose().catch(report);
       }
     },
-
-    locate: (path: WalletPath): Promise<FileAddress> => files.locate(path),
 
     discard,
   };

@@ -10,7 +10,7 @@ import PdfReader from './PdfReader';
 import SmallPreview from './SmallPreview';
 
 type Props = {
-  /** Undefined while the file is looked for, and null when it is gone. One preview shows one file. */
+  /** Undefined while the file is looked for, and null when it cannot be shown. One preview shows one file. */
   uri: string | null | undefined;
   mimeType: MimeType;
   label: string;

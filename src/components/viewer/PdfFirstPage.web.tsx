@@ -10,7 +10,7 @@ export default function PdfFirstPage({ uri, onFail }: PdfFirstPageProps) {
 
   useEffect(() => {
     const closing = new AbortController();
-    import('./pdfSession.web')
+    import('./openPdf.web')
       .then(({ openPdf }) => openPdf(uri, closing.signal))
       .then(setPdf, () => closing.signal.aborted || onFail());
     return () => closing.abort();

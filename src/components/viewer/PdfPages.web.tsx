@@ -39,7 +39,7 @@ export default function PdfPages({
     };
 
     const open = async () => {
-      // Loaded here so that pdf.js costs nothing until a PDF is opened.
+      // Loaded here so that pdf.js costs nothing at start.
       const { startPdfSession } = await import('./pdfSession.web');
       signal.throwIfAborted();
       const started = await startPdfSession(container.current!, uri, signal, {

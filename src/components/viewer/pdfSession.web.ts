@@ -1,19 +1,16 @@
-// The legacy build also runs in browsers that are a year or two old. The viewer needs it loaded first.
+// The viewer needs this loaded first.
 import {
   AnnotationEditorType,
   AnnotationMode,
-  getDocument,
-  GlobalWorkerOptions,
-  VerbosityLevel,
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 import 'pdfjs-dist/legacy/web/pdf_viewer.css';
 import {
   EventBus,
   PDFLinkService,
   PDFViewer,
 } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import { openPdf } from './openPdf.web';
 import './pdfSession.web.css';
 import { attachPdfZoom } from './pdfZoom.web';
 
@@ -28,29 +25,6 @@ type Listeners = {
   onZoom(zoom: number): void;
   onFail(): void;
 };
-
-GlobalWorkerOptions.workerSrc = workerUrl;
-
-const resource = (folder: string) =>
-  new URL(`pdfjs/${folder}/`, document.baseURI).href;
-
-export function openPdf(
-  url: string,
-  signal: AbortSignal,
-): Promise<PDFDocumentProxy> {
-  signal.throwIfAborted();
-  const task = getDocument({
-    url,
-    cMapUrl: resource('cmaps'),
-    iccUrl: resource('iccs'),
-    standardFontDataUrl: resource('standard_fonts'),
-    wasmUrl: resource('wasm'),
-    isEvalSupported: false,
-    verbosity: VerbosityLevel.ERRORS,
-  });
-  signal.addEventListener('abort', () => task.destroy());
-  return task.promise;
-}
 
 /** Shows a PDF in `container` until `signal` aborts. pdf.js draws only the pages near the view. */
 export async function startPdfSession(
@@ -77,7 +51,7 @@ export async function startPdfSession(
   };
   const viewer = new PDFViewer(options);
   linkService.setViewer(viewer);
-  // Stops the drawing before `openPdf` ends the worker. The library's types omit null.
+  // Stops the drawing before `openPdf` closes the document. The library's types omit null.
   signal.addEventListener('abort', () =>
     viewer.setDocument(null as unknown as PDFDocumentProxy),
   );
@@ -92,13 +66,6 @@ export async function startPdfSession(
   });
 
   const pdf = await openPdf(uri, signal);
-  // The viewer asks for these too, and leaves a rejection unhandled if it is closed while it waits.
-  await Promise.allSettled([
-    pdf.getPage(1),
-    pdf.getMetadata(),
-    pdf.getOptionalContentConfig(),
-  ]);
-  signal.throwIfAborted();
   const laidOut = new Promise(resolve => eventBus.on('pagesinit', resolve));
   linkService.setDocument(pdf);
   viewer.setDocument(pdf);
@@ -110,4 +77,30 @@ export async function startPdfSession(
     showPage: pageNumber => viewer.scrollPageIntoView({ pageNumber }),
     zoomBy: attachPdfZoom(viewer, signal, onZoom),
   };
+}
+
+/** One line of text on a page. pdf.js works out the rest. */
+const SAMPLE_PDF = `%PDF-1.4
+1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
+2 0 obj <</Type/Pages/Count 1/Kids[3 0 R]>> endobj
+3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 99 9]/Contents 4 0 R/Resources<</Font<</F<</Subtype/Type1/BaseFont/Helvetica>>>>>>>> endobj
+4 0 obj <</Length 23>> stream
+BT /F 9 Tf (Text) Tj ET
+endstream endobj
+trailer <</Root 1 0 R>>`;
+
+/** Draws a page that nobody sees, because a worker's first document takes several times as long as its next. */
+export async function warmUp(): Promise<void> {
+  const closing = new AbortController();
+  const url = URL.createObjectURL(new Blob([SAMPLE_PDF]));
+  try {
+    const page = await (await openPdf(url, closing.signal)).getPage(1);
+    await page.render({
+      canvas: document.createElement('canvas'),
+      viewport: page.getViewport({ scale: 1 }),
+    }).promise;
+  } finally {
+    closing.abort();
+    URL.revokeObjectURL(url);
+  }
 }

@@ -14,7 +14,7 @@ function watchPinch(
   onPinch: (factor: number, at: ScreenPoint) => void,
 ): void {
   let lastGap = 0;
-  const follow = (event: TouchEvent) => {
+  const onTouch = (event: TouchEvent) => {
     const [a, b] = event.touches;
     if (!a || !b) {
       return;
@@ -29,8 +29,8 @@ function watchPinch(
     }
     lastGap = gap;
   };
-  element.addEventListener('touchstart', follow, { signal, passive: false });
-  element.addEventListener('touchmove', follow, { signal, passive: false });
+  element.addEventListener('touchstart', onTouch, { signal, passive: false });
+  element.addEventListener('touchmove', onTouch, { signal, passive: false });
 }
 
 /** Fits pages to the width, adds pinch, Ctrl+wheel and double click, and gives a way to zoom by a factor. */

@@ -2,6 +2,7 @@ import { useEffect, useState, type ComponentProps } from 'react';
 import FilePreview from '../../components/viewer/FilePreview';
 import { storedPath } from '../../rules/fileNames';
 import { useServices } from '../../store/hooks';
+import type { WalletPath } from '../../types/device';
 import type { FileFacts, StagedFile } from '../../types/records';
 
 type Props = { file: FileFacts | StagedFile } & Omit<
@@ -9,49 +10,63 @@ type Props = { file: FileFacts | StagedFile } & Omit<
   'uri' | 'mimeType'
 >;
 
-function LocatedFile({ file, ...display }: Props) {
-  const { documents, documentFiles, intake, report } = useServices();
+function FileAtPath({ file, path, ...display }: Props & { path: WalletPath }) {
+  const { documentFiles, fileDisplay, report } = useServices();
   const [uri, setUri] = useState<string | null>();
+  const [undrawable, setUndrawable] = useState(false);
   const { fileHash, fileSize, mimeType } = file;
-  const stagedPath = 'path' in file ? file.path : undefined;
+  const isStored = !('path' in file);
 
   useEffect(() => {
-    const stored = { fileHash, fileSize, mimeType };
-    const locating = (
-      stagedPath ? intake.locate(stagedPath) : documents.locate(stored)
-    ).then(
-      address => {
-        setUri(address.uri);
-        return address;
-      },
+    const locating = fileDisplay.locate(path);
+    locating.then(
+      address => setUri(address.uri),
       () => {
         setUri(null);
-        if (!stagedPath) {
-          // The file went after its last check, so its status must follow.
-          documentFiles.checkOne(stored).catch(report);
+        if (isStored) {
+          // The file went after its last check, so its status must change.
+          documentFiles
+            .checkOne({ fileHash, fileSize, mimeType })
+            .catch(report);
         }
       },
     );
     return () => {
-      locating.then(address => address?.release());
+      locating.then(
+        address => address.release(),
+        () => {},
+      );
     };
   }, [
     documentFiles,
-    documents,
+    fileDisplay,
     fileHash,
     fileSize,
-    intake,
+    isStored,
     mimeType,
+    path,
     report,
-    stagedPath,
   ]);
 
-  return <FilePreview {...display} uri={uri} mimeType={mimeType} />;
+  // Beside the renderer, so that the first page does not wait for it.
+  useEffect(() => {
+    if (uri && mimeType === 'application/pdf') {
+      fileDisplay.isUndrawablePdf(path, fileSize).then(setUndrawable);
+    }
+  }, [fileDisplay, fileSize, mimeType, path, uri]);
+
+  return (
+    <FilePreview
+      {...display}
+      uri={undrawable ? null : uri}
+      mimeType={mimeType}
+    />
+  );
 }
 
 /** Draws a stored or a staged file, and fills its parent. */
 export default function FileView(props: Props) {
   const { file } = props;
   const path = 'path' in file ? file.path : storedPath(file);
-  return <LocatedFile key={path} {...props} />;
+  return <FileAtPath key={path} path={path} {...props} />;
 }
