@@ -1,70 +1,198 @@
 const {
   addDrone,
   button,
+  card,
   expect,
   FAR_AHEAD,
+  field,
+  fillIn,
   goToTab,
   importDocument,
   loseStoredFiles,
-  openDrone,
   openWallet,
   sheet,
   shown,
+  tab,
   test,
 } = require('./support');
+const { middleOf, pointerOf } = require('./support/taps');
 
-/** Taps `opener`, and tells whether a tap on `next` would miss it in the moment that it appears. */
-async function coveredOnArrival(page, opener, next) {
-  const arrival = page.evaluate(
-    label =>
-      new Promise(resolve => {
-        const look = () => {
-          const control = [...document.querySelectorAll('button')].find(
-            element =>
-              element.textContent === label &&
-              element.checkVisibility() &&
-              !element.closest('[inert]'),
-          );
-          if (control) {
-            const { x, y, width, height } = control.getBoundingClientRect();
-            resolve(
-              !control.contains(
-                document.elementFromPoint(x + width / 2, y + height / 2),
-              ),
-            );
-          }
-        };
-        new globalThis.MutationObserver(look).observe(document.body, {
-          childList: true,
-          subtree: true,
-          characterData: true,
-        });
-      }),
-    next,
-  );
-  await button(page, opener).click();
-  return arrival;
+const ITEMS = Array.from({ length: 14 }, (_, index) => `Check ${index + 1}`);
+
+/** Notes each control that is clicked or given the focus by a pointer. The function it gives takes the notes so far. */
+async function recordPresses(page) {
+  await page.evaluate(() => {
+    globalThis.presses = [];
+    document.addEventListener(
+      'click',
+      ({ target }) => {
+        const control = target.closest('button, input, textarea, [tabindex]');
+        if (control) {
+          globalThis.presses.push(control.ariaLabel ?? control.textContent);
+        }
+      },
+      true,
+    );
+  });
+  return () => page.evaluate(() => globalThis.presses.splice(0));
 }
 
-test('a double tap on Delete drone cannot answer its question', async ({
+/** A point that lies in both controls, the second of which is still behind a sheet. */
+async function overlapOf(front, behind) {
+  const { x } = await middleOf(front);
+  const [a, b] = [await front.boundingBox(), await behind.boundingBox()];
+  const top = Math.max(a.y, b.y);
+  const bottom = Math.min(a.y + a.height, b.y + b.height);
+  expect(bottom - top).toBeGreaterThan(10);
+  return { x, y: (top + bottom) / 2 };
+}
+
+for (const [kind, gap] of [
+  ['mouse', 120],
+  ['touch', 350],
+]) {
+  test.describe(`${kind}, ${gap} ms apart`, () => {
+    let pointer;
+    let presses;
+
+    test.beforeEach(async ({ page }) => {
+      await openWallet(page);
+      pointer = await pointerOf(page, kind);
+      presses = await recordPresses(page);
+    });
+
+    async function expectOnePress(target, name) {
+      await presses();
+      await pointer.doubleTap(target, gap);
+      expect(await presses()).toEqual([name]);
+    }
+
+    test('nothing is pressed under a sheet that closes or on a screen that opens', async ({
+      page,
+    }) => {
+      await addDrone(page, 'Quad', { 'Serial number': 'REAL-1' });
+      await button(page, 'Edit').click();
+      await fillIn(page, { 'Serial number': 'HALF' });
+      const save = await button(page, 'Save').elementHandle();
+      await button(page, 'Back').click();
+      await expectOnePress(
+        await overlapOf(button(page, 'Keep editing'), save),
+        'Keep editing',
+      );
+      await button(page, 'Back').click();
+      await button(page, 'Discard changes').click();
+      await expect(shown(page, 'REAL-1')).toBeVisible();
+
+      await expectOnePress(button(page, 'Delete drone'), 'Delete drone');
+      await expect(sheet(page)).toBeVisible();
+      await page.keyboard.press('Escape');
+      await expect(sheet(page)).toHaveCount(0);
+
+      await goToTab(page, 'Home');
+      await pointer.doubleTap(button(page, 'Add drone'), gap);
+      await expect(field(page, 'Name')).toBeVisible();
+      await expect(page.locator('input:focus, textarea:focus')).toHaveCount(0);
+    });
+
+    test('a checklist loses one item and gains no tick, and is ticked as fast as one likes', async ({
+      page,
+    }) => {
+      await addDrone(page, 'Quad');
+      await addDrone(page, 'Wing');
+      await goToTab(page, 'Checklists');
+      await button(page, 'Add checklist').click();
+      await fillIn(page, { Name: 'Take-off', 'Item 1': 'Spare' });
+      for (const item of ITEMS) {
+        await button(page, 'Add item').press('Enter');
+        await page.keyboard.insertText(item);
+      }
+      await expectOnePress(button(page, 'Remove item 1'), 'Remove item 1');
+      await expect(field(page, 'Item 1')).toHaveValue(ITEMS[0]);
+      await button(page, 'Save').click();
+
+      await button(page, 'Edit').click();
+      await pointer.doubleTap(button(page, 'Save'), gap);
+      await expect(button(page, 'Start run')).toBeVisible();
+      await expect(sheet(page)).toHaveCount(0);
+
+      await button(page, 'Start run').click();
+      await expectOnePress(
+        sheet(page).getByText('Wing'),
+        expect.stringContaining('Wing'),
+      );
+      const boxes = page.getByRole('checkbox');
+      const ticked = page.getByRole('checkbox', { checked: true });
+      await expect(boxes).toHaveText(ITEMS);
+      await expect(ticked).toHaveCount(0);
+
+      const points = [];
+      for (const index of [0, 1, 2]) {
+        points.push(await middleOf(boxes.nth(index)));
+      }
+      await pointer.tapAll(points, gap);
+      await expect(ticked).toHaveText(ITEMS.slice(0, 3));
+    });
+
+    test('zoom takes both taps, and a button reused for another action only the first', async ({
+      page,
+    }) => {
+      await importDocument(page, { title: 'Policy', expiry: FAR_AHEAD });
+      await presses();
+      await pointer.doubleTap(button(page, 'Zoom in'), gap);
+      expect(await presses()).toEqual(['Zoom in', 'Zoom in']);
+
+      await loseStoredFiles(page);
+      await goToTab(page, 'Settings');
+      await button(page, /^Backup/).click();
+      await expectOnePress(button(page, 'Create backup'), 'Create backup');
+      await expect(shown(page, /1 file was skipped/)).toBeVisible();
+    });
+
+    test('lifting the finger after Hold to exit presses nothing', async ({
+      page,
+    }) => {
+      const point = await middleOf(tab(page, 'Checklists'));
+      await button(page, 'Control Mode').click();
+      const exit = button(page, 'Hold to exit');
+      await exit.click({ trial: true });
+      const { y, height } = await exit.boundingBox();
+      point.y = Math.min(point.y, y + height - 4);
+      await presses();
+      await pointer.down(point);
+      await expect(exit).toBeHidden();
+      await pointer.up(point);
+      await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
+      expect(await presses()).toEqual([]);
+    });
+  });
+}
+
+test('a second tap that waits for a busy page is still ignored', async ({
   page,
 }) => {
   await openWallet(page);
   await addDrone(page, 'Quad');
-  await openDrone(page, 'Quad');
-  expect(await coveredOnArrival(page, 'Delete drone', 'Delete')).toBe(true);
-  await button(sheet(page), 'Delete').click();
-  await expect(shown(page, 'Add your first drone')).toBeVisible();
+  const presses = await recordPresses(page);
+  await page.evaluate(() =>
+    document.addEventListener(
+      'click',
+      () => {
+        const until = performance.now() + 700;
+        while (performance.now() < until) {}
+      },
+      { capture: true, once: true },
+    ),
+  );
+  const pointer = await pointerOf(page, 'mouse');
+  await pointer.doubleTap(button(page, 'Delete drone'), 200);
+  expect(await presses()).toEqual(['Delete drone']);
 });
 
-test('a double tap on Create backup cannot skip the list of skipped files', async ({
-  page,
-}) => {
+test('the keyboard is never held up', async ({ page }) => {
   await openWallet(page);
-  await importDocument(page, { title: 'Policy', expiry: FAR_AHEAD });
-  await loseStoredFiles(page);
-  await goToTab(page, 'Settings');
-  await button(page, /^Backup/).click();
-  expect(await coveredOnArrival(page, 'Create backup', 'Done')).toBe(true);
-  await expect(shown(page, /1 file was skipped/)).toBeVisible();
+  await addDrone(page, 'Quad');
+  await button(page, 'Delete drone').click();
+  await button(sheet(page), 'Delete').press('Enter');
+  await expect(card(page, 'Quad')).toHaveCount(0);
+  await expect(shown(page, 'Add your first drone')).toBeVisible();
 });

@@ -8,23 +8,31 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { PRESSED_OPACITY, TOUCH_TARGET } from '../../theme';
+import { useTapGuard } from '../tapGuard/useTapGuard';
 
-type Props = Omit<PressableProps, 'style'> & {
+type Props = Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> & {
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 };
 
-/** The base of every control: a role, a thumb-sized target and a pressed look. */
-export default function Tappable({ role = 'button', style, ...rest }: Props) {
+/** The base of every control: a role, a thumb-sized target, a pressed look and the guard against double taps. */
+export default function Tappable({
+  role = 'button',
+  style,
+  onPress,
+  ...rest
+}: Props) {
+  const { handlers, ignoring } = useTapGuard(rest['aria-label'], onPress);
   return (
     <Pressable
       role={role}
       style={({ pressed }) => [
         styles.target,
         style,
-        (pressed || rest.disabled) && styles.dimmed,
+        ((pressed && !ignoring) || rest.disabled) && styles.dimmed,
       ]}
       {...rest}
+      {...handlers}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useId, useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useActiveTheme, useThemedStyles } from '../../theme';
+import { useTapGuard } from '../tapGuard/useTapGuard';
 import FieldFrame, { type FieldText } from './FieldFrame';
 import { makeFieldStyles } from './fieldStyles';
 
@@ -31,6 +32,7 @@ export default function TextField({
   const styles = useThemedStyles(makeFieldStyles);
   const { colors, mode } = useActiveTheme();
   const [focused, setFocused] = useState(false);
+  const { handlers, ignoring } = useTapGuard(label);
   const noteId = useId();
   const note = error ?? warning ?? hint;
   const browserState = {
@@ -49,6 +51,8 @@ export default function TextField({
         autoComplete="off"
         keyboardAppearance={mode}
         placeholderTextColor={colors.inkMuted}
+        // A field takes the focus by itself, unless it is read-only.
+        readOnly={ignoring && !focused}
         onFocus={() => setFocused(true)}
         onBlur={() => {
           setFocused(false);
@@ -62,6 +66,7 @@ export default function TextField({
           focused && styles.focused,
           Boolean(error) && styles.invalid,
         ]}
+        {...handlers}
         {...browserState}
         {...(code && VERBATIM)}
         {...input}

@@ -1,23 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles, type Theme } from '../../theme';
-import TapShield from '../common/TapShield';
 import { makePageStyles } from './pageStyles';
 
 type Props = {
-  /** Names what the footer offers now, where that follows a tap on the same spot. A double tap then presses only once. */
   step?: string;
   children: ReactNode;
 };
 
 /** Holds a page's main action below the scrolling part, and so above the keyboard. */
-export default function PageFooter({ step, children }: Props) {
+export default function PageFooter({ children }: Props) {
   const page = useThemedStyles(makePageStyles);
   const styles = useThemedStyles(makeStyles);
   return (
     <View style={styles.footer}>
       <View style={[page.content, styles.content]}>{children}</View>
-      {step ? <TapShield key={step} /> : null}
     </View>
   );
 }

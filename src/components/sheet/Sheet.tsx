@@ -4,13 +4,12 @@ import {
   BackHandler,
   KeyboardAvoidingView,
   Platform,
-  Pressable,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, useThemedStyles, type Theme } from '../../theme';
-import TapShield from '../common/TapShield';
+import Tappable from '../common/Tappable';
 
 type Props = {
   label: string;
@@ -63,7 +62,8 @@ export default function Sheet({ label, onDismiss, children }: Props) {
         { paddingTop: top + RISE },
       ]}
     >
-      <Pressable
+      <Tappable
+        role="none"
         aria-hidden
         accessible={false}
         tabIndex={-1}
@@ -84,7 +84,6 @@ export default function Sheet({ label, onDismiss, children }: Props) {
           {children}
         </View>
       </Animated.View>
-      <TapShield />
     </KeyboardAvoidingView>
   );
 }
