@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { LicenceFile } from '../../src/types/licences';
+import { nativeDependencies } from './nativeDependencies';
+import { nativeLibraries } from './nativeLibraries';
 import { shippedPackages, type InstalledPackage } from './packages';
 
 export const LICENCES_FILE = 'assets/licences.json';
@@ -17,10 +19,10 @@ const EMBEDDED: Record<string, string[]> = {
   'pdfjs-dist': ['cmaps', 'iccs', 'standard_fonts', 'wasm'],
 };
 
-/** Joins lines that were wrapped for a terminal, and leaves out rules drawn in characters. */
+/** Joins lines that were wrapped for a terminal, and leaves out rules and fences drawn in characters. */
 const readNotice = (file: string) =>
   readFileSync(file, 'utf8')
-    .replace(/^[ \t]*[-=*_]{3,}[ \t]*\r?$/gm, '')
+    .replace(/^[ \t]*[-=*_`]{3,}[ \t]*\r?$/gm, '')
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
     .filter(Boolean)
@@ -50,7 +52,10 @@ function textOf({ name, folder, license, author }: InstalledPackage): string {
     .join('\n');
 }
 
-/** The notices of the fonts and of the installed packages that ship. */
+const sortKey = ({ name, version }: { name: string; version: string | null }) =>
+  `${name.replace('@', '').toLowerCase()} ${version}`;
+
+/** The notices of the fonts, the installed packages that ship, and the native libraries that those name. */
 export function collectLicences(root: string): LicenceFile {
   const fonts = Object.entries(FONTS).map(([name, file]) => ({
     name,
@@ -58,16 +63,25 @@ export function collectLicences(root: string): LicenceFile {
     licence: 'OFL-1.1',
     text: readNotice(join(root, 'assets/fonts', file)),
   }));
+  const packages = shippedPackages(root);
+  const installed = packages.map(each => ({
+    name: each.name,
+    version: each.version,
+    licence: each.license ?? null,
+    text: textOf(each),
+  }));
+  const native = nativeLibraries(nativeDependencies(packages)).map(
+    ({ name, licence, files }) => ({
+      name,
+      version: null,
+      licence,
+      text: files
+        .map(file => readNotice(join(root, 'assets/notices', `${file}.txt`)))
+        .join('\n\n'),
+    }),
+  );
   const libraries = new Map(
-    shippedPackages(root).map(installed => [
-      `${installed.name.replace('@', '')} ${installed.version}`,
-      {
-        name: installed.name,
-        version: installed.version,
-        licence: installed.license ?? null,
-        text: textOf(installed),
-      },
-    ]),
+    [...installed, ...native].map(notice => [sortKey(notice), notice]),
   );
   const notices = [
     ...fonts,
@@ -79,6 +93,6 @@ export function collectLicences(root: string): LicenceFile {
       ...notice,
       textIndex: texts.indexOf(text),
     })),
-    texts,
+    texts: texts.map(text => text.split('\n\n')),
   };
 }

@@ -6,4 +6,8 @@ export type LicenceNotice = {
 };
 
 /** `assets/licences.json`, which `npm run licences` writes. Packages with one text share it. */
-export type LicenceFile = { notices: LicenceNotice[]; texts: string[] };
+export type LicenceFile = {
+  notices: LicenceNotice[];
+  /** In paragraphs, so that the bytecode holds a repeated one only once. */
+  texts: string[][];
+};

@@ -62,7 +62,7 @@ export default function AboutScreen() {
     return (
       <LicenceCard
         notice={notice}
-        text={open ? licences?.texts[notice.textIndex] : undefined}
+        paragraphs={open ? licences?.texts[notice.textIndex] : undefined}
         onPress={() =>
           setOpened(
             open ? opened.filter(each => each !== notice) : [...opened, notice],

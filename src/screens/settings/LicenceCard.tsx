@@ -11,13 +11,13 @@ import type { LicenceNotice } from '../../types/licences';
 type Props = {
   notice: LicenceNotice;
   /** Given while the card is open. */
-  text?: string;
+  paragraphs?: string[];
   onPress: () => void;
 };
 
-export default function LicenceCard({ notice, text, onPress }: Props) {
+export default function LicenceCard({ notice, paragraphs, onPress }: Props) {
   const styles = useThemedStyles(makeStyles);
-  const open = text !== undefined;
+  const open = paragraphs !== undefined;
   return (
     <Panel style={styles.card}>
       <Tappable aria-expanded={open} onPress={onPress} style={styles.head}>
@@ -30,7 +30,7 @@ export default function LicenceCard({ notice, text, onPress }: Props) {
         <LineIcon glyph={open ? ChevronUp : ChevronDown} size={18} />
       </Tappable>
       {/* A paragraph at a time, since iOS leaves a very tall text blank. */}
-      {text?.split('\n\n').map((paragraph, index) => (
+      {paragraphs?.map((paragraph, index) => (
         <Typography key={index} variant="meta" style={styles.paragraph}>
           {paragraph}
         </Typography>
