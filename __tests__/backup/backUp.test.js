@@ -16,7 +16,7 @@ import { faults } from '../support/phone/faults';
 import { PLATFORMS } from '../support/phone/phone';
 import { sha256 } from '../support/sampleBytes';
 import { leftovers, loseFileOf, storedFileOf } from '../support/storage';
-import { pdfFile } from '../support/wallet';
+import { pdfFile, startWallet } from '../support/wallet';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -31,7 +31,7 @@ const largeFile = (text, megabytes) => ({
 describe.each(PLATFORMS)('a backup on %s', platform => {
   let wallet;
   let seeded;
-  const create = watch => wallet.services.backup.create(watch);
+  const create = progress => wallet.services.backup.create(progress);
 
   function expectNothingSaved() {
     expect(saveDialog.saved).toEqual([]);
@@ -51,7 +51,7 @@ describe.each(PLATFORMS)('a backup on %s', platform => {
 
     expect(manifest).toMatchObject({
       formatVersion: 1,
-      appSchemaVersion: 1,
+      appSchemaVersion: 2,
       createdAt: '2027-03-10T11:00:00.000Z',
     });
     expect(Object.keys(manifest.records)).toEqual([
@@ -62,7 +62,16 @@ describe.each(PLATFORMS)('a backup on %s', platform => {
       'items',
       'runs',
     ]);
-    expect(manifest.records.documents).toContainEqual(seeded.policy);
+    // Fields beyond the spec's are written only when they are set.
+    const unset = { renewsId: undefined, copiedAt: undefined };
+    expect(manifest.records.documents).toContainEqual({
+      ...seeded.policy,
+      ...unset,
+    });
+    expect(manifest.records.drones).toContainEqual({
+      ...seeded.quad,
+      ...unset,
+    });
     expect(manifest.files.map(file => file.fileName)).toEqual([
       'files/0001-police-d-assurance-e.pdf',
       'files/0002-card.jpg',
@@ -78,7 +87,12 @@ describe.each(PLATFORMS)('a backup on %s', platform => {
   });
 
   test('is named after the local day, dated once saved, and leaves nothing', async () => {
-    expect(await create()).toEqual({ skipped: [] });
+    expect(await create()).toEqual({
+      createdAt: '2027-03-10T11:00:00.000Z',
+      isSaved: true,
+      skipped: [],
+      damaged: [],
+    });
     expect(path.basename(saveDialog.saved[0])).toBe(
       'drone-wallet-2027-03-11.tar',
     );
@@ -90,10 +104,15 @@ describe.each(PLATFORMS)('a backup on %s', platform => {
 
   test('names the documents whose file is missing or changed, and they restore as file missing', async () => {
     const { policy, card, licence } = seeded;
+    await wallet.services.documents.link([policy.id], seeded.wing.id);
     loseFileOf(policy);
     fs.writeFileSync(storedFileOf(card), Buffer.alloc(card.fileSize));
     const { skipped } = await create();
-    expect(skipped).toEqual([policy, card]);
+    expect(skipped.map(({ title }) => title)).toEqual([policy.title, 'Card']);
+    expect([policy, card].map((await startWallet()).statusOf)).toEqual([
+      'file_missing',
+      'file_missing',
+    ]);
 
     const bytes = lastSaved();
     expect(extract(bytes).manifest.files).toEqual([
@@ -110,7 +129,7 @@ describe.each(PLATFORMS)('a backup on %s', platform => {
 
   test('goes on without a file that cannot be read', async () => {
     faults.failAt(new RegExp(`^hash .*${seeded.card.fileHash}`));
-    expect(await create()).toEqual({ skipped: [seeded.card] });
+    expect((await create()).skipped).toEqual([seeded.card]);
   });
 
   test('is not dated when the dialog is cancelled', async () => {
@@ -143,17 +162,21 @@ describe.each(PLATFORMS)('a backup on %s', platform => {
     });
 
     test('is never offered cut short when the disk fills midway', async () => {
-      const onProgress = () => {
-        disk.free = MEGABYTE;
+      const onProgress = fraction => {
+        disk.free = fraction > 0.5 ? MEGABYTE : disk.free;
       };
-      await expect(create({ onProgress })).rejects.toThrow();
+      await expect(create({ onProgress })).rejects.toThrow(
+        /not written in full|No space left/,
+      );
       expectNothingSaved();
     });
 
     test('tells of its progress before the end', async () => {
       const fractions = [];
       await create({ onProgress: fraction => fractions.push(fraction) });
-      expect(fractions).toEqual([expect.closeTo(0.5, 1), 1]);
+      expect(fractions).toEqual(
+        [1, 2, 3, 4, 5, 6, 7, 8, 9, 10].map(n => expect.closeTo(n / 10)),
+      );
     });
 
     test('stops when cancelled', async () => {

@@ -1,10 +1,15 @@
+import { randomUUID } from 'crypto';
 import fs from 'fs';
 import path from 'path';
 import { gunzipSync } from 'zlib';
+import { selectDocuments } from '../../src/store/selectors/documents';
 import {
   backedUpState,
+  editDocument,
   emptyWallet,
   extract,
+  itemsOf,
+  repack,
   restore,
 } from '../support/backups';
 import { databaseFile, withDatabase } from '../support/storage';
@@ -66,15 +71,63 @@ test('the version 1 database migrates to the schema of a new install', async () 
   expect(migrated).toEqual(schema());
 });
 
-test('a copy gets the id that release 1.0.0 gave it', async () => {
+test('in a format 1 archive, copies that still match are one document and edited ones stay apart', async () => {
+  const archive = repack(ARCHIVE, ({ records: { drones, documents } }) => {
+    const [policy, card] = documents;
+    const copyOf = (document, droneId, changes) =>
+      documents.push({ ...document, id: randomUUID(), droneId, ...changes });
+    copyOf(policy, drones[1].id);
+    copyOf(card, drones[0].id, { referenceNumber: 'Edited' });
+  });
+  const wallet = await emptyWallet();
+  expect((await restore(wallet, archive)).counts.documents.added).toBe(4);
+  expect(wallet.records().documents).toHaveLength(5);
+  expect(
+    selectDocuments(wallet.store.getState())
+      .map(({ document, droneIds }) => [document.title, droneIds.length])
+      .sort(),
+  ).toEqual([
+    ['Card', 1],
+    ['Card', 1],
+    ["Police d'assurance é", 2],
+    ['执照', 0],
+  ]);
+});
+
+test('a copy of each kind gets the id that release 1.0.0 gave it', async () => {
   const wallet = await emptyWallet();
   await restore(wallet, ARCHIVE);
-  const [quad] = wallet.records().drones;
-  await wallet.services.drones.update(quad.id, { name: 'Zed' });
-  await restore(wallet, ARCHIVE);
-  expect(wallet.records().drones[0].id).toMatchInlineSnapshot(
-    `"d0301f35-a2c1-5078-b177-95760ab07312"`,
+  const { drones, documents, templates } = wallet.records();
+  await wallet.services.drones.update(drones[0].id, { name: 'Zed' });
+  await editDocument(wallet, documents[1], { title: 'Zed' });
+  await wallet.services.checklists.update(templates[0].id, {
+    name: 'Zed',
+    items: itemsOf(wallet, templates[0]).map(({ id, text }) => ({
+      itemId: id,
+      text,
+    })),
+  });
+  withDatabase(database =>
+    database.exec('UPDATE CHECKLIST_RUNS SET completedAt = NULL'),
   );
+  await restore(wallet, ARCHIVE);
+
+  const derivedIds = kind =>
+    backedUpState()
+      [kind].map(({ id }) => id)
+      .filter(id => /^.{14}5/.test(id));
+  expect(
+    ['drones', 'documents', 'templates', 'items', 'runs'].map(derivedIds),
+  ).toEqual([
+    ['d0301f35-a2c1-5078-b177-95760ab07312'],
+    ['5d186a61-5807-54cd-8341-8eb935010e2d'],
+    ['6aba69f7-702e-538e-98d9-ccfdc34dd037'],
+    [
+      '5e84fb08-2cdd-5bf4-9b50-40869e073900',
+      '65b3cd76-0f8f-558e-8460-4a80104d8961',
+    ],
+    ['9a5f7ec9-9913-5a65-b4fe-beaa000e6c7f'],
+  ]);
 });
 
 test('the archive code runs without TextDecoder and Buffer, as on Hermes', async () => {
@@ -91,23 +144,13 @@ test('the archive code runs without TextDecoder and Buffer, as on Hermes', async
     // Loaded afresh, because the libraries look for these globals as they load.
     await jest.isolateModulesAsync(async () => {
       const reader = require('../../src/services/backup/readArchive');
-      const { gzip } = require('../../src/services/backup/gzip');
-      const {
-        encodeManifest,
-        validateRecords,
-      } = require('../../src/rules/backup/manifest');
+      const { gzip } = require('../../src/services/backup/manifestBytes');
+      const { encodeManifest } = require('../../src/rules/backup/manifest');
       const {
         encodeHeader,
         decodeHeader,
       } = require('../../src/rules/backup/tar');
-      const { outline, filesStart } = await reader.readOutline(archive, {});
-      const files = await reader.locateFiles(
-        archive,
-        outline.files,
-        filesStart,
-        {},
-      );
-      const manifest = await validateRecords(outline, async () => {});
+      const { manifest, files } = await reader.readArchive(archive, {});
       chunks.push(...(await gzip(encodeManifest(manifest), {})));
       found = { files, header: decodeHeader(encodeHeader('a', 1, 0)) };
     });
@@ -115,7 +158,7 @@ test('the archive code runs without TextDecoder and Buffer, as on Hermes', async
     Object.assign(global, hidden);
   }
   expect(found.files).toHaveLength(3);
-  expect(found.header).toEqual({ name: 'a', size: 1, isFile: true });
+  expect(found.header).toEqual({ name: 'a', size: 1, kind: 'file' });
   expect(JSON.parse(gunzipSync(Buffer.concat(chunks)))).toEqual(
     extract(ARCHIVE).manifest,
   );

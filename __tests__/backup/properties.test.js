@@ -5,11 +5,9 @@ import {
   checklistItemText,
   checklistName,
 } from '../../src/rules/validation/checklist';
-import {
-  documentForm,
-  documentFormValues,
-} from '../../src/rules/validation/document';
+import { isBlank } from '../../src/rules/typedText';
 import { droneForm } from '../../src/rules/validation/drone';
+import { selectDocuments } from '../../src/store/selectors/documents';
 import { WalletError } from '../../src/types/errors';
 import {
   addChecklist,
@@ -17,6 +15,7 @@ import {
   backedUpState,
   backUp,
   check,
+  editDocument,
   emptyWallet,
   fillWallet,
   itemsOf,
@@ -34,7 +33,7 @@ const text = fc
     fc.string({ unit: 'binary', minLength: 1, maxLength: 30 }),
     fc.constantFrom('Same', '🚁'.repeat(60), '"\\', '__proto__'),
   )
-  .filter(typed => typed.trim() !== '');
+  .filter(typed => !isBlank(typed));
 
 const BYTES = [
   makePdf('a'),
@@ -64,17 +63,13 @@ const profile = ({ words, n }) =>
     weightGrams: n % 3 ? String(n) : '',
   });
 
-const details = ({ words, n, drone }) =>
-  through(
-    documentForm,
-    documentFormValues({
-      title: words,
-      type: drone ? DOCUMENT_TYPES[n % 5] : 'other',
-      droneId: drone?.id,
-      expiryDate: n % 4 ? inDays(n - 50) : null,
-      reminderLeadDays: n % 3 ? null : 1 + (n % 90),
-    }),
-  );
+const details = ({ words, n, drone }) => ({
+  title: words.trim(),
+  type: drone ? DOCUMENT_TYPES[n % 5] : 'other',
+  droneIds: drone ? [drone.id] : [],
+  expiryDate: n % 4 ? inDays(n - 50) : null,
+  reminderLeadDays: n % 3 ? null : 1 + (n % 90),
+});
 
 /** What a user can do. Each gets the wallet, its services, some input, and one record of each kind if there is one. */
 const ACTIONS = {
@@ -87,7 +82,20 @@ const ACTIONS = {
     c.wallet.addDocument({ ...details(c), type: 'insurance', file: fileOf(c) }),
   editDocument: c =>
     c.document && c.documents.update(c.document.id, details(c)),
-  shareFile: c =>
+  editFleet: c =>
+    c.document &&
+    editDocument(c.wallet, c.document, { issuer: `No. ${c.n % 2}` }),
+  moveDocument: c =>
+    c.document && c.drone && c.documents.setDrones(c.document.id, [c.drone.id]),
+  renew: c =>
+    c.document?.expiryDate &&
+    c.wallet.addDocument({
+      ...details(c),
+      expiryDate: `${parseInt(c.document.expiryDate, 10) + 1}-01-01`,
+      renews: c.document,
+    }),
+  keepCopy: c => c.document && c.documents.keepCopy(c.document.id),
+  linkDocument: c =>
     c.document && c.drone && c.documents.link([c.document.id], c.drone.id),
   replaceFile: async c =>
     c.document &&
@@ -207,6 +215,13 @@ test('whatever happened since, a restore changes no row, loses nothing of the ba
         ...runs.map(row => [row.startedAt, row.completedAt]),
         ...files,
       ];
+      const links = selectDocuments(wallet.store.getState()).flatMap(
+        ({ document, records }) =>
+          records
+            .filter(one => one.droneId)
+            .map(one => document.id + one.droneId),
+      );
+      expect(new Set(links).size).toBe(links.length);
       expect(gist(after)).toEqual(expect.arrayContaining(gist(saved)));
       expect((await restore(wallet, bytes)).changesWallet).toBe(false);
       expect(backedUpState()).toEqual(after);

@@ -6,16 +6,17 @@ import {
   backedUpState,
   backUp,
   check,
+  editDocument,
   emptyWallet,
   fillWallet,
   itemsOf,
   repack,
   restore,
-  settingsOnDisk,
+  restoreFaithfully,
 } from '../support/backups';
 import { freshPhone, idle, inDays } from '../support/handset';
 import { faults } from '../support/phone/faults';
-import { leftovers, loseFileOf, storedFileOf } from '../support/storage';
+import { loseFileOf, storedFileOf } from '../support/storage';
 import { droneProfile, pdfFile, startWallet } from '../support/wallet';
 
 let wallet;
@@ -30,29 +31,11 @@ beforeEach(async () => {
   bytes = await backUp(wallet);
 });
 
-const tally = (added, copied, skipped) => ({ added, copied, skipped });
+const counted = (added, copied, skipped) => ({ added, copied, skipped });
 
-/** Restores, and holds the restore to what is promised whatever the wallet has. */
-async function restoreHere(archive = bytes) {
-  const { files, ...before } = backedUpState();
-  const settings = settingsOnDisk();
-  const checked = await check(wallet, archive);
-  expect(backedUpState()).toEqual({ files, ...before });
+const restoreHere = (archive = bytes) => restoreFaithfully(wallet, archive);
 
-  const summary = await checked.add();
-  expect(summary).toEqual(checked.preview);
-  const after = backedUpState();
-  for (const [table, rows] of Object.entries(before)) {
-    expect(after[table]).toEqual(expect.arrayContaining(rows));
-  }
-  expect(settingsOnDisk()).toEqual(settings);
-
-  expect((await restore(wallet, archive)).changesWallet).toBe(false);
-  expect(backedUpState()).toEqual(after);
-  expect(leftovers()).toEqual([]);
-  expect(wallet.reported).toEqual([]);
-  return summary;
-}
+const NOW = '2027-03-10T11:00:00.000Z';
 
 const another = (collection, ...known) =>
   wallet
@@ -63,12 +46,12 @@ test('no such id: adds the record', async () => {
   const before = backedUpState();
   await services.documents.remove(seeded.policy.id);
   await services.checklists.remove(seeded.template.id);
-  expect((await restoreHere()).tallies).toEqual({
-    drones: tally(0, 0, 2),
-    documents: tally(1, 0, 2),
-    templates: tally(1, 0, 0),
-    runs: tally(1, 0, 0),
-    files: tally(1, 0, 2),
+  expect((await restoreHere()).counts).toEqual({
+    drones: counted(0, 0, 2),
+    documents: counted(1, 0, 2),
+    templates: counted(1, 0, 0),
+    runs: counted(1, 0, 0),
+    files: counted(1, 0, 2),
   });
   expect(backedUpState()).toEqual(before);
   expect(wallet.statusOf(seeded.policy)).toBe('valid');
@@ -76,7 +59,7 @@ test('no such id: adds the record', async () => {
 
 test('same id, same content: skips it, whatever its times, file name and drone', async () => {
   jest.advanceTimersByTime(60_000);
-  await services.documents.link([seeded.policy.id], seeded.wing.id);
+  await services.documents.setDrones(seeded.policy.id, [seeded.wing.id]);
   const renamed = { ...pdfFile('执照'), name: 'renamed.pdf' };
   await services.documents.replaceFile(
     seeded.licence.id,
@@ -100,13 +83,19 @@ describe('same id, different content', () => {
     ['reminderLeadDays', 5],
   ])('adds a copy of a document whose %s differs', async (field, value) => {
     const { policy, card, licence } = seeded;
-    await services.documents.update(policy.id, { [field]: value });
+    await editDocument(wallet, policy, { [field]: value });
     expect((await restoreHere()).copies).toEqual([
-      { kind: 'documents', name: policy.title },
+      {
+        kind: 'documents',
+        name: policy.title,
+        differences: [field],
+        documents: [],
+      },
     ]);
     expect(another('documents', policy, card, licence)).toEqual({
       ...policy,
       id: expect.stringMatching(/^.{14}5/),
+      copiedAt: NOW,
     });
   });
 
@@ -130,9 +119,15 @@ describe('same id, different content', () => {
     await services.documents.remove(policy.id);
     await services.checklists.remove(template.id);
     expect((await restoreHere()).copies).toEqual([
-      { kind: 'drones', name: 'Quad' },
+      {
+        kind: 'drones',
+        name: 'Quad',
+        differences: ['name', 'weightGrams'],
+        documents: [policy.title],
+      },
     ]);
-    const { id } = another('drones', quad, wing);
+    const { id, copiedAt } = another('drones', quad, wing);
+    expect(copiedAt).toBe(NOW);
     expect(wallet.records().documents).toContainEqual({
       ...policy,
       droneId: id,
@@ -147,9 +142,9 @@ describe('same id, different content', () => {
       name: template.name,
       items: [{ itemId: props.id, text: 'Propellers' }],
     });
-    expect((await restoreHere()).tallies).toMatchObject({
-      templates: tally(0, 1, 0),
-      runs: tally(0, 0, 1),
+    expect((await restoreHere()).counts).toMatchObject({
+      templates: counted(0, 1, 0),
+      runs: counted(0, 0, 1),
     });
     expect(
       itemsOf(wallet, another('templates', template)).map(item => item.text),
@@ -186,7 +181,12 @@ describe('same id, different content', () => {
       true,
     );
     expect((await restoreHere(archive)).copies).toEqual([
-      { kind: 'runs', name: 'Pre-flight' },
+      {
+        kind: 'runs',
+        name: 'Pre-flight',
+        differences: ['checkedItemIds'],
+        documents: [],
+      },
     ]);
   });
 
@@ -239,12 +239,23 @@ describe('same id, different content', () => {
   });
 });
 
+const damage = document =>
+  fs.writeFileSync(storedFileOf(document), Buffer.alloc(document.fileSize));
+
 test.each([
   ['missing', loseFileOf],
-  ['damaged', document => fs.writeFileSync(storedFileOf(document), 'rot')],
+  ['damaged', damage],
+  [
+    'known to be damaged',
+    async document => {
+      damage(document);
+      await backUp(wallet);
+      expect(wallet.statusOf(document)).toBe('file_missing');
+    },
+  ],
 ])('the record, but its file is %s: puts the file back', async (_, spoil) => {
   const before = backedUpState();
-  spoil(seeded.policy);
+  await spoil(seeded.policy);
   await services.documentFiles.checkAll();
   expect(await restoreHere()).toMatchObject({
     repaired: 1,
@@ -255,12 +266,12 @@ test.each([
 });
 
 test('a file with that hash on disk: reuses it', async () => {
-  await services.documents.link([seeded.policy.id], seeded.wing.id);
+  await wallet.addDocument({ file: pdfFile(seeded.policy.title) });
   await services.documents.remove(seeded.policy.id);
   faults.steps = [];
-  expect((await restoreHere()).tallies).toMatchObject({
-    documents: tally(1, 0, 2),
-    files: tally(0, 0, 3),
+  expect((await restoreHere()).counts).toMatchObject({
+    documents: counted(1, 0, 2),
+    files: counted(0, 0, 3),
   });
   expect(faults.steps.filter(step => step.startsWith('mv'))).toEqual([]);
   expect(wallet.statusOf(seeded.policy)).toBe('valid');
@@ -276,14 +287,13 @@ test('documents unassigned since their drone was deleted: brings the drone back 
   });
 });
 
-test('the summary also says so when the drone comes back as a copy', async () => {
-  const { id, name } = seeded.quad;
-  await services.drones.update(id, { ...seeded.quad, name: 'Renamed' });
-  await services.documents.remove(seeded.policy.id);
-  await restoreHere();
-  const copy = wallet.records().drones.find(drone => drone.name === name);
-  await services.drones.remove(copy.id);
-  expect((await restoreHere()).leftUnassigned).toBe(1);
+test('a drone that is only copied is not said to come back', async () => {
+  await services.drones.update(seeded.wing.id, droneProfile());
+  await services.documents.setDrones(seeded.card.id, []);
+  expect(await restoreHere()).toMatchObject({
+    copies: [{ kind: 'drones' }],
+    leftUnassigned: 0,
+  });
 });
 
 test.each([
@@ -313,9 +323,9 @@ test('follows changes that are made between the preview and adding', async () =>
   const checked = await check(wallet, bytes);
   expect(checked.preview.changesWallet).toBe(false);
   await services.documents.remove(policy.id);
-  await services.documents.update(card.id, { title: 'Edited' });
+  await editDocument(wallet, card, { title: 'Edited' });
 
-  expect((await checked.add()).tallies.documents).toEqual(tally(1, 1, 1));
+  expect((await checked.add()).counts.documents).toEqual(counted(1, 1, 1));
   expect(wallet.statusOf(policy)).toBe('valid');
   expect(wallet.records().documents).toContainEqual({
     ...card,

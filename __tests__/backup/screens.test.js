@@ -1,3 +1,4 @@
+import { notifications } from '@notifee/react-native';
 import { documentPicker, saveDialog } from '@react-native-documents/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { act } from 'react';
@@ -24,7 +25,7 @@ import {
 import { freshPhone } from '../support/handset';
 import { faults } from '../support/phone/faults';
 import { PLATFORMS } from '../support/phone/phone';
-import { leftovers, loseFileOf } from '../support/storage';
+import { leftovers, loseFileOf, withDatabase } from '../support/storage';
 import { droneProfile } from '../support/wallet';
 
 const expectShown = (...expected) =>
@@ -106,7 +107,7 @@ test('each refusal has words of its own', () => {
   const titles = Object.entries(errors)
     .filter(([code]) => /^(archive|noSpace)/.test(code))
     .map(([, { title }]) => title);
-  expect(new Set(titles).size).toBe(7);
+  expect(new Set(titles).size).toBe(8);
 });
 
 test('a backup lists the files that it skipped, and keeps its date over a restart', async () => {
@@ -158,11 +159,13 @@ test('the bar follows a slow check, and starts again for adding', async () => {
   await chooseBackup(bytes);
   expectShown('Checking the backup', '0%');
 
-  slowHash.mockRestore();
   await wait(100);
+  // The first file is hashed twice: in the backup, and in the wallet.
   await perform(answers.shift());
-  expectShown('33%');
-  await perform(() => answers.forEach(answer => answer()));
+  await perform(answers.shift());
+  expectShown('40%');
+  slowHash.mockRestore();
+  await perform(answers.shift());
 
   await wait(1000);
   act(() => {
@@ -186,6 +189,7 @@ test('the preview and the summary tell of copies, repairs, unassigned documents 
     '1 new, 1 differs',
     '1 record differs from yours',
     'Quad',
+    'Drone. Differs in: name, weight',
     '1 document gets its file back',
     '1 document stays unassigned',
     'The backup’s differs. Yours is kept.',
@@ -196,6 +200,67 @@ test('the preview and the summary tell of copies, repairs, unassigned documents 
     'Quad',
     '1 document got its file back',
     '1 document stays unassigned',
+  );
+});
+
+test('the preview names what goes to a copied drone, and a document that gets a drone back', async () => {
+  const bytes = await launchWith(async wallet => {
+    const { documents, drones } = wallet.services;
+    const { quad, policy, card } = await fillWallet(wallet);
+    await documents.link([card.id], quad.id);
+    const backup = await backUp(wallet);
+    await documents.setDrones(card.id, [quad.id]);
+    await documents.remove(policy.id);
+    await drones.update(quad.id, { ...quad, notes: 'New props' });
+    return backup;
+  });
+  await chooseBackup(bytes);
+  expectShown(
+    '3 documents',
+    'Drone. Differs in: notes',
+    "Will be linked to the copy: Police d'assurance é",
+    '1 document will cover more drones',
+    'Will also cover: Überflug 保险 🚁',
+  );
+  expect(texts().join()).not.toContain('A deleted drone');
+});
+
+test.each([
+  ['denied', true, 'Notifications are turned off'],
+  ['granted', false, 'No reminder was set'],
+  ['granted', true, undefined],
+])(
+  'with permission %s and reminders on: %s, the summary says %s',
+  async (permission, enabled, notice) => {
+    notifications.permission = permission;
+    await chooseBackup(
+      await launchAfter(async ({ documents, reminders }, { policy }) => {
+        await documents.remove(policy.id);
+        await reminders.setEnabled(enabled);
+      }),
+    );
+    await tap('Add to wallet');
+    expect(texts().find(text => /reminder|notification/i.test(text))).toBe(
+      notice,
+    );
+  },
+);
+
+test('a backup names a damaged record, and what lost its link to it', async () => {
+  await launchWith(async wallet => {
+    await fillWallet(wallet);
+    withDatabase(database =>
+      database.exec("UPDATE DRONES SET createdAt = '2o27' WHERE name = 'Quad'"),
+    );
+  });
+  await tap('Settings', 'Backup', 'Create backup');
+  expectShown(
+    'Backup saved',
+    'Some records are damaged',
+    'Quad',
+    'Drone, left out of the backup',
+    "Police d'assurance é",
+    'Document, saved without its link to a damaged record',
   );
 });
 

@@ -69,12 +69,10 @@ describe.each(PLATFORMS)('pickers on %s', platform => {
     });
   });
 
-  test('the file picker is asked for PDFs and images in terms that it knows', async () => {
+  test('the file picker is asked for any file in terms that it knows', async () => {
     await pickers.pickDocument();
     expect(documentPicker.requests[0].type).toEqual(
-      platform === 'ios'
-        ? ['com.adobe.pdf', 'public.image']
-        : ['application/pdf', 'image/*'],
+      platform === 'ios' ? ['public.item'] : ['*/*'],
     );
   });
 

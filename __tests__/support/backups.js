@@ -3,10 +3,11 @@ import { execFileSync } from 'child_process';
 import fs from 'fs';
 import path from 'path';
 import { gunzipSync, gzipSync } from 'zlib';
+import { selectDocument } from '../../src/store/selectors/documents';
 import { freshPhone, inDays } from './handset';
 import { phone } from './phone/phone';
 import { makeJpeg } from './sampleBytes';
-import { rowsOf, storedHashes, withDatabase } from './storage';
+import { leftovers, rowsOf, storedHashes, withDatabase } from './storage';
 import { startWallet } from './wallet';
 
 export const MANIFEST = 'manifest.json.gz';
@@ -35,13 +36,42 @@ export async function backUp({ services }) {
   return lastSaved();
 }
 
-export async function check({ services }, bytes, { watch, ...facts } = {}) {
+export async function check({ services }, bytes, { progress, ...facts } = {}) {
   documentPicker.choose({ name: 'backup.tar', bytes, ...facts });
-  return services.backup.check(await services.backup.pick(), watch);
+  return services.backup.check(await services.backup.pick(), progress);
 }
 
 export const restore = async (wallet, bytes, facts) =>
   (await check(wallet, bytes, facts)).add();
+
+/** Restores, and checks what every restore promises: it does as previewed, changes no row, and adds nothing twice. */
+export async function restoreFaithfully(wallet, archive) {
+  const { files, ...before } = backedUpState();
+  const settings = settingsOnDisk();
+  const checked = await check(wallet, archive);
+  expect(backedUpState()).toEqual({ files, ...before });
+
+  const summary = await checked.add();
+  expect(summary).toEqual(checked.preview);
+  const after = backedUpState();
+  for (const [table, rows] of Object.entries(before)) {
+    expect(after[table]).toEqual(expect.arrayContaining(rows));
+  }
+  expect(settingsOnDisk()).toEqual(settings);
+
+  expect((await restore(wallet, archive)).changesWallet).toBe(false);
+  expect(backedUpState()).toEqual(after);
+  expect(leftovers()).toEqual([]);
+  expect(wallet.reported).toEqual([]);
+  return summary;
+}
+
+/** Changes a document's details, and keeps its drones. */
+export const editDocument = ({ services, store }, { id }, details) =>
+  services.documents.update(id, {
+    droneIds: selectDocument(store.getState(), id).droneIds,
+    ...details,
+  });
 
 /** An empty wallet on a new phone. */
 export function emptyWallet(settings) {

@@ -1,8 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type { Area, FileStore, Piece } from '../types/device';
-import { allEnded } from '../utils/batches';
 import {
   absolutePath,
   ensureFolder,
@@ -23,20 +21,7 @@ const appendPiece = (file: string, piece: Piece) =>
     ? fs.appendFile(file, absolutePath(piece.path), 'uri')
     : fs.appendFile(file, toBase64(piece), 'base64');
 
-async function appendInOrder(file: string, pieces: readonly Piece[]) {
-  // iOS has one serial queue for the library, which need not idle while JavaScript takes each answer.
-  if (Platform.OS === 'ios') {
-    await allEnded(pieces.map(piece => appendPiece(file, piece)));
-    return;
-  }
-  for (const piece of pieces) {
-    await appendPiece(file, piece);
-  }
-}
-
 export const files: FileStore = {
-  flushesCopies: false,
-
   async prepare() {
     // Leftovers go first, to free space. One that stays must not keep the wallet shut.
     await removePickerCopies().catch(() => {});
@@ -72,7 +57,9 @@ export const files: FileStore = {
   async append(path, pieces) {
     const file = absolutePath(path);
     const before = (await files.size(path)) ?? 0;
-    await appendInOrder(file, pieces);
+    for (const piece of pieces) {
+      await appendPiece(file, piece);
+    }
     await expectSize(
       file,
       pieces.reduce(

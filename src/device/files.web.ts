@@ -1,5 +1,4 @@
 import type { Area, FileStore } from '../types/device';
-import { forEachOverlapping } from '../utils/batches';
 import { askBytesWorker, explainFullDisk } from './web/bytes';
 import {
   fileAt,
@@ -14,8 +13,6 @@ import {
 const AREAS: readonly Area[] = ['documents', 'staging', 'outbox'];
 
 export const files: FileStore = {
-  flushesCopies: true,
-
   async prepare() {
     await Promise.all(AREAS.map(area => folderOf(area, { create: true })));
     // Asks the browser not to evict the wallet. Not awaited, because it may wait on a prompt.
@@ -29,12 +26,12 @@ export const files: FileStore = {
 
   async sizes(area) {
     const sizes = new Map<string, number>();
-    await forEachOverlapping(await files.list(area), async name => {
+    for (const name of await files.list(area)) {
       const size = await files.size(`${area}/${name}`);
       if (size !== null) {
         sizes.set(name, size);
       }
-    });
+    }
     return sizes;
   },
 

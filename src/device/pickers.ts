@@ -1,5 +1,6 @@
 import { pick, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type {
   PickedArchive,
@@ -48,12 +49,15 @@ function archiveAt(
   };
 }
 
-/** Some providers give no size, or 0 for a file that they have yet to download. Only a copy can be measured. */
-async function archiveCopiedFrom(source: string): Promise<PickedArchive> {
+/** Takes the archive into staging, where it can be measured and stays until it is disposed of. */
+async function stagedArchive(
+  source: string,
+  transfer: (source: string, target: string) => Promise<unknown>,
+): Promise<PickedArchive> {
   const copy: WalletPath = `staging/${newId()}`;
   const dispose = () => files.remove(copy).finally(removePickerCopies);
   try {
-    await copyOver(source, absolutePath(copy));
+    await transfer(source, absolutePath(copy));
     const size = (await files.size(copy)) ?? 0;
     return archiveAt(absolutePath(copy), size, dispose);
   } catch (error) {
@@ -62,12 +66,15 @@ async function archiveCopiedFrom(source: string): Promise<PickedArchive> {
   }
 }
 
-const choose = async (type: string[]) =>
-  (await unlessDismissed(pick({ mode: 'import', type })))?.[0] ?? null;
+/** Offers every file: content decides, and providers mistype tar files, signed PDFs and files with no extension. */
+const choose = async () =>
+  (
+    await unlessDismissed(pick({ mode: 'import', type: [types.allFiles] }))
+  )?.[0] ?? null;
 
 export const pickers: Pickers = {
   async pickDocument() {
-    const file = await choose([types.pdf, types.images]);
+    const file = await choose();
     return (
       file &&
       pickedFile(file.uri, {
@@ -78,15 +85,20 @@ export const pickers: Pickers = {
     );
   },
 
-  // Any type: providers disagree on that of a tar file, and a backup may have been renamed.
   async pickArchive() {
-    const file = await choose([types.allFiles]);
+    const file = await choose();
     if (!file) {
       return null;
     }
+    const source = sourceOf(file.uri);
+    // iOS hands over a copy in a temporary folder, which it empties after about a minute.
+    if (Platform.OS === 'ios') {
+      return stagedArchive(source, BlobUtil.fs.mv);
+    }
+    // Some of Android's providers give no size, or 0 for a file that they have yet to download.
     return file.size
-      ? archiveAt(sourceOf(file.uri), file.size, removePickerCopies)
-      : archiveCopiedFrom(sourceOf(file.uri));
+      ? archiveAt(source, file.size, removePickerCopies)
+      : stagedArchive(source, copyOver);
   },
 
   async pickPhoto() {

@@ -1,8 +1,8 @@
 import type { PickedArchive, PickedFile, Pickers } from '../types/device';
 import { askBytesWorker, explainFullDisk } from './web/bytes';
-import { createReadAhead, READ_AHEAD_BYTES } from './web/readAhead';
+import { readRange } from './web/opfs';
 
-const PHOTOS = 'image/jpeg,image/png,image/heic,image/heif,.heic,.heif';
+const PHOTOS = 'image/jpeg,image/png,image/heic,image/heif,.heic,.heif,.hif';
 
 // The browser reads the user's original and makes no copy.
 const dispose = () => Promise.resolve();
@@ -18,20 +18,13 @@ function describe(file: File): PickedFile {
 }
 
 function asArchive(file: File): PickedArchive {
-  const read = createReadAhead(file);
   return {
     size: file.size,
-    read,
-    async copyRange(start, length, target) {
-      // A small file has mostly been read along with its header.
-      const source =
-        length < READ_AHEAD_BYTES
-          ? await read(start, length)
-          : file.slice(start, start + length);
-      await askBytesWorker(worker => worker.write(source, target)).catch(
-        explainFullDisk,
-      );
-    },
+    read: (start, length) => readRange(file, start, length),
+    copyRange: (start, length, target) =>
+      askBytesWorker(worker =>
+        worker.write(file.slice(start, start + length), target),
+      ).catch(explainFullDisk),
     dispose,
   };
 }
@@ -57,7 +50,8 @@ function choose<T>(accept: string, wrap: (file: File) => T): Promise<T | null> {
 }
 
 export const pickers: Pickers = {
-  pickDocument: () => choose(`application/pdf,${PHOTOS}`, describe),
+  pickDocument: () =>
+    choose(`application/pdf,application/octet-stream,.p7m,${PHOTOS}`, describe),
   pickPhoto: () => choose(PHOTOS, describe),
   pickArchive: () => choose('', asArchive),
 };

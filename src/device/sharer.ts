@@ -34,6 +34,6 @@ export const sharer: Sharer = {
     if (saved && saved[0].error) {
       throw new Error('The save dialog did not write the file');
     }
-    return saved !== null;
+    return saved ? 'saved' : 'cancelled';
   },
 };

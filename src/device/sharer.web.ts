@@ -22,6 +22,6 @@ export const sharer: Sharer = {
   async save(path, mimeType) {
     const file = await fileAt(path);
     download(await new Response(file.stream()).blob(), file.name, mimeType);
-    return true;
+    return 'unconfirmed';
   },
 };

@@ -9,8 +9,6 @@ export function storedName({ fileHash, mimeType }: Content): string {
   return `${fileHash}.${FILE_EXTENSIONS[mimeType]}`;
 }
 
-export const hashInName = (name: string): string => name.replace(/\..*/, '');
-
 export function storedPath(file: Content): WalletPath {
   return `documents/${storedName(file)}`;
 }

@@ -30,8 +30,6 @@ export type Piece = Uint8Array | { path: WalletPath; size: number };
 
 /** Every call rejects unless it did all that was asked, also where the library under it would not. */
 export interface FileStore {
-  /** Whether an imported or restored file is on the disk by the time that its copy resolves. */
-  flushesCopies: boolean;
   /** Creates the areas that are absent. */
   prepare(): Promise<void>;
   /** Empty when the area's folder is absent. */
@@ -80,14 +78,17 @@ export interface Pickers {
   pickArchive(): Promise<PickedArchive | null>;
 }
 
+/** A browser's download is `unconfirmed`: a page never learns whether it was blocked or finished. */
+export type SaveOutcome = 'saved' | 'cancelled' | 'unconfirmed';
+
 export interface Sharer {
   /** Offers the file to other apps under `name`, a clean file name. Cancelling is not an error. */
   share(path: WalletPath, name: string, mimeType: string): Promise<void>;
   /**
-   * Opens the system's save dialog, which offers the file's own name. False when the user cancels.
-   * Afterwards the file can be deleted, and may be gone already.
+   * Opens the system's save dialog, which offers the file's own name. Afterwards the file can be
+   * deleted, and may be gone already.
    */
-  save(path: WalletPath, mimeType: string): Promise<boolean>;
+  save(path: WalletPath, mimeType: string): Promise<SaveOutcome>;
 }
 
 export type Flag = 'disclaimerAccepted' | 'notificationsAsked';

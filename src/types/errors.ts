@@ -20,6 +20,7 @@ export type ErrorCode =
   | 'saveFailed'
   | 'archiveEmpty'
   | 'archiveForeign'
+  | 'archiveCompressed'
   | 'archiveCutShort'
   | 'archiveDamaged'
   | 'archiveNewer'

@@ -2,7 +2,6 @@ import { Buffer } from 'buffer';
 import { createHash } from 'crypto';
 import fs from 'fs';
 import path from 'path';
-import process from 'process';
 import { chunksOf, disk, DISK_BYTES, writeChunks } from '../phone/disk';
 import { nativeCall, step } from '../phone/faults';
 import { refuseNetwork } from '../phone/network';
@@ -25,15 +24,6 @@ const readable = file =>
   !isIos() && file.startsWith('content://')
     ? fileOfContentUri(file)
     : plain(file);
-
-/** The library works off the JavaScript thread. Only the benchmark lends threads for that. */
-const threads = () => process.blobUtilThreads;
-
-/** A short call runs here, but only after what its native thread was already given. */
-const inTurn =
-  (run, { pooled = false } = {}) =>
-  () =>
-    threads()?.turn(pooled).then(run) ?? run();
 
 function existing(file, code = 'ENOENT') {
   return fs.existsSync(file) ? file : fail(code, `No such file '${file}'`);
@@ -80,9 +70,6 @@ function writeFromFile(file, source, append) {
 }
 
 function write(file, data, encoding, append) {
-  if (threads()) {
-    return threads().write(file, data, encoding, append ? 'a' : 'w');
-  }
   fs.mkdirSync(path.dirname(file), { recursive: true });
   if (encoding === 'uri') {
     return writeFromFile(file, data, append);
@@ -95,9 +82,9 @@ function write(file, data, encoding, append) {
 const beingAppended = new Set();
 onProcessEnd(() => beingAppended.clear());
 
-/** Android's pool would run two appends to one file in any order, or mix their bytes. */
-async function aloneOnAndroid(file, append) {
-  if (beingAppended.has(file) && !isIos()) {
+/** The library promises no order for two appends to one file, and Android's pool would mix their bytes. */
+async function oneAtATime(file, append) {
+  if (beingAppended.has(file)) {
     throw new Error('Two appends to one file at once');
   }
   beingAppended.add(file);
@@ -115,7 +102,7 @@ const fileSystem = {
   },
 
   // Not a step: it has no way to fail and changes nothing.
-  exists: file => nativeCall(inTurn(() => fs.existsSync(plain(file)))),
+  exists: file => nativeCall(() => fs.existsSync(plain(file))),
 
   mkdir: folder =>
     step(`mkdir ${folder}`, () => {
@@ -133,32 +120,23 @@ const fileSystem = {
     step(`ls ${folder}`, () => [...fs.readdirSync(existing(plain(folder)))]),
 
   stat: file =>
-    step(
-      `stat ${file}`,
-      inTurn(() => factsOf(existing(plain(file), null))),
-    ),
+    step(`stat ${file}`, () => factsOf(existing(plain(file), null))),
 
   // Unlike `stat`, it leaves sizes as the text that both platforms send.
   lstat: folder =>
-    step(
-      `lstat ${folder}`,
-      inTurn(() =>
-        [...fs.readdirSync(existing(plain(folder), 'EUNSPECIFIED'))]
-          .map(name => factsOf(`${plain(folder)}/${name}`))
-          .map(facts => ({ ...facts, size: String(facts.size) })),
-      ),
+    step(`lstat ${folder}`, () =>
+      [...fs.readdirSync(existing(plain(folder), 'EUNSPECIFIED'))]
+        .map(name => factsOf(`${plain(folder)}/${name}`))
+        .map(facts => ({ ...facts, size: String(facts.size) })),
     ),
 
   unlink: file =>
-    step(
-      `unlink ${file}`,
-      inTurn(() => {
-        if (!isIos()) {
-          existing(plain(file), 'EUNSPECIFIED');
-        }
-        fs.rmSync(plain(file), { recursive: true, force: true });
-      }),
-    ),
+    step(`unlink ${file}`, () => {
+      if (!isIos()) {
+        existing(plain(file), 'EUNSPECIFIED');
+      }
+      fs.rmSync(plain(file), { recursive: true, force: true });
+    }),
 
   cp: (source, target) =>
     step(
@@ -176,20 +154,17 @@ const fileSystem = {
   mv: (source, target) =>
     step(
       `mv ${source} ${target}`,
-      inTurn(() => {
+      () => {
         const from = existing(plain(source), 'EUNSPECIFIED');
         refuseOverwriteOnIos(target);
         fs.renameSync(from, plain(target));
-      }),
+      },
       // Android deletes the target before it renames.
       () => isIos() || fs.rmSync(plain(target), { force: true }),
     ),
 
   hash: (file, algorithm) =>
     step(`hash ${file}`, () => {
-      if (threads()) {
-        return threads().hash(file);
-      }
       const hash = createHash(algorithm);
       for (const chunk of chunksOf(existing(readable(file)))) {
         hash.update(chunk);
@@ -207,9 +182,6 @@ const fileSystem = {
           existing(plain(source));
         }
         const from = existing(readable(source));
-        if (threads()) {
-          return threads().slice(from, target, Math.trunc(start), end);
-        }
         const chunks = chunksOf(from, Math.trunc(start), end);
         if (!writeChunks(plain(target), chunks) && !isIos()) {
           noSpace();
@@ -220,23 +192,17 @@ const fileSystem = {
     ),
 
   readFile: (file, encoding = 'utf8') =>
-    step(
-      `readFile ${file}`,
-      inTurn(
-        () => {
-          const bytes = fs.readFileSync(existing(readable(file)));
-          disk.bytesThroughJs += bytes.length;
-          return bytes.toString(encoding);
-        },
-        { pooled: true },
-      ),
-    ),
+    step(`readFile ${file}`, () => {
+      const bytes = fs.readFileSync(existing(readable(file)));
+      disk.bytesThroughJs += bytes.length;
+      return bytes.toString(encoding);
+    }),
 
   writeFile: (file, data, encoding = 'utf8') =>
     step(`writeFile ${file}`, () => write(file, data, encoding, false)),
 
   appendFile: (file, data, encoding = 'utf8') =>
-    aloneOnAndroid(file, () =>
+    oneAtATime(file, () =>
       step(`appendFile ${file}`, () => write(file, data, encoding, true)),
     ),
 

@@ -4,7 +4,6 @@ import { useThemedStyles, type Theme } from '../../theme';
 import { makePageStyles } from './pageStyles';
 
 type Props = {
-  step?: string;
   children: ReactNode;
 };
 

@@ -1,41 +1,10 @@
+import { toHex } from '@exodus/bytes/hex.js';
 import { expose } from 'comlink';
-import { createSHA256 } from 'hash-wasm';
-import { MAX_FILE_BYTES } from '../../constants';
 import type { Piece, WalletPath } from '../../types/device';
 import './holdOpeningHandles';
 import { fileAt, handleOf, readRange } from './opfs';
 
 const CHUNK_BYTES = 8 * 1024 * 1024;
-
-type Source = Blob | Uint8Array;
-
-async function* chunksOf(source: Source): AsyncGenerator<Uint8Array> {
-  if (!(source instanceof Blob)) {
-    yield source;
-    return;
-  }
-  for (let start = 0; start < source.size; start += CHUNK_BYTES) {
-    yield readRange(source, start, CHUNK_BYTES);
-  }
-}
-
-async function hashAtOnce(blob: Blob): Promise<string> {
-  const digest = await crypto.subtle.digest(
-    'SHA-256',
-    await blob.arrayBuffer(),
-  );
-  return Array.from(new Uint8Array(digest), byte =>
-    byte.toString(16).padStart(2, '0'),
-  ).join('');
-}
-
-async function hashInChunks(blob: Blob): Promise<string> {
-  const hasher = await createSHA256();
-  for await (const chunk of chunksOf(blob)) {
-    hasher.update(chunk);
-  }
-  return hasher.digest('hex');
-}
 
 async function withOutput(
   target: WalletPath,
@@ -53,15 +22,14 @@ async function withOutput(
 async function writeFrom(
   start: number,
   output: FileSystemSyncAccessHandle,
-  source: Source,
+  source: Blob,
 ): Promise<void> {
-  let at = start;
-  for await (const chunk of chunksOf(source)) {
+  for (let done = 0; done < source.size; done += CHUNK_BYTES) {
+    const chunk = await readRange(source, done, CHUNK_BYTES);
     // A full disk can show as a wrong count instead of an error.
-    if (output.write(chunk, { at }) !== chunk.byteLength) {
+    if (output.write(chunk, { at: start + done }) !== chunk.byteLength) {
       throw new DOMException('The disk is full', 'QuotaExceededError');
     }
-    at += chunk.byteLength;
   }
 }
 
@@ -77,7 +45,7 @@ async function partOf(piece: Piece): Promise<BlobPart> {
 }
 
 const bytesWorker = {
-  write: (source: Source, target: WalletPath): Promise<void> =>
+  write: (source: Blob, target: WalletPath): Promise<void> =>
     withOutput(target, async output => {
       output.truncate(0);
       await writeFrom(0, output, source);
@@ -92,10 +60,10 @@ const bytesWorker = {
     );
   },
 
-  /** The browser's own digest is faster but cannot stream, so it gets nothing larger than a document. */
+  /** Reads the whole file, which is never larger than a document. */
   async sha256(path: WalletPath): Promise<string> {
-    const file = await fileAt(path);
-    return file.size <= MAX_FILE_BYTES ? hashAtOnce(file) : hashInChunks(file);
+    const bytes = await (await fileAt(path)).arrayBuffer();
+    return toHex(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)));
   },
 };
 

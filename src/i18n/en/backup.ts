@@ -17,12 +17,33 @@ export const backup = {
     title: 'Backup saved',
     message: 'Keep a copy somewhere other than this device.',
   },
+  downloaded: {
+    title: 'Check your downloads',
+    message:
+      'The backup was handed to your browser, which may block it without telling this page. It counts as saved once you confirm that it arrived.',
+    confirm: 'I have the file',
+  },
   notSaved: 'No backup was saved',
   skipped: {
     title_one: '{{count}} file was skipped',
     title_other: '{{count}} files were skipped',
     message:
       'Each document below is in the backup without its file, which is missing or damaged. Keep any earlier backup: it may still hold the file.',
+  },
+  damaged: {
+    title: 'Some records are damaged',
+    message:
+      'The records below could not be saved as they are. Keep any earlier backup: it may still hold them.',
+    leftOut: '{{kind}}, left out of the backup',
+    unlinked: '{{kind}}, saved without its link to a damaged record',
+  },
+  kinds: {
+    drones: 'Drone',
+    documents: 'Document',
+    operatorId: 'Operator ID',
+    templates: 'Checklist',
+    items: 'Checklist item',
+    runs: 'Checklist run',
   },
   restore: {
     title: 'Restore',
@@ -52,11 +73,30 @@ export const backup = {
       files_one: '{{count}} file',
       files_other: '{{count}} files',
     },
-    kinds: {
-      drones: 'Drone',
-      documents: 'Document',
-      templates: 'Checklist',
-      runs: 'Checklist run',
+    differs: '{{kind}}. Differs in: {{fields}}',
+    fields: {
+      name: 'name',
+      manufacturer: 'manufacturer',
+      model: 'model',
+      serialNumber: 'serial number',
+      registrationMark: 'registration mark',
+      weightGrams: 'weight',
+      notes: 'notes',
+      type: 'type',
+      title: 'title',
+      issuer: 'issuer',
+      referenceNumber: 'policy or reference number',
+      issueDate: 'issue date',
+      expiryDate: 'expiry date',
+      reminderLeadDays: 'reminder lead days',
+      mimeType: 'file',
+      fileSize: 'file',
+      fileHash: 'file',
+      items: 'items',
+      templateId: 'checklist',
+      startedAt: 'start',
+      completedAt: 'completion',
+      checkedItemIds: 'ticks',
     },
     operatorId: 'Operator ID',
     preview: {
@@ -74,6 +114,10 @@ export const backup = {
       copies_other: '{{count}} records differ from yours',
       copiesMessage:
         'The backup’s version is added as a copy, and yours stays as it is.',
+      toCopy: 'Will be linked to the copy: {{titles}}',
+      relinks_one: '{{count}} document will cover more drones',
+      relinks_other: '{{count}} documents will cover more drones',
+      relinked: 'Will also cover: {{drones}}',
       repaired_one: '{{count}} document gets its file back',
       repaired_other: '{{count}} documents get their files back',
     },
@@ -91,7 +135,11 @@ export const backup = {
       copies_one: '{{count}} record was added as a copy',
       copies_other: '{{count}} records were added as copies',
       copiesMessage:
-        'Both versions are in your wallet. Check the dates of any document among them, and delete the one that is wrong.',
+        'Both versions are in your wallet. A copied drone or document reads "Copy from backup" until you open it and keep or delete it.',
+      toCopy: 'Linked to the copy: {{titles}}',
+      relinks_one: '{{count}} document now covers more drones',
+      relinks_other: '{{count}} documents now cover more drones',
+      relinked: 'Now also covers: {{drones}}',
       repaired_one: '{{count}} document got its file back',
       repaired_other: '{{count}} documents got their files back',
     },
@@ -99,6 +147,18 @@ export const backup = {
       title_one: '{{count}} document has no file in this backup',
       title_other: '{{count}} documents have no file in this backup',
       message: 'The status is "File missing" until you choose the file.',
+    },
+    relinksMessage:
+      'The backup has links that your wallet lacked. If one is no longer true, open the document and change its drones.',
+    notRenewed: {
+      title_one: '{{count}} document comes back as not renewed',
+      title_other: '{{count}} documents come back as not renewed',
+      message:
+        'It counts towards its drones’ status again until you open it and choose Renew, then "Already in the wallet".',
+    },
+    remindersOff: {
+      title: 'No reminder was set',
+      message: 'Reminders are turned off in Settings.',
     },
     leftUnassigned: {
       title_one: '{{count}} document stays unassigned',

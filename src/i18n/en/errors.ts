@@ -49,7 +49,7 @@ export const errors = {
   },
   insuranceNeedsDrone: {
     title: 'Choose a drone',
-    message: 'Insurance covers a drone, so it can be moved but not unlinked.',
+    message: 'Insurance must cover at least one drone.',
   },
   renewalNotLater: {
     title: 'This cannot be the renewal',
@@ -93,6 +93,11 @@ export const errors = {
     title: 'This is not a wallet backup',
     message:
       'Choose a file made with Create backup. Its name ends in .tar. Your wallet is unchanged.',
+  },
+  archiveCompressed: {
+    title: 'This file is compressed',
+    message:
+      'If it is a zipped or gzipped backup, unpack it and choose the .tar file inside. If that gives a folder, pack the folder with tar. Your wallet is unchanged.',
   },
   archiveCutShort: {
     title: 'This backup is incomplete',

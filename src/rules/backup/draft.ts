@@ -1,16 +1,8 @@
 import { FILE_EXTENSIONS } from '../../constants';
-import type {
-  MimeType,
-  Timestamp,
-  WalletContents,
-  WalletDocument,
-} from '../../types/records';
-import { FORMAT_VERSION, type ListedFile, type Manifest } from './format';
-
-/** A stored file, with one of the documents that use it and its size on disk. */
-export type HeldFile = { document: WalletDocument; size: number };
-
-export type PackedFile = ListedFile & { mimeType: MimeType };
+import type { Timestamp, WalletDocument } from '../../types/records';
+import { uniqueBy } from '../../utils/uniqueBy';
+import { storedName, storedPath } from '../fileNames';
+import { FORMAT_VERSION, type BackupRecords, type Manifest } from './format';
 
 const MAX_STEM = 60;
 
@@ -31,44 +23,50 @@ function entryName(
   }`;
 }
 
-/** The manifest for a wallet of which `held` can be packed, and the documents that go without their file. */
+/**
+ * The manifest and the files to pack. `sizes` holds the intact stored files, by name. A document
+ * whose file is not among them goes into the backup without it.
+ */
 export function draftBackup(
-  wallet: Omit<WalletContents, 'reminders' | 'settings'>,
-  held: readonly HeldFile[],
+  records: BackupRecords,
+  sizes: ReadonlyMap<string, number>,
   stamp: { createdAt: Timestamp; appSchemaVersion: number },
-): { manifest: Manifest; packed: PackedFile[]; skipped: WalletDocument[] } {
-  const byHash = new Map<string, PackedFile>();
-  for (const { document, size } of held) {
-    const { fileHash: sha256, mimeType } = document;
-    if (!byHash.has(sha256)) {
-      const fileName = entryName(document, byHash.size + 1);
-      byHash.set(sha256, { fileName, sha256, size, mimeType });
-    }
-  }
-  const packed = [...byHash.values()];
+) {
+  const stored = records.documents.flatMap(document => {
+    const size = sizes.get(storedName(document));
+    return size ? [{ document, size }] : [];
+  });
+  const packed = uniqueBy(stored, ({ document }) => document.fileHash).map(
+    ({ document, size }, index) => ({
+      fileName: entryName(document, index + 1),
+      sha256: document.fileHash,
+      size,
+      mimeType: document.mimeType,
+      path: storedPath(document),
+    }),
+  );
+  const byHash = new Map(packed.map(file => [file.sha256, file]));
 
-  // A record restored without its file was taken at its word, and a restore refuses one that the file belies.
-  const documents = wallet.documents.map(document => {
+  // A restore refuses a record whose size or type is not its file's, so the file's own are written.
+  const documents = records.documents.map(document => {
     const file = byHash.get(document.fileHash);
     return file
       ? { ...document, fileSize: file.size, mimeType: file.mimeType }
       : document;
   });
 
-  const { drones, operatorIds, templates, items, runs } = wallet;
-  const operatorId = operatorIds[0] ?? null;
-  return {
-    packed,
-    skipped: documents.filter(({ fileHash }) => !byHash.has(fileHash)),
-    manifest: {
-      formatVersion: FORMAT_VERSION,
-      ...stamp,
-      records: { drones, documents, operatorId, templates, items, runs },
-      files: packed.map(({ fileName, sha256, size }) => ({
-        fileName,
-        sha256,
-        size,
-      })),
-    },
+  const manifest: Manifest = {
+    formatVersion: FORMAT_VERSION,
+    ...stamp,
+    records: { ...records, documents },
+    files: packed.map(({ fileName, sha256, size }) => ({
+      fileName,
+      sha256,
+      size,
+    })),
   };
+  const withoutFile = documents.filter(({ fileHash }) => !byHash.has(fileHash));
+  return { manifest, packed, withoutFile };
 }
+
+export type BackupDraft = ReturnType<typeof draftBackup>;

@@ -6,6 +6,7 @@ import type {
   Drone,
   OperatorId,
   Timestamp,
+  WalletContents,
   WalletDocument,
 } from '../../types/records';
 
@@ -14,6 +15,8 @@ import type {
 export const FORMAT_VERSION = 1;
 export const ARCHIVE_TYPE = 'application/x-tar';
 export const MANIFEST_NAME = 'manifest.json.gz';
+/** The manifest of a backup that was unpacked with a tool that also gunzips. */
+export const PLAIN_MANIFEST_NAME = 'manifest.json';
 export const MAX_MANIFEST_BYTES = 64 * 1024 * 1024;
 /** Records and files together. */
 export const MAX_ENTRIES = 100_000;
@@ -32,6 +35,8 @@ export type BackupRecords = {
   runs: readonly ChecklistRun[];
 };
 
+export type RecordKind = keyof BackupRecords;
+
 export type Manifest = {
   formatVersion: number;
   createdAt: Timestamp;
@@ -39,6 +44,9 @@ export type Manifest = {
   records: BackupRecords;
   files: readonly ListedFile[];
 };
+
+/** A wallet's rows, without those that stay on the device. */
+export type WalletRecords = Omit<WalletContents, 'reminders' | 'settings'>;
 
 /** Takes a manifest that is not validated yet, so that an oversized one is refused first. */
 export function countEntries(manifest: {

@@ -1,121 +1,179 @@
 import Joi from 'joi';
 import {
+  DOCUMENT_TYPES,
   FILE_EXTENSIONS,
   MAX_FILE_BYTES,
-  MAX_FILE_NAME,
 } from '../../constants';
+import type { RecordOf } from '../../types/records';
 import { isCalendarDate } from '../calendar';
-import { checklistItemText, checklistName } from '../validation/checklist';
-import { DOCUMENT_FIELDS } from '../validation/document';
-import { DRONE_FIELDS } from '../validation/drone';
-import { optional } from '../validation/fields';
-import { OPERATOR_FIELDS } from '../validation/operator';
-import { FORMAT_VERSION, type BackupRecords, type Manifest } from './format';
+import { FORMAT_VERSION, type Manifest, type RecordKind } from './format';
+
+// These rules belong to format 1 and share nothing with the forms' rules. They may be widened but
+// never tightened, or old backups would stop restoring. They change no text.
 
 const INSTANT = /^(.{10})T((?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d)(?:\.(\d+))?Z$/;
-
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
-export type RowList = Exclude<keyof BackupRecords, 'operatorId'>;
+export const MAX_ITEMS_PER_TEMPLATE = 50;
 
-/** A manifest whose lists of records are yet to be validated. */
-export type Outline = Omit<Manifest, 'records'> & {
-  records: Pick<BackupRecords, 'operatorId'> & Record<RowList, unknown[]>;
+export type RecordOfKind = Omit<RecordOf, 'operatorIds' | 'reminders'> & {
+  operatorId: RecordOf['operatorIds'];
+};
+
+/** Records as they were read, from a manifest or from a database that may be damaged. */
+export type UncheckedRecords = {
+  [Kind in RecordKind]: Kind extends 'operatorId'
+    ? unknown
+    : readonly unknown[];
+};
+
+export type UncheckedManifest = Omit<Manifest, 'records'> & {
+  records: UncheckedRecords;
 };
 
 type Schemas = {
-  outline: Joi.ObjectSchema<Outline>;
-  rows: { [List in RowList]: Joi.ArraySchema<BackupRecords[List]> };
+  manifest: Joi.ObjectSchema<UncheckedManifest>;
+  records: { [Kind in RecordKind]: Joi.ObjectSchema<RecordOfKind[Kind]> };
 };
 
-const STRIPPED = { stripUnknown: { objects: true } };
+const IGNORE_UNKNOWN = { stripUnknown: { objects: true } };
 
-function buildSchemas(): Schemas {
-  const uuid = Joi.string().pattern(UUID);
-  const id = uuid.required();
-  const whole = Joi.number().strict().integer().required();
-  const size = whole.min(1).max(MAX_FILE_BYTES);
-  // A stored file's name is made of it.
-  const sha256 = Joi.string()
-    .pattern(/^[0-9a-f]{64}$/)
-    .required();
+const optional = (schema: Joi.Schema) =>
+  schema.optional().empty('').allow(null).default(null);
 
-  // Always stored with milliseconds, so that instants compare as text.
-  const instant = Joi.string().custom((value: string, helpers) => {
-    const [, day = '', time, fraction = ''] = INSTANT.exec(value) ?? [];
-    return isCalendarDate(day)
-      ? `${day}T${time}.${fraction.padEnd(3, '0').slice(0, 3)}Z`
-      : helpers.error('any.invalid');
-  });
-  const stamp = instant.required();
+const stringThat = (holds: (value: string) => boolean) =>
+  Joi.string()
+    .required()
+    .custom((value: string, helpers) =>
+      holds(value) ? value : helpers.error('any.invalid'),
+    );
 
-  const listOf = (fields: Joi.SchemaMap) =>
-    Joi.array().items(Joi.object(fields)).required();
-  const rowsOf = (fields: Joi.SchemaMap) =>
-    listOf({ id, ...fields }).prefs(STRIPPED);
-
-  // One rule for the whole list, since ticks can outnumber every other value in a manifest.
-  const tickedIds = Joi.array().custom((ids: unknown[], helpers) =>
-    ids.every(one => typeof one === 'string' && UUID.test(one)) &&
-    new Set(ids).size === ids.length
-      ? ids
-      : helpers.error('any.invalid'),
+/** `limit` is in code points, each of which takes one or two units of `length`. */
+const text = (limit: number) =>
+  stringThat(
+    value =>
+      value.trim() !== '' &&
+      (value.length <= limit ||
+        (value.length <= 2 * limit && [...value].length <= limit)),
   );
 
-  const rows = {
-    drones: rowsOf({
-      ...DRONE_FIELDS,
-      copiedAt: optional(instant),
-      createdAt: stamp,
-      updatedAt: stamp,
+const whole = (min: number, max = Number.MAX_SAFE_INTEGER) =>
+  Joi.number().strict().integer().min(min).max(max).required();
+
+const record = <R>(fields: Record<keyof R, Joi.Schema>) =>
+  Joi.object<R>(fields).required().prefs(IGNORE_UNKNOWN);
+
+function buildSchemas(): Schemas {
+  const id = stringThat(value => UUID.test(value));
+  const size = whole(1, MAX_FILE_BYTES);
+  // Strict, because a stored file's name is made of it.
+  const sha256 = stringThat(value => /^[0-9a-f]{64}$/.test(value));
+  const date = optional(stringThat(isCalendarDate));
+  const shortText = optional(text(100));
+
+  // Always stored with milliseconds, so that instants compare as text.
+  const instant = Joi.string()
+    .required()
+    .custom((value: string, helpers) => {
+      const [, day = '', time, fraction = ''] = INSTANT.exec(value) ?? [];
+      return isCalendarDate(day)
+        ? `${day}T${time}.${fraction.padEnd(3, '0').slice(0, 3)}Z`
+        : helpers.error('any.invalid');
+    });
+
+  // One rule for the whole list, since ticks can outnumber every other value in a manifest.
+  const ticks = Joi.array()
+    .required()
+    .custom((ids: unknown[], helpers) =>
+      ids.every(one => typeof one === 'string' && UUID.test(one)) &&
+      new Set(ids).size === ids.length
+        ? ids
+        : helpers.error('any.invalid'),
+    );
+
+  const list = Joi.array().required();
+  return {
+    manifest: record<UncheckedManifest>({
+      formatVersion: Joi.valid(FORMAT_VERSION).required(),
+      createdAt: instant,
+      appSchemaVersion: whole(1),
+      records: record<UncheckedRecords>({
+        drones: list,
+        documents: list,
+        operatorId: Joi.any(),
+        templates: list,
+        items: list,
+        runs: list,
+      }),
+      files: list
+        .items(Joi.object({ fileName: Joi.string().required(), sha256, size }))
+        .unique('fileName')
+        .unique('sha256'),
     }),
-    documents: rowsOf({
-      ...DOCUMENT_FIELDS,
-      // A code point takes up to two of the units that joi counts.
-      fileName: Joi.string()
-        .max(2 * MAX_FILE_NAME)
-        .required(),
-      mimeType: Joi.valid(...Object.keys(FILE_EXTENSIONS)).required(),
-      fileSize: size,
-      fileHash: sha256,
-      renewsId: optional(uuid),
-      copiedAt: optional(instant),
-      createdAt: stamp,
-      updatedAt: stamp,
-    }),
-    templates: rowsOf({ name: checklistName, createdAt: stamp }),
-    items: rowsOf({
-      templateId: id,
-      position: whole.min(0),
-      text: checklistItemText,
-    }),
-    runs: rowsOf({
-      templateId: id,
-      droneId: optional(uuid),
-      startedAt: stamp,
-      completedAt: optional(instant),
-      checkedItemIds: tickedIds.required(),
-    }),
+    records: {
+      drones: record<RecordOfKind['drones']>({
+        id,
+        name: text(60),
+        manufacturer: shortText,
+        model: shortText,
+        serialNumber: shortText,
+        registrationMark: shortText,
+        weightGrams: optional(whole(0, 25000)),
+        notes: optional(text(2000)),
+        copiedAt: optional(instant),
+        createdAt: instant,
+        updatedAt: instant,
+      }),
+      documents: record<RecordOfKind['documents']>({
+        id,
+        droneId: optional(Joi.string()),
+        type: Joi.valid(...DOCUMENT_TYPES).required(),
+        title: text(100),
+        issuer: shortText,
+        referenceNumber: shortText,
+        issueDate: date,
+        expiryDate: date,
+        reminderLeadDays: optional(whole(1, 90)),
+        fileName: Joi.string().max(510).required(),
+        mimeType: Joi.valid(...Object.keys(FILE_EXTENSIONS)).required(),
+        fileSize: size,
+        fileHash: sha256,
+        renewsId: optional(Joi.string()),
+        copiedAt: optional(instant),
+        createdAt: instant,
+        updatedAt: instant,
+      }).custom((row: RecordOfKind['documents'], helpers) =>
+        row.issueDate && row.expiryDate && row.expiryDate < row.issueDate
+          ? helpers.error('any.invalid')
+          : row,
+      ),
+      operatorId: record<RecordOfKind['operatorId']>({
+        id,
+        idText: stringThat(value => /^[A-Za-z0-9-]{3,40}$/.test(value)),
+        expiryDate: date,
+        updatedAt: instant,
+      }),
+      templates: record<RecordOfKind['templates']>({
+        id,
+        name: text(60),
+        createdAt: instant,
+      }),
+      items: record<RecordOfKind['items']>({
+        id,
+        templateId: id,
+        position: whole(0),
+        text: text(120),
+      }),
+      runs: record<RecordOfKind['runs']>({
+        id,
+        templateId: id,
+        droneId: optional(Joi.string()),
+        startedAt: instant,
+        completedAt: optional(instant),
+        checkedItemIds: ticks,
+      }),
+    },
   };
-
-  const outline = Joi.object<Outline>({
-    formatVersion: Joi.valid(FORMAT_VERSION).required(),
-    createdAt: stamp,
-    appSchemaVersion: whole.min(1),
-    records: Joi.object({
-      operatorId: optional(
-        Joi.object({ id, ...OPERATOR_FIELDS, updatedAt: stamp }),
-      ),
-      ...Object.fromEntries(
-        Object.keys(rows).map(list => [list, Joi.array().required()]),
-      ),
-    }).required(),
-    files: listOf({ fileName: Joi.string().required(), sha256, size })
-      .unique('fileName')
-      .unique('sha256'),
-  }).prefs(STRIPPED);
-
-  return { outline, rows };
 }
 
 let schemas: Schemas | undefined;

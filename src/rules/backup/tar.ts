@@ -27,7 +27,17 @@ type Field = keyof typeof FIELDS;
 const MAGIC = 'ustar';
 const SPACE = 0x20;
 
-export type TarHeader = { name: string; size: number; isFile: boolean };
+/** `pax` and `longName` entries hold the name of the next entry. Folders and links are `other`. */
+type EntryKind = 'file' | 'pax' | 'longName' | 'other';
+
+const KINDS: Record<string, EntryKind> = {
+  '': 'file',
+  '0': 'file',
+  x: 'pax',
+  L: 'longName',
+};
+
+export type TarHeader = { name: string; size: number; kind: EntryKind };
 
 export const paddingAfter = (size: number): number =>
   (BLOCK - (size % BLOCK)) % BLOCK;
@@ -38,15 +48,10 @@ export const entryBytes = (size: number): number =>
 
 /** The checksum's own field counts as spaces. */
 function checksumOf(block: Uint8Array): number {
-  const [start, end] = FIELDS.checksum;
-  let sum = (end - start) * SPACE;
-  for (let at = 0; at < start; at++) {
-    sum += block[at]!;
-  }
-  for (let at = end; at < BLOCK; at++) {
-    sum += block[at]!;
-  }
-  return sum;
+  return block
+    .slice(0, BLOCK)
+    .fill(SPACE, ...FIELDS.checksum)
+    .reduce((sum, byte) => sum + byte, 0);
 }
 
 /** `name` is ASCII of at most 100 characters, and `modified` is in seconds since 1970. */
@@ -98,7 +103,7 @@ export function decodeHeader(block: Uint8Array): TarHeader | null {
   return {
     name: prefix ? `${prefix}/${name}` : name,
     size,
-    isFile: ['0', ''].includes(textIn(block, 'kind')),
+    kind: KINDS[textIn(block, 'kind')] ?? 'other',
   };
 }
 
@@ -110,3 +115,19 @@ export function resemblesHeader(bytes: Uint8Array, name: string): boolean {
     found === name.slice(0, bytes.length)
   );
 }
+
+/** The name that a `pax` or `longName` entry gives to the entry after it, if any. */
+export function extendedName(
+  kind: EntryKind,
+  body: Uint8Array,
+): string | undefined {
+  const pattern = kind === 'pax' ? /(?:^|\n)\d+ path=([^\n]*)\n/ : /^([^\0]*)/;
+  return pattern.exec(fromAnyBytes(body))?.[1];
+}
+
+/** Without the `./` and the spare slashes that tar keeps from its command line. */
+export const plainName = (name: string): string =>
+  name
+    .split('/')
+    .filter(part => part !== '' && part !== '.')
+    .join('/');

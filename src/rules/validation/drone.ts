@@ -45,5 +45,3 @@ export function droneFormValues(drone?: DroneProfile): DroneFormValues {
     notes: drone?.notes ?? '',
   };
 }
-
-export { DRONE_FIELDS } from './stored';

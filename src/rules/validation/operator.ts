@@ -30,5 +30,3 @@ export const operatorFormValues = (
   idText: operator?.idText ?? '',
   expiryDate: operator?.expiryDate ?? '',
 });
-
-export { OPERATOR_FIELDS } from './stored';

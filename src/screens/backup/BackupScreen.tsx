@@ -10,61 +10,98 @@ import { useAnnouncement } from '../../components/common/useAnnouncement';
 import { useCloseWarning } from '../../components/form/useCloseWarning';
 import Page from '../../components/page/Page';
 import PageFooter from '../../components/page/PageFooter';
-import type { BackupReport } from '../../services/backup';
-import { useWallet } from '../../store/hooks';
+import type { BackupResult } from '../../services/backup';
+import { useServices, useWallet } from '../../store/hooks';
 import { useAttempt } from '../shared/useAttempt';
 import ProgressBar from './ProgressBar';
 import ReportList from './ReportList';
-import { useBackupService } from './useBackupService';
 import { useLocalDate } from './useLocalDate';
 import { useProgress } from './useProgress';
 
 export default function BackupScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const backup = useBackupService();
+  const { backup } = useServices();
   const { attempt } = useAttempt();
-  const { stage, onAdvance, follow, cancel } = useProgress<
+  const { stage, onAdvance, run, cancel } = useProgress<
     'building' | 'saving'
   >();
   const localDate = useLocalDate();
   const lastBackupAt = useWallet(state => state.records.settings.lastBackupAt);
-  // Null after a cancel, and undefined while there is nothing to tell.
-  const [report, setReport] = useState<BackupReport | null>();
-  const skipped = report?.skipped ?? [];
-  const skippedTitle = t('backup.skipped.title', { count: skipped.length });
+  // Null after a cancel, and undefined before there is an outcome.
+  const [result, setResult] = useState<BackupResult | null>();
+  const { skipped = [], damaged = [] } = result ?? {};
+  const warnings = [
+    skipped.length > 0 && {
+      title: t('backup.skipped.title', { count: skipped.length }),
+      message: t('backup.skipped.message'),
+    },
+    damaged.length > 0 && {
+      title: t('backup.damaged.title'),
+      message: t('backup.damaged.message'),
+    },
+  ].filter(warning => warning !== false);
+  const outcome = result?.isSaved ? 'saved' : 'downloaded';
 
   useCloseWarning(stage === 'building');
   useAnnouncement(
-    report
-      ? [t('backup.saved.title'), skipped.length > 0 && skippedTitle]
-          .filter(Boolean)
-          .join('. ')
+    result
+      ? [t(`backup.${outcome}.title`), ...warnings.map(one => one.title)].join(
+          '. ',
+        )
       : undefined,
   );
 
   const create = () =>
     attempt(async () => {
-      setReport(undefined);
-      setReport(
-        await follow('building', ({ enter, ...watch }) =>
-          backup.create({ ...watch, onSaving: () => enter('saving') }),
+      setResult(undefined);
+      setResult(
+        await run('building', ({ enter, ...progress }) =>
+          backup.create({ ...progress, onSaving: () => enter('saving') }),
         ),
       );
     }, 'backupFailed');
 
+  const confirm = (downloaded: BackupResult) =>
+    attempt(async () => {
+      await backup.confirmSaved(downloaded);
+      setResult({ ...downloaded, isSaved: true });
+    });
+
+  const rows = [
+    ...skipped.map(({ title, fileName }) => ({
+      name: title,
+      details: [fileName],
+    })),
+    ...damaged.map(record => {
+      const kind = t(`backup.kinds.${record.kind}`);
+      return {
+        name: record.name || kind,
+        details: [t(`backup.damaged.${record.outcome}`, { kind })],
+      };
+    }),
+  ];
+
   const header = (
     <>
-      {report === null && <Notice tone="info" title={t('backup.notSaved')} />}
-      {report ? (
+      {result === null && <Notice tone="info" title={t('backup.notSaved')} />}
+      {result ? (
         <Notice
-          tone="good"
-          title={t('backup.saved.title')}
-          message={t('backup.saved.message')}
-        />
+          tone={result.isSaved ? 'good' : 'info'}
+          title={t(`backup.${outcome}.title`)}
+          message={t(`backup.${outcome}.message`)}
+        >
+          {!result.isSaved && (
+            <Button
+              kind="outline"
+              label={t('backup.downloaded.confirm')}
+              onPress={() => confirm(result)}
+            />
+          )}
+        </Notice>
       ) : null}
       <Panel>
-        {!report && <Typography>{t('backup.intro')}</Typography>}
+        {!result && <Typography>{t('backup.intro')}</Typography>}
         <FactGrid
           facts={[
             {
@@ -74,13 +111,10 @@ export default function BackupScreen() {
           ]}
         />
       </Panel>
-      {skipped.length > 0 ? (
-        <Notice
-          tone="warning"
-          title={skippedTitle}
-          message={t('backup.skipped.message')}
-        />
-      ) : (
+      {warnings.map(warning => (
+        <Notice key={warning.title} tone="warning" {...warning} />
+      ))}
+      {warnings.length === 0 && (
         <Notice
           tone="warning"
           title={t('backup.notEncrypted.title')}
@@ -92,13 +126,8 @@ export default function BackupScreen() {
 
   return (
     <Page title={t('backup.title')}>
-      <ReportList
-        topic={report}
-        header={header}
-        rows={skipped}
-        describe={({ title, fileName }) => [title, fileName]}
-      />
-      <PageFooter step={stage ?? (report ? 'saved' : undefined)}>
+      <ReportList topic={result} header={header} rows={rows} />
+      <PageFooter>
         {stage ? (
           <>
             <ProgressBar
@@ -115,8 +144,8 @@ export default function BackupScreen() {
           </>
         ) : (
           <Button
-            label={t(report ? 'common.done' : 'backup.create')}
-            onPress={report ? navigation.goBack : create}
+            label={t(result ? 'common.done' : 'backup.create')}
+            onPress={result ? navigation.goBack : create}
           />
         )}
       </PageFooter>

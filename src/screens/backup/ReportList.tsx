@@ -5,23 +5,19 @@ import Typography from '../../components/common/Typography';
 import PageList from '../../components/page/PageList';
 import { useThemedStyles, type Theme } from '../../theme';
 
-type Props<Row> = {
-  /** When it changes, the list returns to the top, where the outcome is told. */
+export type ReportRow = { name: string; details: readonly string[] };
+
+type Props = {
+  /** When it changes, the list returns to the top, where the outcome is shown. */
   topic: unknown;
   header: ReactNode;
-  rows: readonly Row[];
-  describe(row: Row): [name: string, detail: string];
+  rows: readonly ReportRow[];
 };
 
 /** Notices and counts, then any number of records by name. */
-export default function ReportList<Row>({
-  topic,
-  header,
-  rows,
-  describe,
-}: Props<Row>) {
+export default function ReportList({ topic, header, rows }: Props) {
   const styles = useThemedStyles(makeStyles);
-  const list = useRef<FlatList<Row>>(null);
+  const list = useRef<FlatList<ReportRow>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [topic]);
@@ -36,17 +32,16 @@ export default function ReportList<Row>({
           {header}
         </View>
       }
-      renderRow={row => {
-        const [name, detail] = describe(row);
-        return (
-          <Panel>
-            <Typography variant="strong">{name}</Typography>
-            <Typography variant="meta" color="inkMuted">
+      renderRow={({ name, details }) => (
+        <Panel>
+          <Typography variant="strong">{name}</Typography>
+          {details.map(detail => (
+            <Typography key={detail} variant="meta" color="inkMuted">
               {detail}
             </Typography>
-          </Panel>
-        );
-      }}
+          ))}
+        </Panel>
+      )}
     />
   );
 }

@@ -4,20 +4,25 @@ import ListRow from '../../components/common/ListRow';
 import Notice from '../../components/common/Notice';
 import RowGroup from '../../components/common/RowGroup';
 import { useAnnouncement } from '../../components/common/useAnnouncement';
-import type { RestoreSummary } from '../../rules/backup/restorePlan';
-import ReportList from './ReportList';
+import type { Copy, RestoreSummary } from '../../rules/backup/restoreSummary';
+import { useWallet } from '../../store/hooks';
+import ReminderNotice from '../reminder/ReminderNotice';
+import ReportList, { type ReportRow } from './ReportList';
 import { useLocalDate } from './useLocalDate';
 
 type Props = { summary: RestoreSummary; tense: 'preview' | 'result' };
 
 const KINDS = ['drones', 'documents', 'templates', 'runs', 'files'] as const;
-const FATES = ['added', 'copied', 'skipped'] as const;
+const OUTCOMES = ['added', 'copied', 'skipped'] as const;
 
 /** What a restore will do, or did. A change of stage does not redraw it. */
 function RestoreReport({ summary, tense }: Props) {
   const { t } = useTranslation();
   const localDate = useLocalDate();
-  const { tallies, copies, operatorId, repaired } = summary;
+  const { counts, copies, relinks, operatorId, repaired } = summary;
+  const remindersOn = useWallet(
+    state => state.records.settings.remindersEnabled,
+  );
   const words = `backup.restore.${tense}` as const;
   const caption = t('backup.restore.backupOf', {
     date: localDate(summary.createdAt),
@@ -25,20 +30,20 @@ function RestoreReport({ summary, tense }: Props) {
   useAnnouncement(tense === 'result' ? t('backup.restore.complete') : caption);
 
   function countRow(kind: (typeof KINDS)[number]) {
-    const tally = tallies[kind];
-    const count = tally.added + tally.copied + tally.skipped;
+    const ofKind = counts[kind];
+    const count = ofKind.added + ofKind.copied + ofKind.skipped;
     return (
       <ListRow
         key={kind}
         label={t(`backup.restore.counts.${kind}`, { count })}
-        hint={FATES.filter(fate => tally[fate] > 0)
-          .map(fate => t(`${words}.${fate}`, { count: tally[fate] }))
+        hint={OUTCOMES.filter(outcome => ofKind[outcome] > 0)
+          .map(outcome => t(`${words}.${outcome}`, { count: ofKind[outcome] }))
           .join(', ')}
       />
     );
   }
 
-  const caution = (about: 'withoutFile' | 'leftUnassigned') =>
+  const caution = (about: 'withoutFile' | 'leftUnassigned' | 'notRenewed') =>
     summary[about] > 0 && (
       <Notice
         tone="warning"
@@ -46,6 +51,31 @@ function RestoreReport({ summary, tense }: Props) {
         message={t(`backup.restore.${about}.message`)}
       />
     );
+
+  function copyRow({ kind, name, differences, documents }: Copy): ReportRow {
+    // A replaced file differs in up to three fields, which share one label.
+    const fields = new Set(
+      differences.map(field => t(`backup.restore.fields.${field}`)),
+    );
+    const details: string[] = [
+      t('backup.restore.differs', {
+        kind: t(`backup.kinds.${kind}`),
+        fields: [...fields].join(', '),
+      }),
+    ];
+    if (documents.length > 0) {
+      details.push(t(`${words}.toCopy`, { titles: documents.join(', ') }));
+    }
+    return { name, details };
+  }
+
+  const rows = [
+    ...copies.map(copyRow),
+    ...relinks.map(({ title, drones }) => ({
+      name: title,
+      details: [t(`${words}.relinked`, { drones: drones.join(', ') })],
+    })),
+  ];
 
   const header = (
     <>
@@ -56,6 +86,17 @@ function RestoreReport({ summary, tense }: Props) {
           message={t('backup.restore.unchanged')}
         />
       )}
+      {tense === 'result' &&
+        summary.addsExpiryDates &&
+        (remindersOn ? (
+          <ReminderNotice />
+        ) : (
+          <Notice
+            tone="warning"
+            title={t('backup.restore.remindersOff.title')}
+            message={t('backup.restore.remindersOff.message')}
+          />
+        ))}
       {tense === 'preview' && !summary.changesWallet && (
         <Notice
           tone="info"
@@ -80,6 +121,14 @@ function RestoreReport({ summary, tense }: Props) {
       )}
       {caution('withoutFile')}
       {caution('leftUnassigned')}
+      {caution('notRenewed')}
+      {relinks.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t(`${words}.relinks`, { count: relinks.length })}
+          message={t('backup.restore.relinksMessage')}
+        />
+      )}
       {copies.length > 0 && (
         <Notice
           tone="info"
@@ -90,14 +139,7 @@ function RestoreReport({ summary, tense }: Props) {
     </>
   );
 
-  return (
-    <ReportList
-      topic={tense}
-      header={header}
-      rows={copies}
-      describe={({ kind, name }) => [name, t(`backup.restore.kinds.${kind}`)]}
-    />
-  );
+  return <ReportList topic={tense} header={header} rows={rows} />;
 }
 
 export default memo(RestoreReport);

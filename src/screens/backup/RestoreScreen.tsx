@@ -62,7 +62,7 @@ export default function RestoreScreen() {
           />
         </PageScroll>
       )}
-      <PageFooter step={stage ?? shown?.tense}>{actions()}</PageFooter>
+      <PageFooter>{actions()}</PageFooter>
     </Page>
   );
 }

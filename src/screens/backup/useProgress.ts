@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { createSignal } from '../../utils/signal';
 
-/** Follows one piece of long work at a time, and cancels it when the screen closes. */
+/** Runs one piece of long work at a time, and cancels it when the screen closes. */
 export function useProgress<Stage extends string>() {
   const [stage, setStage] = useState<Stage | null>(null);
   // Not state, so that only the bar is drawn again as the work goes on.
@@ -16,7 +16,7 @@ export function useProgress<Stage extends string>() {
     enter(stage: Stage): void;
   };
 
-  async function follow<T>(
+  async function run<T>(
     first: Stage,
     work: (controls: Controls) => Promise<T>,
   ): Promise<T> {
@@ -34,5 +34,5 @@ export function useProgress<Stage extends string>() {
     }
   }
 
-  return { stage, onAdvance: advanced.subscribe, follow, cancel };
+  return { stage, onAdvance: advanced.subscribe, run, cancel };
 }

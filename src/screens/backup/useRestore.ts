@@ -1,19 +1,19 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useCloseWarning } from '../../components/form/useCloseWarning';
-import type { RestoreSummary } from '../../rules/backup/restorePlan';
+import type { RestoreSummary } from '../../rules/backup/restoreSummary';
 import type { CheckedBackup } from '../../services/backup';
+import { useServices } from '../../store/hooks';
 import { useAttempt } from '../shared/useAttempt';
-import { useBackupService } from './useBackupService';
 import { useProgress } from './useProgress';
 
 type Shown = { summary: RestoreSummary; tense: 'preview' | 'result' };
 
 /** The steps of a restore. Leaving the screen before adding removes whatever was staged. */
 export function useRestore() {
-  const backup = useBackupService();
+  const { backup } = useServices();
   const { attempt, busy } = useAttempt();
-  const { stage, onAdvance, follow, cancel } = useProgress<
+  const { stage, onAdvance, run, cancel } = useProgress<
     'checking' | 'adding'
   >();
   const [shown, setShown] = useState<Shown | null>(null);
@@ -38,7 +38,7 @@ export function useRestore() {
       const archive = await backup.pick();
       const checked =
         archive &&
-        (await follow('checking', watch => backup.check(archive, watch)));
+        (await run('checking', progress => backup.check(archive, progress)));
       if (closed.current) {
         await checked?.discard();
       } else if (checked) {
@@ -55,7 +55,7 @@ export function useRestore() {
         return;
       }
       try {
-        const summary = await follow('adding', ({ onProgress }) =>
+        const summary = await run('adding', ({ onProgress }) =>
           checked.add(onProgress),
         );
         setShown({ summary, tense: 'result' });

@@ -1,82 +1,134 @@
 import { readContents } from '../../database';
 import { SCHEMA_VERSION } from '../../database/migrations';
-import { draftBackup, type HeldFile } from '../../rules/backup/draft';
+import {
+  backupReport,
+  type BackupReport,
+} from '../../rules/backup/backupReport';
+import { draftBackup } from '../../rules/backup/draft';
 import { ARCHIVE_TYPE, archiveName } from '../../rules/backup/format';
+import {
+  soundRecords,
+  type RecordFault,
+} from '../../rules/backup/soundRecords';
 import { entryBytes } from '../../rules/backup/tar';
 import { dayIn } from '../../rules/calendar';
-import { storedName, storedPath } from '../../rules/fileNames';
+import { storedName } from '../../rules/fileNames';
 import type { WalletPath } from '../../types/device';
 import { WalletError } from '../../types/errors';
-import type { WalletDocument } from '../../types/records';
+import type { Timestamp, WalletDocument } from '../../types/records';
+import { uniqueBy } from '../../utils/uniqueBy';
 import { timestampOf, type ServiceContext } from '../context';
+import type { DocumentFiles } from '../documentFiles';
+import {
+  forEachFile,
+  partOf,
+  pause,
+  stopIfCancelled,
+  type Progress,
+} from './progress';
 import { requireSpace } from './space';
-import { stopIfCancelled, type Watch } from './watch';
 import { writeArchive } from './writeArchive';
 
-export type BackupReport = {
-  /** Documents that are in the backup without their file, which is missing or damaged. */
-  skipped: readonly WalletDocument[];
-};
-
-export type BackupWatch = Watch & {
+export type BackupProgress = Progress & {
   /** The archive is built, and from here on only the save dialog can cancel. */
   onSaving?(): void;
 };
 
-const filesHeld = (
+export type BackupResult = BackupReport & {
+  createdAt: Timestamp;
+  /** False after a browser's download, which only the user can confirm. */
+  isSaved: boolean;
+};
+
+/** The sizes of the stored files that still match their hash, by name. The others are recorded as missing. */
+async function intactFiles(
+  { device, report }: ServiceContext,
+  documentFiles: DocumentFiles,
   documents: readonly WalletDocument[],
-  sizes: ReadonlyMap<string, number>,
-): HeldFile[] =>
-  documents.flatMap(document => {
-    const size = sizes.get(storedName(document));
-    return size ? [{ document, size }] : [];
+  progress: Progress,
+): Promise<Map<string, number>> {
+  const sizes = await device.files.sizes('documents');
+  await forEachFile(uniqueBy(documents, storedName), progress, async file => {
+    // One unreadable file must not keep the others from being saved.
+    const isIntact = await documentFiles.checkHash(file).catch(error => {
+      report(error);
+      return false;
+    });
+    if (!isIntact) {
+      sizes.delete(storedName(file));
+    }
   });
+  return sizes;
+}
+
+async function buildArchive(
+  context: ServiceContext,
+  documentFiles: DocumentFiles,
+  path: WalletPath,
+  progress: Progress,
+): Promise<Omit<BackupResult, 'isSaved'>> {
+  const { device, database } = context;
+  const wallet = await database.read(readContents);
+  const createdAt = timestampOf(device);
+  const faults: RecordFault[] = [];
+  const records = await soundRecords(
+    { ...wallet, operatorId: wallet.operatorIds[0] },
+    fault => faults.push(fault),
+    () => pause(progress),
+  );
+  const sizes = await intactFiles(
+    context,
+    documentFiles,
+    records.documents,
+    partOf(progress, 0, 0.5),
+  );
+  const draft = draftBackup(records, sizes, {
+    createdAt,
+    appSchemaVersion: SCHEMA_VERSION,
+  });
+  await device.files.remove(path);
+  await requireSpace(
+    device.files,
+    draft.packed.reduce((sum, { size }) => sum + entryBytes(size), 0),
+  );
+  await writeArchive(device.files, path, draft, partOf(progress, 0.5, 1));
+  return { createdAt, ...backupReport(wallet, draft.withoutFile, faults) };
+}
+
+export const recordBackup = (
+  { database }: ServiceContext,
+  lastBackupAt: Timestamp,
+) => database.write(tx => tx.settings.update({ lastBackupAt }));
 
 /** Builds the archive and offers it to the save dialog. Null when the user cancels the dialog. */
 export async function backUp(
-  { device, database, report }: ServiceContext,
-  watch: BackupWatch,
-): Promise<BackupReport | null> {
-  const { files, clock, sharer } = device;
-  const wallet = await database.read(readContents);
-  const createdAt = timestampOf(device);
-  const stamp = { createdAt, appSchemaVersion: SCHEMA_VERSION };
+  context: ServiceContext,
+  documentFiles: DocumentFiles,
+  progress: BackupProgress,
+): Promise<BackupResult | null> {
+  const { files, clock, sharer } = context.device;
   // In staging, because the system may empty the cache while the dialog is open.
   const path: WalletPath = `staging/${archiveName(
     dayIn(clock.timeZone(), clock.now()),
   )}`;
-
-  async function build(held: readonly HeldFile[]): Promise<BackupReport> {
-    const draft = draftBackup(wallet, held, stamp);
-    await files.remove(path);
-    await requireSpace(
-      files,
-      draft.packed.reduce((sum, { size }) => sum + entryBytes(size), 0),
-    );
-    const unsound = await writeArchive(files, path, draft, watch);
-    return unsound.size === 0
-      ? { skipped: draft.skipped }
-      : build(held.filter(file => !unsound.has(storedPath(file.document))));
-  }
-
   try {
-    const built = await build(
-      filesHeld(wallet.documents, await files.sizes('documents')),
+    // Exclusive, so that no file is deleted between reading its record and packing it.
+    const built = await documentFiles.exclusively(() =>
+      buildArchive(context, documentFiles, path, progress),
     );
-    stopIfCancelled(watch);
-    watch.onSaving?.();
-    const saved = await sharer.save(path, ARCHIVE_TYPE).catch(error => {
+    stopIfCancelled(progress);
+    progress.onSaving?.();
+    const outcome = await sharer.save(path, ARCHIVE_TYPE).catch(error => {
       throw new WalletError('saveFailed', error);
     });
-    if (!saved) {
-      return null;
+    if (outcome === 'saved') {
+      // A failure to note the date does not undo the backup, so it is only reported.
+      await recordBackup(context, built.createdAt).catch(context.report);
     }
-    // The backup is saved, and the user must not be told otherwise.
-    await database
-      .write(tx => tx.settings.update({ lastBackupAt: createdAt }))
-      .catch(report);
-    return built;
+    return outcome === 'cancelled'
+      ? null
+      : { ...built, isSaved: outcome === 'saved' };
   } finally {
-    await files.remove(path).catch(report);
+    await files.remove(path).catch(context.report);
   }
 }

@@ -1,46 +1,63 @@
-import { manifestSchemas } from '../../rules/backup/manifestSchema';
-import { typeOfContent } from '../../rules/fileType';
 import type { PickedArchive } from '../../types/device';
 import { createSerialQueue } from '../../utils/serialQueue';
 import type { ServiceContext } from '../context';
 import type { DocumentFiles } from '../documentFiles';
-import { backUp, type BackupReport, type BackupWatch } from './backUp';
-import { loadPako } from './loadPako';
+import {
+  backUp,
+  recordBackup,
+  type BackupProgress,
+  type BackupResult,
+} from './backUp';
+import { unlessCancelled, type Progress } from './progress';
 import { checkBackup, type CheckedBackup } from './restore';
-import { unlessCancelled, type Watch } from './watch';
 
-export type { BackupReport, CheckedBackup };
+export type { BackupResult, CheckedBackup };
 
 /** Each call gives null when the user cancels. */
 export function createBackup(
   context: ServiceContext,
   documentFiles: DocumentFiles,
 ) {
+  const { device, report } = context;
   // A cancelled backup may still be cleaning up the file name that the next one needs.
   const inTurn = createSerialQueue();
-  return {
-    /** Does the one-time work while the user reads the screen. Never rejects. */
-    async warmUp(): Promise<void> {
+
+  /** Keeps the screen on, because a phone that goes to sleep suspends the app and its work. */
+  const whileAwake = <T>(work: () => Promise<T>): Promise<T> =>
+    inTurn(async () => {
+      await device.display.keepAwake(true).catch(report);
       try {
-        await loadPako();
-        manifestSchemas();
-        // The library builds its table of signatures at the first call.
-        typeOfContent(new Uint8Array(1));
-      } catch (error) {
-        context.report(error);
+        return await work();
+      } finally {
+        await device.display.keepAwake(false).catch(report);
       }
-    },
+    });
 
-    create: (watch: BackupWatch = {}): Promise<BackupReport | null> =>
-      inTurn(() => unlessCancelled(backUp(context, watch))),
+  return {
+    create: (progress: BackupProgress = {}): Promise<BackupResult | null> =>
+      whileAwake(() =>
+        unlessCancelled(backUp(context, documentFiles, progress)),
+      ),
 
-    pick: (): Promise<PickedArchive | null> =>
-      context.device.pickers.pickArchive(),
+    /** Dates a downloaded backup, once the user says that the file has arrived. */
+    confirmSaved: ({ createdAt }: BackupResult) =>
+      recordBackup(context, createdAt),
 
-    check: (
+    pick: (): Promise<PickedArchive | null> => device.pickers.pickArchive(),
+
+    async check(
       archive: PickedArchive,
-      watch: Watch = {},
-    ): Promise<CheckedBackup | null> =>
-      unlessCancelled(checkBackup(context, documentFiles, archive, watch)),
+      progress: Progress = {},
+    ): Promise<CheckedBackup | null> {
+      const checked = await whileAwake(() =>
+        unlessCancelled(checkBackup(context, documentFiles, archive, progress)),
+      );
+      return (
+        checked && {
+          ...checked,
+          add: onProgress => whileAwake(() => checked.add(onProgress)),
+        }
+      );
+    },
   };
 }

@@ -1,106 +1,67 @@
 import {
   MANIFEST_NAME,
-  MAX_ENTRIES,
-  type ListedFile,
+  PLAIN_MANIFEST_NAME,
+  type Manifest,
 } from '../../rules/backup/format';
-import { decodeOutline } from '../../rules/backup/manifest';
-import {
-  BLOCK,
-  decodeHeader,
-  END_BYTES,
-  entryBytes,
-  resemblesHeader,
-} from '../../rules/backup/tar';
-import { typeOfContent } from '../../rules/fileType';
+import { decodeManifest } from '../../rules/backup/manifest';
+import { plainName } from '../../rules/backup/tar';
 import type { PickedArchive } from '../../types/device';
 import { WalletError } from '../../types/errors';
-import type { MimeType } from '../../types/records';
-import { gunzipFrom } from './gzip';
-import { withHeadReader } from './headReader';
-import { stopIfCancelled, type Watch } from './watch';
+import { groupBy } from '../../utils/groupBy';
+import { readManifestBytes } from './manifestBytes';
+import { pause, type Progress } from './progress';
+import { listEntries, type TarEntry } from './tarEntries';
 
-/** Where a listed file's bytes are. Its type is that of its content, whatever the records say. */
-export type ArchivedFile = {
-  fileHash: string;
-  mimeType: MimeType;
-  start: number;
-  size: number;
-};
+export type ArchivedFile = TarEntry & { fileHash: string };
 
-function requireLength(archive: PickedArchive, length: number): void {
-  if (archive.size < length) {
-    throw new WalletError('archiveCutShort');
-  }
-}
+/** With its closing slash, or empty at the top of the archive. */
+const folderOf = ({ name }: TarEntry) =>
+  name.slice(0, name.lastIndexOf('/') + 1);
 
-async function manifestSize(archive: PickedArchive): Promise<number> {
-  const block = await archive.read(0, Math.min(BLOCK, archive.size));
-  const header = decodeHeader(block);
-  if (header?.isFile && header.name === MANIFEST_NAME) {
-    return header.size;
-  }
-  if (header || !resemblesHeader(block, MANIFEST_NAME)) {
+/** A backup that was packed again may lie in a folder, with its manifest anywhere among the entries. */
+function findManifest(entries: readonly TarEntry[]): TarEntry {
+  const [found] = [MANIFEST_NAME, PLAIN_MANIFEST_NAME]
+    .flatMap(name => entries.filter(one => one.name === folderOf(one) + name))
+    .sort((a, b) => folderOf(a).length - folderOf(b).length);
+  if (!found) {
     throw new WalletError('archiveForeign');
   }
-  requireLength(archive, BLOCK);
-  throw new WalletError('archiveDamaged');
+  return found;
 }
 
-/** Reads the manifest, and refuses an archive that is too short for the files that it lists. */
-export async function readOutline(archive: PickedArchive, watch: Watch) {
-  const size = await manifestSize(archive);
-  const filesStart = entryBytes(size);
-  requireLength(archive, filesStart + END_BYTES);
-  const outline = decodeOutline(await gunzipFrom(archive, BLOCK, size, watch));
-  requireLength(
-    archive,
-    outline.files.reduce(
-      (length, file) => length + entryBytes(file.size),
-      filesStart + END_BYTES,
-    ),
-  );
-  return { outline, filesStart };
-}
-
-/**
- * Walks the headers to the end, and hands on each listed file as it is found. Other entries, such as
- * folders, are passed over. Names only match entries to the manifest, and are never used as paths.
- */
-export function locateFiles(
-  archive: PickedArchive,
-  files: readonly ListedFile[],
-  filesStart: number,
-  watch: Watch,
-  onFound?: (file: ArchivedFile) => Promise<void>,
-): Promise<ArchivedFile[]> {
-  const listed = new Map(files.map(file => [file.fileName, file]));
-  const found = new Map<string, ArchivedFile>();
-  return withHeadReader(archive, files, filesStart, async headAt => {
-    for (let at = filesStart, count = 0; count <= MAX_ENTRIES; count++) {
-      stopIfCancelled(watch);
-      requireLength(archive, at + END_BYTES);
-      const bytes = await headAt(at);
-      const header = decodeHeader(bytes);
-      if (!header) {
-        const ended = bytes.subarray(0, END_BYTES).every(byte => byte === 0);
-        if (!ended || found.size !== listed.size) {
-          throw new WalletError('archiveDamaged');
-        }
-        return [...found.values()];
-      }
-      const entry = header.isFile && listed.get(header.name);
-      if (entry) {
-        const { sha256: fileHash, size } = entry;
-        if (header.size !== size || found.has(fileHash)) {
-          throw new WalletError('archiveDamaged');
-        }
-        const mimeType = typeOfContent(bytes.subarray(BLOCK, BLOCK + size));
-        const file = { fileHash, mimeType, size, start: at + BLOCK };
-        found.set(fileHash, file);
-        await onFound?.(file);
-      }
-      at += entryBytes(header.size);
+/** Finds the entry of each listed file. Refuses a document whose size or type is not its file's. */
+function locateFiles(
+  { files, records }: Manifest,
+  folder: string,
+  entries: readonly TarEntry[],
+): ArchivedFile[] {
+  const byName = groupBy(entries, entry => entry.name);
+  const users = groupBy(records.documents, document => document.fileHash);
+  return files.map(({ fileName, sha256, size }) => {
+    const [entry, second] = byName.get(folder + plainName(fileName)) ?? [];
+    if (
+      entry?.size !== size ||
+      second ||
+      users
+        .get(sha256)
+        ?.some(one => one.fileSize !== size || one.mimeType !== entry.mimeType)
+    ) {
+      throw new WalletError('archiveDamaged');
     }
-    throw new WalletError('archiveTooLarge');
+    return { ...entry, fileHash: sha256 };
   });
+}
+
+/** Checks everything but the files' hashes. */
+export async function readArchive(
+  archive: PickedArchive,
+  progress: Progress,
+): Promise<{ manifest: Manifest; files: ArchivedFile[] }> {
+  const entries = await listEntries(archive, progress);
+  const entry = findManifest(entries);
+  const manifest = await decodeManifest(
+    await readManifestBytes(archive, entry, progress),
+    () => pause(progress),
+  );
+  return { manifest, files: locateFiles(manifest, folderOf(entry), entries) };
 }

@@ -71,12 +71,15 @@ onProcessEnd(() => {
 const rejection = code =>
   perPlatform({ code, message: code }, Object.assign(Error(code), { code }));
 
-/** In import mode iOS hands over a copy in the app's temporary folder. */
+const INBOX_LIFE_MS = 60_000;
+
+/** In import mode iOS hands over a copy in the app's temporary folder, and deletes it a minute later. */
 function inboxCopy(original, name) {
   const inbox = path.join(phone.folder('temporary'), 'app.wallet-Inbox');
   fs.mkdirSync(inbox, { recursive: true });
   const copy = path.join(inbox, (name ?? 'Untitled').replaceAll('/', ':'));
   fs.copyFileSync(original, copy);
+  setTimeout(() => fs.rmSync(copy, { force: true }), INBOX_LIFE_MS);
   return copy;
 }
 
@@ -138,7 +141,8 @@ export const saveDocuments = options =>
     if (phone.os === 'ios' && !options.copy) {
       fs.renameSync(source, target);
     } else {
-      fs.copyFileSync(source, target);
+      // Without the flag Node truncates the new file, and ext4 then waits for the disk, as the dialog does not.
+      fs.copyFileSync(source, target, fs.constants.COPYFILE_EXCL);
     }
     saveDialog.saved.push(target);
     return [{ uri, name, error: null }];

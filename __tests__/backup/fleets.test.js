@@ -1,0 +1,202 @@
+import { stillCounts } from '../../src/rules/renewal';
+import { selectDocuments } from '../../src/store/selectors/documents';
+import {
+  backedUpState,
+  backUp,
+  editDocument,
+  emptyWallet,
+  restore,
+  restoreFaithfully,
+} from '../support/backups';
+import { inDays } from '../support/handset';
+import { pdfFile } from '../support/wallet';
+
+let wallet;
+let documents;
+let a;
+let b;
+let policy;
+let bytes;
+
+const addPolicy = fields =>
+  wallet.addDocument({
+    type: 'insurance',
+    droneIds: [a.id, b.id],
+    expiryDate: inDays(100),
+    ...fields,
+  });
+
+const shown = () => selectDocuments(wallet.store.getState());
+
+/** One line for each document, with the drone of each of its records. */
+const lines = () =>
+  shown()
+    .map(one =>
+      [
+        one.document.title,
+        one.status,
+        one.records
+          .map(({ droneId }) => ({ [a.id]: 'A', [b.id]: 'B' }[droneId] ?? '?'))
+          .sort()
+          .join(''),
+        one.isCopy && 'copy',
+        !stillCounts(one) && 'renewed',
+      ]
+        .filter(Boolean)
+        .join(' '),
+    )
+    .sort();
+
+const current = () => shown().find(one => !one.isCopy).document;
+const copy = () => shown().find(one => one.isCopy).document;
+const setDrones = (...drones) =>
+  documents.setDrones(
+    current().id,
+    drones.map(({ id }) => id),
+  );
+const correctDate = () =>
+  editDocument(wallet, current(), { expiryDate: inDays(-1) });
+const restoreHere = () => restoreFaithfully(wallet, bytes);
+
+beforeEach(async () => {
+  wallet = await emptyWallet();
+  ({ documents } = wallet.services);
+  a = await wallet.addDrone({ name: 'A' });
+  b = await wallet.addDrone({ name: 'B' });
+  policy = await addPolicy();
+  bytes = await backUp(wallet);
+});
+
+test('a policy for two drones is counted once', async () => {
+  await documents.remove(policy.id);
+  expect((await restoreHere()).counts.documents).toEqual({
+    added: 1,
+    copied: 0,
+    skipped: 0,
+  });
+  expect(lines()).toEqual(['Policy valid AB']);
+});
+
+describe('after its date is corrected', () => {
+  beforeEach(correctDate);
+
+  test('it comes back as one marked copy, and the mark moves to a new phone', async () => {
+    expect((await restoreHere()).copies).toMatchObject([
+      { name: 'Policy', differences: ['expiryDate'] },
+    ]);
+    expect(lines()).toEqual(['Policy expired AB', 'Policy valid AB copy']);
+
+    await wallet.services.drones.update(a.id, { notes: 'Edited' });
+    await restoreHere();
+    const marked = backedUpState();
+    expect(marked.drones.filter(drone => drone.copiedAt)).toHaveLength(1);
+    const moved = await backUp(wallet);
+    await restore(await emptyWallet(), moved);
+    expect(backedUpState()).toEqual(marked);
+  });
+
+  test('a second restore adds nothing after Keep, nor once the original is deleted', async () => {
+    await restoreHere();
+    const original = current();
+    await documents.keepCopy(copy().id);
+    expect((await restoreHere()).changesWallet).toBe(false);
+    await documents.remove(original.id);
+    expect((await restoreHere()).changesWallet).toBe(false);
+    expect(lines()).toEqual(['Policy valid AB']);
+  });
+
+  test('it is marked although none of its ids is left in the wallet', async () => {
+    for (const kept of [a, b]) {
+      await setDrones(kept);
+      await setDrones(a, b);
+    }
+    expect((await restoreHere()).copies).toMatchObject([
+      { name: 'Policy', differences: ['expiryDate'] },
+    ]);
+    expect(lines()).toEqual(['Policy expired AB', 'Policy valid AB copy']);
+  });
+});
+
+test("a drone's copy is not added again once it is kept and the original deleted", async () => {
+  const { drones } = wallet.services;
+  await drones.update(a.id, { notes: 'Edited' });
+  await restoreHere();
+  await drones.keepCopy(wallet.records().drones.find(one => one.copiedAt).id);
+  await drones.remove(a.id);
+  expect((await restoreHere()).changesWallet).toBe(false);
+});
+
+describe('after a drone is taken off', () => {
+  beforeEach(() => setDrones(a));
+
+  test('the link comes back, and is named', async () => {
+    expect(await restoreHere()).toMatchObject({
+      relinks: [{ title: 'Policy', drones: ['B'] }],
+      counts: { documents: { added: 0, copied: 0, skipped: 1 } },
+    });
+    expect(lines()).toEqual(['Policy valid AB']);
+  });
+
+  test('and put back, it is not linked twice, nor to a copy of the drone', async () => {
+    await setDrones(a, b);
+    expect((await restoreHere()).changesWallet).toBe(false);
+    await wallet.services.drones.update(b.id, { notes: 'Edited' });
+    await restoreHere();
+    expect(lines()).toEqual(['Policy valid AB']);
+  });
+
+  test('and given a version of its own, it gets no Valid twin', async () => {
+    const file = pdfFile('Policy');
+    await addPolicy({ file, droneIds: [b.id], expiryDate: inDays(-1) });
+    expect((await restoreHere()).changesWallet).toBe(false);
+    expect(lines()).toEqual(['Policy expired B', 'Policy valid A']);
+  });
+});
+
+test('a backup from before a renewal leaves the renewal alone', async () => {
+  await addPolicy({ title: 'Next', expiryDate: inDays(400), renews: policy });
+  expect((await restoreHere()).changesWallet).toBe(false);
+});
+
+describe('a backup from after a renewal', () => {
+  let next;
+
+  beforeEach(async () => {
+    next = await addPolicy({
+      title: 'Next',
+      expiryDate: inDays(400),
+      renews: policy,
+    });
+    bytes = await backUp(wallet);
+  });
+
+  test('restores it on a new phone', async () => {
+    wallet = await emptyWallet();
+    await restoreHere();
+    expect(lines()).toEqual(['Next valid AB', 'Policy valid AB renewed']);
+  });
+
+  test('does not take back an undo, even when it brings a drone back', async () => {
+    await documents.undoRenewal(policy.id, next.id);
+    await documents.setDrones(next.id, [a.id]);
+    await restoreHere();
+    expect(lines()).toEqual(['Next valid AB', 'Policy valid AB']);
+  });
+
+  test("makes the new policy renew the old one's copy", async () => {
+    await documents.remove(next.id);
+    await correctDate();
+    await restoreHere();
+    expect(lines()).toEqual([
+      'Next valid AB',
+      'Policy expired AB',
+      'Policy valid AB copy renewed',
+    ]);
+  });
+
+  test('says when the old policy comes back without its renewal', async () => {
+    await documents.remove(policy.id);
+    expect((await restoreHere()).notRenewed).toBe(1);
+    expect(lines()).toEqual(['Next valid AB', 'Policy valid AB']);
+  });
+});

@@ -1,0 +1,107 @@
+import { itemsByTemplate } from './checklistItems';
+import type { BackupRecords, RecordKind } from './format';
+import {
+  manifestSchemas,
+  MAX_ITEMS_PER_TEMPLATE,
+  type RecordOfKind,
+  type UncheckedRecords,
+} from './manifestSchema';
+
+/** joi takes a few milliseconds over this many without a JIT. */
+const ROWS_PER_STEP = 25;
+
+export type RecordFault = {
+  kind: RecordKind;
+  row: unknown;
+  /** An `unlinked` record is kept, without its reference to a drone or document that is not there. */
+  outcome: 'leftOut' | 'unlinked';
+};
+
+const idsOf = (rows: readonly { id: string }[]) =>
+  new Set(rows.map(({ id }) => id));
+
+/**
+ * The records that format 1 accepts. Backup and restore share this one check: a backup names each
+ * fault and saves the rest, and a restore refuses the archive at the first.
+ */
+export async function soundRecords(
+  found: UncheckedRecords,
+  onFault: (fault: RecordFault) => void,
+  beforeEachStep: () => Promise<void>,
+): Promise<BackupRecords> {
+  async function validRows<Kind extends RecordKind>(
+    kind: Kind,
+    rows: readonly unknown[],
+  ): Promise<RecordOfKind[Kind][]> {
+    const valid = new Map<string, RecordOfKind[Kind]>();
+    for (const [index, row] of rows.entries()) {
+      if (index % ROWS_PER_STEP === 0) {
+        await beforeEachStep();
+      }
+      const result = manifestSchemas().records[kind].validate(row);
+      if (result.error || valid.has(result.value.id)) {
+        onFault({ kind, row, outcome: 'leftOut' });
+      } else {
+        valid.set(result.value.id, result.value);
+      }
+    }
+    return [...valid.values()];
+  }
+
+  const keep = <R>(kind: RecordKind, rows: R[], holds: (row: R) => boolean) =>
+    rows.filter(row => {
+      if (!holds(row)) {
+        onFault({ kind, row, outcome: 'leftOut' });
+        return false;
+      }
+      return true;
+    });
+
+  const unlink = <R extends Record<Field, string | null>, Field extends string>(
+    kind: RecordKind,
+    rows: R[],
+    field: Field,
+    known: ReadonlySet<string>,
+  ) =>
+    rows.map(row => {
+      const id = row[field];
+      if (id === null || known.has(id)) {
+        return row;
+      }
+      onFault({ kind, row, outcome: 'unlinked' });
+      return { ...row, [field]: null };
+    });
+
+  const drones = await validRows('drones', found.drones);
+  const documents = await validRows('documents', found.documents);
+  const [operatorId = null] = await validRows(
+    'operatorId',
+    [found.operatorId].filter(row => row !== null && row !== undefined),
+  );
+  const items = await validRows('items', found.items);
+  const runs = await validRows('runs', found.runs);
+  const itemsOf = itemsByTemplate(items);
+  const templates = keep(
+    'templates',
+    await validRows('templates', found.templates),
+    ({ id }) => (itemsOf.get(id)?.length ?? Infinity) <= MAX_ITEMS_PER_TEMPLATE,
+  );
+
+  const droneIds = idsOf(drones);
+  const templateIds = idsOf(templates);
+  const hasTemplate = (row: { templateId: string }) =>
+    templateIds.has(row.templateId);
+  return {
+    drones,
+    documents: unlink(
+      'documents',
+      unlink('documents', documents, 'droneId', droneIds),
+      'renewsId',
+      idsOf(documents),
+    ),
+    operatorId,
+    templates,
+    items: keep('items', items, hasTemplate),
+    runs: unlink('runs', keep('runs', runs, hasTemplate), 'droneId', droneIds),
+  };
+}
