@@ -15,6 +15,7 @@ import HomeScreen from '../screens/home/HomeScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import { useActiveTheme } from '../theme';
 import type { TabRoutes } from '../types/routes';
+import TabButton from './TabButton';
 import { usePdfPreload } from './usePdfPreload';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -25,6 +26,10 @@ const iconOf =
   (glyph: Glyph): BottomTabNavigationOptions['tabBarIcon'] =>
   ({ focused }) =>
     <LineIcon glyph={glyph} color={focused ? 'accentInk' : 'inkMuted'} />;
+
+const tabBarButton: BottomTabNavigationOptions['tabBarButton'] = props => (
+  <TabButton {...props} />
+);
 
 const TAB_ICONS = {
   Home: iconOf(House),
@@ -43,6 +48,7 @@ export default function WalletTabs() {
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`common.tabs.${route.name}`),
+        tabBarButton,
         tabBarIcon: TAB_ICONS[route.name],
         tabBarActiveTintColor: colors.accentInk,
         tabBarInactiveTintColor: colors.inkMuted,
