@@ -247,6 +247,11 @@ const TOURS = {
     const boxes = page.getByRole('checkbox');
     await boxes.nth(0).click();
     await look(page, 'run', '1 of 3 ticked');
+    await button(page, 'Discard run').click();
+    await lookAtSheet(page, 'run-discard');
+    await button(page, 'Back').click();
+    await button(page, 'Start run').click();
+    await lookAtSheet(page, 'run-unfinished', 'Continue run');
     await boxes.nth(1).click();
     await boxes.nth(2).click();
     await button(page, 'Complete run').click();
