@@ -52,7 +52,7 @@ test('all seven fields are saved, come back after a restart, and can be edited',
   await fillIn(page, { Name: '  Roof quad ', Model: ' ', Weight: '0,9 kg' });
   await button(page, 'Save').click();
 
-  await expect(heading(page, 'Drone')).toBeVisible();
+  await expect(heading(page, 'Roof quad')).toBeVisible();
   await expect(shown(page, '900 g')).toBeVisible();
   await expect(shown(page, 'Model')).toHaveCount(0);
   await goToTab(page, 'Home');
@@ -141,7 +141,7 @@ test('a repeated name or serial warns, names the other drone and still saves', a
   );
   await button(page, 'Save').click();
 
-  await expect(heading(page, 'Drone')).toBeVisible();
+  await expect(heading(page, 'Mavic')).toBeVisible();
   await goToTab(page, 'Home');
   await expect(card(page, 'Mavic')).toHaveCount(2);
 });
@@ -164,7 +164,7 @@ for (const [choice, saved] of [
     );
     await button(page, choice).click();
 
-    await expect(heading(page, 'Drone')).toBeVisible();
+    await expect(heading(page, 'Mavic')).toBeVisible();
     await expect(shown(page, saved)).toBeVisible();
   });
 }
@@ -192,7 +192,7 @@ test('two presses of Save make one drone', async ({ page }) => {
     save.click();
     save.click();
   });
-  await expect(heading(page, 'Drone')).toBeVisible();
+  await expect(heading(page, 'Mavic')).toBeVisible();
 
   await page.reload();
   await expect(card(page, 'Mavic')).toHaveCount(1);
@@ -209,7 +209,7 @@ test('a failed save is shown and keeps the form', async ({ page }) => {
 
   await mend();
   await button(page, 'Save').click();
-  await expect(heading(page, 'Drone')).toBeVisible();
+  await expect(heading(page, 'Mavic')).toBeVisible();
   await page.reload();
   await expect(card(page, 'Mavic')).toHaveCount(1);
 });

@@ -12,6 +12,7 @@ import {
   textsIn,
   type,
 } from '../support/app';
+import { addChecklist, runThrough } from '../support/checklists';
 import { inDays } from '../support/handset';
 import { faults } from '../support/phone/faults';
 import { loseFileOf, rowsOf, walletOnDisk } from '../support/storage';
@@ -46,6 +47,27 @@ test('the question names the drone and counts what is kept, and Cancel changes n
   expect(walletOnDisk()).toEqual(before);
 });
 
+test('it names checklist runs, and counts only insurance that loses its last drone', async () => {
+  await launchWith(async wallet => {
+    const [quad, wing] = wallet.records().drones.map(({ id }) => id);
+    await wallet.addDocument({
+      title: 'Fleet',
+      type: 'insurance',
+      droneIds: [quad, wing],
+    });
+    const checklist = await addChecklist(wallet, 'Before take-off', ['Props']);
+    for (const droneId of [wing, wing, quad]) {
+      await runThrough(wallet, checklist, droneId);
+    }
+  });
+  await tap('Wing', 'Delete drone');
+  expect(texts()[1]).toBe(
+    '1 document stays linked to its other drones. 2 checklist runs will be kept without a drone.',
+  );
+  await tap('Delete');
+  expect(texts(/needs? a drone/)).toEqual([]);
+});
+
 test('a drone without documents says so, and leaves no notice', async () => {
   await tap('Wing', 'Delete drone');
   expect(texts()).toContain('No documents are linked to it.');
@@ -69,7 +91,8 @@ test('a delete that fails half way is explained and changes nothing', async () =
   await tap('Quad', 'Delete drone', 'Delete');
   expect(pageTitle()).toBe('Could not save');
   await tap('Close');
-  expect(textsIn('Cover')).toContain('Quad');
+  expect(pageTitle()).toBe('Quad');
+  expect(textsIn('Cover')).toContain('Valid');
   expect(walletOnDisk()).toEqual(before);
 });
 
@@ -78,9 +101,9 @@ describe('insurance that a deleted drone left', () => {
 
   test('is relinked from Home', async () => {
     expect(texts()).toContain(NEEDS_DRONE);
-    await tap('Relink insurance', 'Choose a drone', 'Wing');
+    await tap('Relink insurance', 'Choose a drone', 'Wing', 'Done');
     expect(texts()).not.toContain(NEEDS_DRONE);
-    expect(textsIn('Wing')).toContain('1 valid');
+    expect(textsIn('Wing')).toContain('Insurance to 18 Jun 2027');
   });
 
   test('is relinked to a new drone when none is left', async () => {
@@ -89,21 +112,22 @@ describe('insurance that a deleted drone left', () => {
       'Delete drone',
       'Delete',
       'Relink insurance',
+      'Choose a drone',
       'Add drone',
     );
     await fill({ Name: 'Hexa' });
-    await tap('Save', 'Back', 'Choose a drone', 'Hexa');
-    expect(textsIn('Hexa')).toContain('1 valid');
+    await tap('Save', 'Done');
+    expect(textsIn('Hexa')).toContain('Insurance to 18 Jun 2027');
   });
 
   test('reads No drone, and can be repaired, viewed and shared', async () => {
     await tap('Documents');
-    expect(textsIn('Cover')).toContain('No drone');
+    expect(textsIn('Cover')).toContain('Insurance, No drone');
     loseFileOf(cover);
     await tap('Cover');
     await pickFile(pdfFile('Cover'));
     expect(texts()).toEqual(
-      expect.arrayContaining(['Page 1 of 1', 'No drone']),
+      expect.arrayContaining(['Page 1 of 1', 'Insurance, No drone']),
     );
     await tap('Share file');
     expect(shareSheet.received).toMatchObject([pdfFile('Cover')]);
@@ -112,7 +136,7 @@ describe('insurance that a deleted drone left', () => {
   test('needs a drone when its form is next saved', async () => {
     await tap('Documents', 'Cover', 'Edit', 'Save');
     expect(alerts()).toEqual(['Choose a drone']);
-    await tap(field('Drone'), 'Wing', 'Save');
+    await tap(field('Drone'), 'Wing', 'Done', 'Save');
     expect(rowsOf('DOCUMENTS')).toContainEqual(
       expect.objectContaining({
         id: cover.id,

@@ -43,7 +43,7 @@ test('one editor adds and edits all seven fields, and returns to the drone', asy
   await openNewDrone();
   await fill(TYPED);
   await tap('Save');
-  expect(pageTitle()).toBe('Drone');
+  expect(pageTitle()).toBe('Survey quad');
   expect(texts()).toEqual(
     expect.arrayContaining(
       Object.values({ ...TYPED, Name: 'Survey quad', Weight: '900 g' }),
@@ -167,7 +167,7 @@ describe('beside another drone', () => {
     await fill({ Name: 'Wing', 'Registration mark': 'OP-12345' });
     expect(alerts()).toEqual([]);
     await tap('Save');
-    expect(pageTitle()).toBe('Drone');
+    expect(pageTitle()).toBe('Wing');
   });
 
   test('a drone is no repeat of itself', async () => {
@@ -192,7 +192,7 @@ test.each([
   ]);
   await tap(answer);
   expect(rowsOf('DRONES').map(drone => drone.registrationMark)).toEqual(marks);
-  expect(pageTitle()).toBe(answer === 'Cancel' ? 'Add drone' : 'Drone');
+  expect(pageTitle()).toBe(answer === 'Cancel' ? 'Add drone' : 'Quad');
 });
 
 describe.each([

@@ -51,3 +51,12 @@ test('a search does not hide drones once its field has gone', async () => {
   await tap('Drone 3', 'Delete drone', 'Delete');
   expect(names().slice(0, 3)).toEqual(['Drone 1', 'Drone 2', 'Drone 4']);
 });
+
+test('a search left behind does not hide a drone that was just added', async () => {
+  await launchFleet(9);
+  await type('Search drones', 'mavic');
+  await tap('Add drone');
+  await type('Name', 'Drone 0');
+  await tap('Save', 'Back');
+  expect(names().slice(0, 2)).toEqual(['Drone 0', 'Drone 1']);
+});

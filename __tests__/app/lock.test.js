@@ -205,7 +205,7 @@ describe('on Android', () => {
     await stayAway(90);
     await pressBack();
     await unlock();
-    expect(pageTitle()).toBe('Drone');
+    expect(pageTitle()).toBe('Quad');
     await pressBack();
     expect(pageTitle()).toBe('Drone Wallet');
   });

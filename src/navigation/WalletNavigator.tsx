@@ -21,6 +21,7 @@ import DroneDetailScreen from '../screens/drone/DroneDetailScreen';
 import DroneEditorScreen from '../screens/drone/DroneEditorScreen';
 import LinkDocumentsScreen from '../screens/drone/LinkDocumentsScreen';
 import RelinkInsuranceScreen from '../screens/drone/RelinkInsuranceScreen';
+import UnassignedDocumentsScreen from '../screens/home/UnassignedDocumentsScreen';
 import OperatorEditorScreen from '../screens/operator/OperatorEditorScreen';
 import OperatorIdScreen from '../screens/operator/OperatorIdScreen';
 import RemindersScreen from '../screens/reminder/RemindersScreen';
@@ -68,6 +69,10 @@ export default function WalletNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={WalletTabs} />
         <Stack.Screen name="DroneDetail" component={DroneDetailScreen} />
+        <Stack.Screen
+          name="UnassignedDocuments"
+          component={UnassignedDocumentsScreen}
+        />
         <Stack.Screen name="DroneEditor" component={DroneEditorScreen} />
         <Stack.Screen name="LinkDocuments" component={LinkDocumentsScreen} />
         <Stack.Screen

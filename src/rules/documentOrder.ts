@@ -1,8 +1,10 @@
+import { DOCUMENT_TYPES } from '../constants';
 import type { CalendarDate, DocumentWithStatus } from '../types/records';
+import { groupBy } from '../utils/groupBy';
 import { stillCounts, type Scope } from './renewal';
 
 /** By its date, since the status of a document without its file does not say. */
-export const hasExpired = (
+const hasExpired = (
   { document: { expiryDate } }: DocumentWithStatus,
   today: CalendarDate,
 ): boolean => expiryDate !== null && expiryDate < today;
@@ -22,4 +24,27 @@ export function splitRenewed(
     ).push(one),
   );
   return { current, renewed };
+}
+
+/** For an officer: what is in force today, then the undated, what has not started and the expired. Insurance leads each. */
+export function inForceFirst(
+  documents: readonly DocumentWithStatus[],
+  today: CalendarDate,
+): DocumentWithStatus[] {
+  function stageOf(one: DocumentWithStatus): number {
+    if (hasExpired(one, today)) {
+      return 3;
+    }
+    if (one.notStarted) {
+      return 2;
+    }
+    return one.document.expiryDate === null ? 1 : 0;
+  }
+  const byRank = groupBy(
+    documents,
+    one =>
+      stageOf(one) * DOCUMENT_TYPES.length +
+      DOCUMENT_TYPES.indexOf(one.document.type),
+  );
+  return [...byRank].sort(([a], [b]) => a - b).flatMap(([, group]) => group);
 }

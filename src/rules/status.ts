@@ -1,4 +1,3 @@
-import { STATUSES_WORST_FIRST } from '../constants';
 import type { CalendarDate, Status } from '../types/records';
 import { addDays } from './calendar';
 
@@ -9,7 +8,7 @@ export type StatusDay = {
   windowEnd(leadDays: number | null): CalendarDate;
 };
 
-/** Works out each lead's window once, so that rating a document only compares text. */
+/** Works out each lead's window once, so that a document's status only takes a comparison of text. */
 export function statusDay(
   today: CalendarDate,
   defaultLeadDays: number,
@@ -47,27 +46,6 @@ export function statusOf(
   return paper.expiryDate <= day.windowEnd(paper.reminderLeadDays ?? null)
     ? 'expiring'
     : 'valid';
-}
-
-export type Tally = Record<Status, number>;
-
-export function tallyOf(rated: readonly { status: Status }[]): Tally {
-  const tally = {
-    file_missing: 0,
-    expired: 0,
-    expiring: 0,
-    no_expiry: 0,
-    valid: 0,
-  };
-  for (const { status } of rated) {
-    tally[status] += 1;
-  }
-  return tally;
-}
-
-/** The statuses that occur, worst first. */
-export function statusesIn(tally: Tally): Status[] {
-  return STATUSES_WORST_FIRST.filter(status => tally[status] > 0);
 }
 
 export function isIssuedInFuture(

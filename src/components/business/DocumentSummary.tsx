@@ -44,7 +44,7 @@ export default function DocumentSummary(props: Props) {
 
   function describeDrones(): string | undefined {
     if (droneIds.length === 0) {
-      return PERSONAL.includes(document.type) ? undefined : t('status.noDrone');
+      return PERSONAL.includes(document.type) ? undefined : t('drone.none');
     }
     if (droneIds.length > 1) {
       return t('status.droneCount', { count: droneIds.length });

@@ -2,10 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Drone, DroneProfile } from '../../types/records';
 import FactGrid from '../common/FactGrid';
 
-export type DroneFact = Exclude<
-  keyof DroneProfile,
-  'name' | 'registrationMark'
->;
+export type DroneFact = Exclude<keyof DroneProfile, 'name'>;
 
 type Props = { drone: Drone; show: readonly DroneFact[] };
 
@@ -20,7 +17,7 @@ export default function DroneFacts({ drone, show }: Props) {
       facts={show.map(field => ({
         label: t(`drone.fields.${field}`),
         value: field === 'weightGrams' ? weight : drone[field],
-        mono: field === 'serialNumber',
+        mono: field === 'serialNumber' || field === 'registrationMark',
         wide: field === 'notes',
       }))}
     />

@@ -12,13 +12,16 @@ import TextField from '../form/TextField';
 export function useDroneSearch(drones: readonly Drone[]) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  // A search is dropped when the fleet changes, or it could hide a drone that was just added.
+  const [fleetSize, setFleetSize] = useState(drones.length);
+  if (fleetSize !== drones.length) {
+    setFleetSize(drones.length);
+    setQuery('');
+  }
   // A placeholder cannot wrap.
   const hintAs = useLargeText() ? 'hint' : 'placeholder';
   const offered = drones.length >= SEARCH_FROM_DRONES;
-  const found = useMemo(
-    () => (offered ? searchDrones(drones, query) : drones),
-    [drones, offered, query],
-  );
+  const found = useMemo(() => searchDrones(drones, query), [drones, query]);
   return {
     found,
     field: offered && (

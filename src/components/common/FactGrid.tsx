@@ -11,6 +11,12 @@ export type Fact = {
 
 type Props = { facts: readonly Fact[] };
 
+/** The longest serial or number that fits one column of a small phone. */
+const COLUMN_CHARACTERS = 15;
+
+const isWide = ({ value, mono, wide }: Fact) =>
+  wide || (mono && (value?.length ?? 0) > COLUMN_CHARACTERS);
+
 /** Labelled values in two columns. Facts without a value are left out. */
 export default function FactGrid({ facts }: Props) {
   const styles = useThemedStyles(makeStyles);
@@ -21,17 +27,17 @@ export default function FactGrid({ facts }: Props) {
   }
   return (
     <View style={styles.grid}>
-      {known.map(({ label, value, mono, wide }) => (
+      {known.map(fact => (
         <View
-          key={label}
+          key={fact.label}
           accessible
-          style={[styles.fact, (wide || largeText) && styles.wide]}
+          style={[styles.fact, (largeText || isWide(fact)) && styles.wide]}
         >
           <Typography variant="meta" color="inkMuted">
-            {label}
+            {fact.label}
           </Typography>
-          <Typography variant="caption" mono={mono}>
-            {value}
+          <Typography variant="caption" mono={fact.mono}>
+            {fact.value}
           </Typography>
         </View>
       ))}

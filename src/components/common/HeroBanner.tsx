@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -5,13 +6,22 @@ import {
   useLargeText,
   useThemedStyles,
   type Theme,
+  type Tone,
 } from '../../theme';
 import BannerFill from './BannerFill';
+import LineIcon from './LineIcon';
+import Tappable from './Tappable';
 import Typography from './Typography';
 
 type Props = {
   eyebrow: string;
   title: string;
+  /** Lines under the title. */
+  details?: readonly string[];
+  /** Takes the place of the brand's colours, when something needs attention. */
+  tone?: Tone;
+  /** Makes the words one button. */
+  onPress?: () => void;
   heading?: 1 | 2;
   children?: ReactNode;
 };
@@ -19,27 +29,60 @@ type Props = {
 export default function HeroBanner({
   eyebrow,
   title,
+  details,
+  tone,
+  onPress,
   heading = 2,
   children,
 }: Props) {
   const styles = useThemedStyles(makeStyles);
-  const { colors } = useActiveTheme();
+  const { colors, tones } = useActiveTheme();
   const largeText = useLargeText();
-  return (
-    <View style={styles.banner}>
-      <BannerFill from={colors.bannerFrom} to={colors.bannerTo} />
-      <View style={styles.words}>
-        <Typography variant="eyebrow" color="bannerAccent">
-          {eyebrow}
-        </Typography>
+  const words = (
+    <View style={styles.words}>
+      <Typography variant="eyebrow" color={tone ? 'ink' : 'bannerAccent'}>
+        {eyebrow}
+      </Typography>
+      <Typography
+        variant={largeText ? 'title' : 'display'}
+        color="bannerInk"
+        tone={tone}
+        heading={heading}
+      >
+        {title}
+      </Typography>
+      {details?.map(line => (
         <Typography
-          variant={largeText ? 'title' : 'display'}
-          color="bannerInk"
-          heading={heading}
+          key={line}
+          variant="caption"
+          color={tone ? 'ink' : 'bannerInk'}
         >
-          {title}
+          {line}
         </Typography>
-      </View>
+      ))}
+    </View>
+  );
+  return (
+    <View
+      style={[
+        styles.banner,
+        tone && {
+          backgroundColor: tones[tone].fill,
+          borderColor: tones[tone].border,
+        },
+      ]}
+    >
+      {!tone && <BannerFill from={colors.bannerFrom} to={colors.bannerTo} />}
+      {onPress ? (
+        <Tappable onPress={() => onPress()} style={styles.link}>
+          {words}
+          {!largeText && (
+            <LineIcon glyph={ChevronRight} color="bannerInk" tone={tone} />
+          )}
+        </Tappable>
+      ) : (
+        words
+      )}
       {children}
     </View>
   );
@@ -48,12 +91,13 @@ export default function HeroBanner({
 const makeStyles = ({ colors, radius, space }: Theme) =>
   StyleSheet.create({
     banner: {
-      gap: space.md,
-      padding: space.xl,
+      gap: space.sm,
+      padding: space.lg,
       overflow: 'hidden',
       borderRadius: radius.hero,
       borderWidth: 1,
       borderColor: colors.bannerOutline,
     },
-    words: { gap: space.xs },
+    link: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   });

@@ -36,6 +36,7 @@ export default function TitleBar({ title, back, action }: Props) {
         <Typography
           variant={largeText ? 'label' : 'title'}
           heading={1}
+          numberOfLines={2}
           style={[styles.title, !back && styles.inset]}
         >
           {title}

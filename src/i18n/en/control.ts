@@ -3,8 +3,12 @@ export const control = {
   today: 'Today, {{date}}',
   disclaimer:
     'An independent document tool, not an official app and not a flight authorization. Statuses come from dates that the operator entered.',
-  noOperatorId: 'No operator ID is saved',
-  unassigned: 'Operator and unassigned documents',
+  jump: {
+    label: 'Jump to',
+    qr: 'QR code',
+    pilot: 'Pilot',
+    top: 'Show from the top',
+  },
   empty: 'No drones or documents are saved',
   fileMissing: 'The record is here, but its file is not on this device.',
   cannotDisplay:

@@ -15,14 +15,6 @@ export const status = {
     no_expiry: 'No expiry date',
     file_missing: 'File missing',
   },
-  tally: {
-    valid: '{{count}} valid',
-    expiring: '{{count}} expiring',
-    expired: '{{count}} expired',
-    no_expiry: '{{count}} not confirmed',
-    file_missing_one: '{{count}} file missing',
-    file_missing_other: '{{count}} files missing',
-  },
   expires: 'Expires {{date}}',
   expiredOn: 'Expired on {{date}}',
   expiryDate: 'Expiry date {{date}}',
@@ -34,6 +26,20 @@ export const status = {
     renewedElsewhere: 'Renewed for other drones',
     copy: 'Copy from backup',
   },
-  noDrone: 'No drone',
+  chip: {
+    valid: '{{type}} to {{date}}',
+    expiring: '{{type}} expires {{date}}',
+    expired: '{{type}} expired',
+    not_started: '{{type}} starts {{date}}',
+    no_expiry: '{{type}} not confirmed',
+    file_missing: '{{type}} file missing',
+    otherType: 'Other document',
+    noInsurance: 'No insurance',
+  },
+  wrongDate: {
+    title: "This device's date looks wrong",
+    message:
+      'It is set to {{today}}, but the wallet was last saved on {{saved}}. Statuses follow that setting, so check it.',
+  },
   droneCount: '{{count}} drones',
 } as const;

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import Page from '../../components/page/Page';
 import { useWallet } from '../../store/hooks';
 import { selectDocument } from '../../store/selectors/documents';
@@ -9,14 +7,12 @@ import InspectedDocument from './InspectedDocument';
 export default function ControlDocumentScreen({
   route,
 }: StackProps<'ControlDocument'>) {
-  const { t } = useTranslation();
-  const rated = useWallet(
-    state => selectDocument(state, route.params.documentId),
-    shallowEqual,
+  const entry = useWallet(state =>
+    selectDocument(state, route.params.documentId),
   );
   return (
-    <Page title={t('document.viewerTitle')}>
-      {rated && <InspectedDocument {...rated} />}
+    <Page title={entry?.document.title ?? ''}>
+      {entry && <InspectedDocument {...entry} />}
     </Page>
   );
 }

@@ -1,6 +1,5 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import Notice from '../../components/common/Notice';
+import Button from '../../components/common/Button';
 import Typography from '../../components/common/Typography';
 import SectionHeading from '../../components/page/SectionHeading';
 import { showDate } from '../../rules/calendar';
@@ -9,33 +8,54 @@ import { selectToday } from '../../store/selectors/documents';
 import { selectOperator } from '../../store/selectors/operator';
 import { useLargeText } from '../../theme';
 import OperatorPanel from '../operator/OperatorPanel';
+import WrongDateNotice from '../shared/WrongDateNotice';
+
+type Props = {
+  /** Given while the list starts further down, at a chip's section. */
+  onShowTop?: () => void;
+};
 
 /** Needs no document, so it is on screen while the files are still being checked. */
-function ControlHeader() {
+export default function ControlHeader({ onShowTop }: Props) {
   const { t } = useTranslation();
   const operator = useWallet(selectOperator);
   const today = useWallet(selectToday);
   const largeText = useLargeText();
+  const date = t('control.today', { date: showDate(today) });
   return (
     <>
-      <SectionHeading
-        title={t('operator.title')}
-        action={
-          <Typography variant={largeText ? 'chip' : 'strong'}>
-            {t('control.today', { date: showDate(today) })}
-          </Typography>
-        }
-      />
-      {operator ? (
-        <OperatorPanel operator={operator} />
+      <WrongDateNotice />
+      {operator && !onShowTop ? (
+        <>
+          <SectionHeading
+            title={t('operator.title')}
+            action={
+              <Typography variant={largeText ? 'chip' : 'strong'}>
+                {date}
+              </Typography>
+            }
+          />
+          <OperatorPanel operator={operator} />
+        </>
       ) : (
-        <Notice tone="info" title={t('control.noOperatorId')} />
+        <SectionHeading
+          title={date}
+          action={
+            onShowTop && (
+              <Button
+                kind="flush"
+                label={t('control.jump.top')}
+                onPress={onShowTop}
+              />
+            )
+          }
+        />
       )}
-      <Typography variant="fact" color="inkMuted" centered>
-        {t('control.disclaimer')}
-      </Typography>
+      {!onShowTop && (
+        <Typography variant="fact" color="inkMuted" centered>
+          {t('control.disclaimer')}
+        </Typography>
+      )}
     </>
   );
 }
-
-export default memo(ControlHeader);

@@ -3,6 +3,7 @@ import Link from 'lucide-react-native/icons/link';
 import Replace from 'lucide-react-native/icons/replace';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import CopyNotice from '../../components/business/CopyNotice';
 import DocumentFacts from '../../components/business/DocumentFacts';
 import Button from '../../components/common/Button';
 import FactGrid from '../../components/common/FactGrid';
@@ -14,7 +15,6 @@ import type { DocumentWithStatus } from '../../types/records';
 import DocumentReminder from '../reminder/DocumentReminder';
 import ConnectedSummary from '../shared/ConnectedSummary';
 import { useAttempt } from '../shared/useAttempt';
-import CopyNotice from './CopyNotice';
 import RenewalLink from './RenewalLink';
 import StillCountsNotice from './StillCountsNotice';
 import { useChangeDrones } from './useChangeDrones';
@@ -57,6 +57,7 @@ export default function DetailsAndActions({ entry, onReplace }: Props) {
       {renewalIsDue && <Button {...renewal} />}
       {isCopy && (
         <CopyNotice
+          subject="document"
           onKeep={() => attempt(() => documents.keepCopy(document.id))}
           onDelete={() => deleteDocument(entry)}
         />

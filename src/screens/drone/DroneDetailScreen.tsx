@@ -1,35 +1,34 @@
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import BadgedHeading from '../../components/business/BadgedHeading';
+import CopyNotice from '../../components/business/CopyNotice';
 import DroneFacts, {
   type DroneFact,
 } from '../../components/business/DroneFacts';
-import DroneHeading from '../../components/business/DroneHeading';
 import Button from '../../components/common/Button';
 import Notice from '../../components/common/Notice';
 import Panel from '../../components/common/Panel';
+import Typography from '../../components/common/Typography';
 import Page from '../../components/page/Page';
-import PageList from '../../components/page/PageList';
-import SectionHeading from '../../components/page/SectionHeading';
-import { DOCUMENT_TYPES } from '../../constants';
-import { useWallet } from '../../store/hooks';
-import {
-  allLookTheSame,
-  selectDocumentsOf,
-} from '../../store/selectors/documents';
+import PageFooter from '../../components/page/PageFooter';
+import { hasInsurance } from '../../rules/attention';
+import { useServices, useWallet } from '../../store/hooks';
 import { selectDrone } from '../../store/selectors/drones';
 import type { StackProps } from '../../types/routes';
 import { useImport } from '../document/useImport';
-import DocumentRow from '../shared/DocumentRow';
-import { keyOfListed, listGroups } from '../shared/listing';
+import DocumentsByType from '../shared/DocumentsByType';
+import { useAttempt } from '../shared/useAttempt';
+import { useDocumentsOf } from '../shared/useDocumentsOf';
 import DeleteDroneButton from './DeleteDroneButton';
+import { useDroneDeletion } from './useDroneDeletion';
 
 const FACTS: readonly DroneFact[] = [
   'manufacturer',
   'model',
-  'serialNumber',
+  'registrationMark',
   'weightGrams',
+  'serialNumber',
   'notes',
 ];
 
@@ -39,77 +38,65 @@ export default function DroneDetailScreen({
 }: StackProps<'DroneDetail'>) {
   const { droneId } = route.params;
   const { t } = useTranslation();
+  const { drones } = useServices();
+  const { attempt } = useAttempt();
+  const remove = useDroneDeletion();
   const startImport = useImport(droneId);
   const drone = useWallet(state => selectDrone(state, droneId));
-  const documents = useWallet(
-    state => selectDocumentsOf(state, droneId),
-    allLookTheSame,
-  );
-  const rows = useMemo(
-    () =>
-      listGroups(
-        DOCUMENT_TYPES.map(type => [
-          t(`document.types.${type}`),
-          documents.filter(({ document }) => document.type === type),
-        ]),
-      ),
-    [documents, t],
-  );
-  const insured = documents.some(
-    ({ document }) => document.type === 'insurance',
-  );
-
+  const documents = useDocumentsOf(droneId);
+  if (!drone) {
+    return <Page title={t('drone.detailTitle')} />;
+  }
   return (
     <Page
-      title={t('drone.detailTitle')}
+      title={drone.name}
       action={
-        drone && (
-          <Button
-            kind="quiet"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('DroneEditor', { droneId })}
-          />
-        )
+        <Button
+          kind="quiet"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('DroneEditor', { droneId })}
+        />
       }
     >
-      {drone && (
-        <PageList
-          data={rows}
-          keyExtractor={keyOfListed}
-          renderRow={row =>
-            typeof row === 'string' ? (
-              <SectionHeading title={row} />
-            ) : (
-              <DocumentRow {...row} />
-            )
-          }
-          header={
-            <>
-              <Panel>
-                <DroneHeading drone={drone} documents={documents} />
-                <DroneFacts drone={drone} show={FACTS} />
-              </Panel>
-              {!insured && (
-                <Notice tone="warning" title={t('drone.noInsurance')} />
-              )}
-              <Button
-                glyph={Plus}
-                label={t('document.add')}
-                onPress={startImport}
+      <DocumentsByType
+        droneId={droneId}
+        header={
+          <>
+            {drone.copiedAt !== null && (
+              <CopyNotice
+                subject="drone"
+                onKeep={() => attempt(() => drones.keepCopy(droneId))}
+                onDelete={() => remove(drone)}
               />
-              <Button
-                kind="outline"
-                glyph={Link}
-                label={t('drone.link.action')}
-                onPress={() =>
-                  navigation.navigate('LinkDocuments', { droneId })
-                }
-              />
-            </>
-          }
-          footer={<DeleteDroneButton drone={drone} />}
-        />
-      )}
+            )}
+            <Panel>
+              <BadgedHeading droneId={droneId} documents={documents}>
+                <Typography variant="action">
+                  {t('drone.documentStatus')}
+                </Typography>
+              </BadgedHeading>
+              <DroneFacts drone={drone} show={FACTS} />
+            </Panel>
+            {!hasInsurance(documents) && (
+              <Notice tone="info" title={t('drone.noInsurance')} />
+            )}
+          </>
+        }
+        footer={
+          <>
+            <Button
+              kind="outline"
+              glyph={Link}
+              label={t('drone.link')}
+              onPress={() => navigation.navigate('LinkDocuments', { droneId })}
+            />
+            <DeleteDroneButton drone={drone} />
+          </>
+        }
+      />
+      <PageFooter>
+        <Button glyph={Plus} label={t('document.add')} onPress={startImport} />
+      </PageFooter>
     </Page>
   );
 }

@@ -20,27 +20,39 @@ export default function OperatorCard() {
   const operator = useWallet(selectOperator);
   return (
     <Panel
+      style={styles.card}
       onPress={() =>
         navigation.navigate(operator ? 'OperatorId' : 'OperatorEditor')
       }
     >
-      <View style={styles.row}>
-        {!largeText && <LineIcon glyph={QrCode} size={28} color="accentInk" />}
-        <View style={styles.words}>
-          <Typography variant="action">{t('operator.title')}</Typography>
+      {!largeText && <LineIcon glyph={QrCode} color="accentInk" />}
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Typography variant="section">{t('operator.title')}</Typography>
           <Typography variant="fact" color="inkMuted" mono={Boolean(operator)}>
             {operator?.idText ?? t('operator.invitation')}
           </Typography>
         </View>
-        {!largeText && <LineIcon glyph={ChevronRight} size={18} />}
+        {operator && <OperatorStatus operator={operator} />}
       </View>
-      {operator && <OperatorStatus operator={operator} />}
+      {!largeText && <LineIcon glyph={ChevronRight} size={18} />}
     </Panel>
   );
 }
 
 const makeStyles = ({ space }: Theme) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-    words: { flex: 1 },
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.md,
+      paddingVertical: 10,
+    },
+    words: { flex: 1, gap: space.xs },
+    line: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: space.sm,
+    },
   });

@@ -1,59 +1,75 @@
 import { useNavigation } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../components/common/Button';
+import { STATUS_TONES } from '../../components/business/statusTones';
 import HeroBanner from '../../components/common/HeroBanner';
 import { showDate } from '../../rules/calendar';
-import type { Tally } from '../../rules/status';
 import { useWallet } from '../../store/hooks';
-import { selectTally, selectToday } from '../../store/selectors/documents';
+import { selectToday } from '../../store/selectors/documents';
+import {
+  selectOutlook,
+  selectUninsuredCount,
+} from '../../store/selectors/home';
 import { useThemedStyles, type Theme } from '../../theme';
 import type { TabProps } from '../../types/routes';
+import ControlModeButton from './ControlModeButton';
 import CountTile from './CountTile';
+import { headline, headlineDetails } from './headline';
 
 const COUNTED = ['expiring', 'expired', 'file_missing'] as const;
-
-/** Says that all is in date only when every document is valid. */
-function headline(t: TFunction, tally: Tally): string {
-  const count = COUNTED.reduce((sum, status) => sum + tally[status], 0);
-  if (count > 0) {
-    return t('home.headline.attention', { count });
-  }
-  if (tally.no_expiry > 0) {
-    return t('home.headline.unconfirmed', { count: tally.no_expiry });
-  }
-  return t(tally.valid > 0 ? 'home.headline.clear' : 'home.headline.empty');
-}
 
 export default function WalletHero() {
   const { t } = useTranslation();
   const navigation = useNavigation<TabProps<'Home'>['navigation']>();
   const styles = useThemedStyles(makeStyles);
   const today = useWallet(selectToday);
-  const tally = useWallet(selectTally);
+  const outlook = useWallet(selectOutlook);
+  const { counts, mostUrgent } = outlook;
+  const calm = outlook.attentionCount === 0;
+  const uninsured = useWallet(state =>
+    calm ? selectUninsuredCount(state) : 0,
+  );
+
+  function openHeadline(): void {
+    if (calm && counts.no_expiry > 0) {
+      navigation.navigate('Documents', { filter: 'no_expiry' });
+    } else if (mostUrgent?.document) {
+      navigation.navigate('DocumentViewer', {
+        documentId: mostUrgent.document.id,
+      });
+    } else {
+      navigation.navigate('OperatorId');
+    }
+  }
+
   return (
     <HeroBanner
       eyebrow={t('home.eyebrow', { date: showDate(today) })}
-      title={headline(t, tally)}
+      title={headline(t, outlook, today)}
+      details={headlineDetails(t, outlook, uninsured)}
+      tone={
+        mostUrgent && !calm ? STATUS_TONES[mostUrgent.condition] : undefined
+      }
+      onPress={
+        mostUrgent && mostUrgent.condition !== 'valid'
+          ? openHeadline
+          : undefined
+      }
     >
-      <View style={styles.tiles}>
-        {COUNTED.map(filter => (
-          <CountTile
-            key={filter}
-            status={filter}
-            count={tally[filter]}
-            onPress={() => navigation.navigate('Documents', { filter })}
-          />
-        ))}
-      </View>
-      <Button
-        kind="banner"
-        glyph={ScanLine}
-        label={t('control.title')}
-        onPress={() => navigation.navigate('ControlMode')}
-      />
+      {Object.values(counts).some(count => count > 0) && (
+        <View style={styles.tiles}>
+          {COUNTED.map(filter => (
+            <CountTile
+              key={filter}
+              status={filter}
+              count={counts[filter]}
+              calm={calm}
+              onPress={() => navigation.navigate('Documents', { filter })}
+            />
+          ))}
+        </View>
+      )}
+      <ControlModeButton kind={calm ? 'banner' : 'main'} />
     </HeroBanner>
   );
 }

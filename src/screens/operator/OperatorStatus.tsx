@@ -6,7 +6,7 @@ import type { OperatorId } from '../../types/records';
 
 type Props = { operator: OperatorId; large?: boolean };
 
-/** Rated like a document, except that it has no file to lose. */
+/** The operator ID has a document's statuses, except that it has no file to lose. */
 export default function OperatorStatus({ operator, large }: Props) {
   const day = useWallet(selectStatusDay);
   return (

@@ -2,8 +2,7 @@ import { shallowEqual } from 'react-redux';
 import { groupDocuments, sameDocument } from '../../rules/documentGroups';
 import { storedName } from '../../rules/fileNames';
 import { needsDrone } from '../../rules/linking';
-import { stillCounts } from '../../rules/renewal';
-import { statusDay, statusOf, tallyOf } from '../../rules/status';
+import { statusDay, statusOf } from '../../rules/status';
 import type { DocumentWithStatus } from '../../types/records';
 import type { WalletState } from '../store';
 import { memoized } from './memoized';
@@ -45,10 +44,6 @@ export function selectDocument(
       )
     : undefined;
 }
-
-export const selectTally = memoized([selectDocuments], documents =>
-  tallyOf(documents.filter(one => stillCounts(one))),
-);
 
 /** A document stands under each of its drones, or else under null. */
 export const selectDocumentsByDrone = memoized([selectDocuments], documents => {

@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/common/Button';
-import ButtonPair from '../../components/common/ButtonPair';
-import Notice from '../../components/common/Notice';
+import Button from '../common/Button';
+import ButtonPair from '../common/ButtonPair';
+import Notice from '../common/Notice';
 
-type Props = { onKeep: () => void; onDelete: () => void };
+type Props = {
+  subject: 'document' | 'drone';
+  onKeep: () => void;
+  onDelete: () => void;
+};
 
-export default function CopyNotice({ onKeep, onDelete }: Props) {
+export default function CopyNotice({ subject, onKeep, onDelete }: Props) {
   const { t } = useTranslation();
   return (
     <Notice
       tone="info"
       title={t('document.copy.title')}
-      message={t('document.copy.message')}
+      message={t(`${subject}.copy.message`)}
     >
       <ButtonPair>
         <Button

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import DroneFacts, {
+  type DroneFact,
+} from '../../components/business/DroneFacts';
+import StatusPill from '../../components/business/StatusPill';
+import Pill from '../../components/common/Pill';
+import Typography from '../../components/common/Typography';
+import { useLargeText, useThemedStyles, type Theme } from '../../theme';
+import type { Drone } from '../../types/records';
+
+type Props = {
+  /** Null heads the documents that have no drone. */
+  drone: Drone | null;
+  hasDocuments: boolean;
+};
+
+/** Without the notes, which are the operator's own. */
+const FACTS: readonly DroneFact[] = [
+  'manufacturer',
+  'model',
+  'serialNumber',
+  'weightGrams',
+];
+
+/** Starts a drone's part of the list, under a rule that sets it apart from the one before. */
+export default function ControlHeading({ drone, hasDocuments }: Props) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(makeStyles);
+  const largeText = useLargeText();
+  return (
+    <View style={styles.heading}>
+      <View style={styles.line}>
+        <Typography variant={largeText ? 'title' : 'display'} heading={2}>
+          {drone?.name ?? t('home.unassigned')}
+        </Typography>
+        {drone?.registrationMark ? (
+          <Typography variant="strong" mono>
+            {drone.registrationMark}
+          </Typography>
+        ) : null}
+      </View>
+      {drone && <DroneFacts drone={drone} show={FACTS} />}
+      {(!hasDocuments || drone?.copiedAt) && (
+        <View style={styles.line}>
+          {drone?.copiedAt && (
+            <Pill tone="info" label={t('status.mark.copy')} large />
+          )}
+          {!hasDocuments && <StatusPill status="no_documents" large />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const makeStyles = ({ colors, space }: Theme) =>
+  StyleSheet.create({
+    heading: {
+      gap: space.sm,
+      marginTop: space.sm,
+      paddingTop: space.md,
+      paddingHorizontal: space.xs,
+      borderTopWidth: 3,
+      borderTopColor: colors.accent,
+    },
+    line: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: space.md,
+      rowGap: space.xs,
+    },
+  });

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { useSheets } from '../../components/sheet/useSheets';
+import { needsDrone } from '../../rules/linking';
+import { useServices } from '../../store/hooks';
+import { selectDocumentsOf } from '../../store/selectors/documents';
+import type { WalletState } from '../../store/store';
+import type { Drone } from '../../types/records';
+import type { StackNavigation } from '../../types/routes';
+import { useAttempt } from '../shared/useAttempt';
+
+const CONSEQUENCES = ['kept', 'insurance', 'shared', 'runs'] as const;
+
+/** Asks, deletes the drone, and returns to Home, so that no screen of it stays in the stack. */
+export function useDroneDeletion(
+  /** How the screen is left, where it would otherwise ask first. */
+  leave: (depart: () => void) => void = depart => depart(),
+) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<StackNavigation>();
+  const { drones } = useServices();
+  const { confirm } = useSheets();
+  const { attempt } = useAttempt();
+  const store = useStore<WalletState>();
+
+  function describeDeletion(drone: Drone): string {
+    const state = store.getState();
+    const documents = selectDocumentsOf(state, drone.id);
+    const own = documents.filter(({ droneIds }) => droneIds.length === 1);
+    const counts = {
+      kept: own.length,
+      insurance: own.filter(({ document }) => needsDrone(document.type)).length,
+      shared: documents.length - own.length,
+      runs: state.records.runs.filter(run => run.droneId === drone.id).length,
+    };
+    return [
+      ...(documents.length === 0 ? [t('drone.remove.noDocuments')] : []),
+      ...CONSEQUENCES.filter(key => counts[key] > 0).map(key =>
+        t(`drone.remove.${key}`, { count: counts[key] }),
+      ),
+    ].join(' ');
+  }
+
+  return (drone: Drone) =>
+    attempt(async () => {
+      if (
+        await confirm(
+          t('drone.remove.title', { name: drone.name }),
+          describeDeletion(drone),
+          t('common.delete'),
+        )
+      ) {
+        await drones.remove(drone.id);
+        leave(() => navigation.popTo('Tabs', { screen: 'Home' }));
+      }
+    });
+}
