@@ -236,7 +236,7 @@ test.each([
     await chooseBackup(
       await launchAfter(async ({ documents, reminders }, { policy }) => {
         await documents.remove(policy.id);
-        await reminders.setEnabled(enabled);
+        await reminders.saveSettings({ remindersEnabled: enabled });
       }),
     );
     await tap('Add to wallet');
