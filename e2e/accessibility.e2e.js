@@ -33,6 +33,7 @@ const {
   holdToExit,
   stayAway,
 } = require('./support/inspection');
+const { openFleet } = require('./support/sampleFleet');
 const { openSampleWallet } = require('./support/sampleWallet');
 
 const SIZES = [
@@ -206,13 +207,28 @@ const TOURS = {
     await look(page, 'import-copying', 'Copying the file');
   },
 
+  async 'Home with a fleet'(page) {
+    await openFleet(page, 3);
+    await look(page, 'home-expiring', 'Fleet policy expires in 21 days');
+    await openFarCard(page, 'Operator and unassigned documents');
+    await look(page, 'unassigned', 'Remote pilot certificate');
+    await openDrone(page, 'Drone 1');
+    await look(page, 'drone-renewed', 'Fleet policy 2025');
+    await page.clock.setSystemTime('2026-10-01T10:00:00Z');
+    await page.reload();
+    await look(page, 'home-wrong-date', 'All documents are in date');
+    await button(page, 'Control Mode').click();
+    await button(page, 'Drone 2').click();
+    await look(page, 'control-jumped', 'Show from the top');
+  },
+
   async 'the operator ID and control mode'(page) {
     await openTroubledWallet(page);
     await button(page, 'Control Mode').click();
     await look(page, 'control', 'Survey quad');
     await card(page, 'Third-party liability').click();
     await expectPdfPage(page, 1, 3);
-    await look(page, 'control-pdf', 'Example Mutual');
+    await look(page, 'control-pdf', 'Expires 28 Mar 2027');
     await button(page, 'Back').click();
     await openFarCard(page, 'Lost permit');
     await look(page, 'control-missing', shown(page, /^The record is here/));

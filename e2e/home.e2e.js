@@ -78,7 +78,9 @@ test("any of eight drones' insurance is open in three taps from Home, with no sc
     expect(
       await page.evaluate(() => [globalThis.taps, globalThis.scrolledDown]),
     ).toEqual([3, false]);
-    const file = await page.getByRole('document').boundingBox();
+    const file = await page
+      .getByRole('document', { name: 'Fleet policy' })
+      .boundingBox();
     expect(file.height).toBeGreaterThan(600);
     await button(page, 'Back').click();
     await holdToExit(page);

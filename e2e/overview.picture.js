@@ -50,7 +50,7 @@ test('the overview picture', async ({ page }) => {
   await capture('Example Mutual');
   await goToTab(page, 'Home');
   await button(page, 'Control Mode').click();
-  await capture('Survey quad');
+  await capture('QR code');
   await holdToExit(page);
   await page.emulateMedia({ colorScheme: 'dark' });
   await goToTab(page, 'Documents');

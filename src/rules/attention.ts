@@ -115,18 +115,26 @@ export function badgeOf(
   };
 }
 
-/** For each type, the most urgent of the documents that still count. */
+/** For each type, the most urgent of the documents that still count. They come sorted by expiry, which settles a tie. */
 export function findingsByType(
   documents: readonly DocumentWithStatus[],
   droneId: string | null,
 ): Map<DocumentType, Finding> {
-  const findings = documents
-    .filter(one => stillCounts(one, droneId))
-    .map(one => findingOf(one, conditionOf(one, droneId)))
-    .sort(mostUrgentFirst);
+  const worst: Partial<Record<DocumentType, Finding>> = {};
+  documents.forEach(one => {
+    const { type } = one.document;
+    const condition = conditionOf(one, droneId);
+    const before = worst[type];
+    if (
+      (!before || URGENCY[condition] > URGENCY[before.condition]) &&
+      stillCounts(one, droneId)
+    ) {
+      worst[type] = findingOf(one, condition);
+    }
+  });
   return new Map(
     DOCUMENT_TYPES.flatMap(type => {
-      const finding = findings.find(({ document }) => document?.type === type);
+      const finding = worst[type];
       return finding ? [[type, finding] as const] : [];
     }),
   );
