@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { FILE_EXTENSIONS } from '../../constants';
+import { withoutSecretPart } from '../../rules/operatorNumber';
 import type { FileFacts } from '../../types/records';
 
 function describeSize(t: TFunction, bytes: number): string {
@@ -15,7 +16,8 @@ export function describeFile(
   { fileName, fileSize, mimeType }: FileFacts,
 ): string {
   return t('document.fileLine', {
-    name: fileName,
+    // A file can be named after an operator number, and control mode shows this line.
+    name: withoutSecretPart(fileName) ?? fileName,
     type: FILE_EXTENSIONS[mimeType].toUpperCase(),
     size: describeSize(t, fileSize),
   });
