@@ -15,27 +15,9 @@ const {
   tab,
   test,
 } = require('./support');
-const { middleOf, pointerOf } = require('./support/taps');
+const { middleOf, pointerOf, recordPresses } = require('./support/taps');
 
 const ITEMS = Array.from({ length: 14 }, (_, index) => `Check ${index + 1}`);
-
-/** Notes each control that is clicked or given the focus by a pointer. The function it gives takes the notes so far. */
-async function recordPresses(page) {
-  await page.evaluate(() => {
-    globalThis.presses = [];
-    document.addEventListener(
-      'click',
-      ({ target }) => {
-        const control = target.closest('button, input, textarea, [tabindex]');
-        if (control) {
-          globalThis.presses.push(control.ariaLabel ?? control.textContent);
-        }
-      },
-      true,
-    );
-  });
-  return () => page.evaluate(() => globalThis.presses.splice(0));
-}
 
 /** A point that lies in both controls, the second of which is still behind a sheet. */
 async function overlapOf(front, behind) {

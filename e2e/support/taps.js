@@ -54,4 +54,22 @@ async function pointerOf(page, kind) {
   };
 }
 
-module.exports = { middleOf, pointerOf };
+/** Notes each control that the user clicks. The function it gives takes the notes so far. */
+async function recordPresses(page) {
+  await page.evaluate(() => {
+    globalThis.presses = [];
+    document.addEventListener(
+      'click',
+      ({ target, isTrusted }) => {
+        const control = target.closest('button, input, textarea, [tabindex]');
+        if (control && isTrusted) {
+          globalThis.presses.push(control.ariaLabel ?? control.textContent);
+        }
+      },
+      true,
+    );
+  });
+  return () => page.evaluate(() => globalThis.presses.splice(0));
+}
+
+module.exports = { middleOf, pointerOf, recordPresses };
