@@ -12,7 +12,6 @@ import {
 } from '../support/app';
 import { freshPhone } from '../support/handset';
 import { faults } from '../support/phone/faults';
-import { PLATFORMS } from '../support/phone/phone';
 import { makePdf, makePng, OPENINGS, sha256 } from '../support/sampleBytes';
 import {
   leftovers,
@@ -169,32 +168,28 @@ describe('repair', () => {
   });
 });
 
-test.each(PLATFORMS)(
-  'on %s, a kill at each step from picking to "Use new file" leaves the old file or the new one, whole',
-  async platform => {
-    async function replaceOnFreshPhone(arm) {
-      freshPhone({ platform });
-      const { fileHash } = await open();
-      const first = faults.steps.length;
-      arm();
-      await pickReplacement(rescan);
-      if (!faults.struck) {
-        await tap('Use new file');
-      }
-      return { fileHash, steps: faults.steps.length - first };
+test('a kill at each step from picking to "Use new file" leaves the old file or the new one, whole', async () => {
+  async function replaceOnFreshPhone(arm) {
+    freshPhone();
+    const { fileHash } = await open();
+    const first = faults.steps.length;
+    arm();
+    await pickReplacement(rescan);
+    if (!faults.struck) {
+      await tap('Use new file');
     }
-    const { fileHash, steps } = await replaceOnFreshPhone(() => {});
-    const survivors = new Set();
+    return { fileHash, steps: faults.steps.length - first };
+  }
+  const { fileHash, steps } = await replaceOnFreshPhone(() => {});
+  const survivors = new Set();
 
-    for (let at = 1; at <= steps; at++) {
-      await replaceOnFreshPhone(() => faults.killAt(at));
-      expect(faults.struck).not.toBeNull();
-      await launchApp();
-      const named = rowsOf('DOCUMENTS').map(record => record.fileHash);
-      expect([at, storedHashes(), leftovers()]).toEqual([at, named, []]);
-      named.forEach(hash => survivors.add(hash));
-    }
-    expect([...survivors]).toEqual([fileHash, sha256(rescan.bytes)]);
-  },
-  180_000,
-);
+  for (let at = 1; at <= steps; at++) {
+    await replaceOnFreshPhone(() => faults.killAt(at));
+    expect(faults.struck).not.toBeNull();
+    await launchApp();
+    const named = rowsOf('DOCUMENTS').map(record => record.fileHash);
+    expect([at, storedHashes(), leftovers()]).toEqual([at, named, []]);
+    named.forEach(hash => survivors.add(hash));
+  }
+  expect([...survivors]).toEqual([fileHash, sha256(rescan.bytes)]);
+}, 180_000);

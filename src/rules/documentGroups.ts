@@ -2,13 +2,13 @@ import type {
   CalendarDate,
   DocumentWithStatus,
   FileFacts,
-  SharedDetails,
+  DocumentDetails,
   Status,
   WalletDocument,
 } from '../types/records';
 import { isIssuedInFuture } from './status';
 
-type Content = SharedDetails & FileFacts;
+type Content = DocumentDetails & FileFacts;
 
 /** Keyed by the type, so that a new detail cannot be left out. */
 const COMPARED_FIELDS = Object.keys({

@@ -1,6 +1,6 @@
 import type {
   FileFacts,
-  SharedDetails,
+  DocumentDetails,
   Timestamp,
   WalletDocument,
 } from '../types/records';
@@ -8,7 +8,7 @@ import type {
 type Records = readonly WalletDocument[];
 
 export type WantedDocument = {
-  content: SharedDetails & FileFacts;
+  content: DocumentDetails & FileFacts;
   droneIds: readonly string[];
   /** The records of each document that it renews. */
   renews: readonly Records[];

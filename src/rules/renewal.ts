@@ -1,4 +1,4 @@
-import type { DocumentWithStatus, SharedDetails } from '../types/records';
+import type { DocumentWithStatus, DocumentDetails } from '../types/records';
 import { dayNumber } from './calendar';
 
 /**
@@ -7,7 +7,7 @@ import { dayNumber } from './calendar';
  */
 export type Scope = string | null | undefined;
 
-type Dates = Pick<SharedDetails, 'issueDate' | 'expiryDate'>;
+type Dates = Pick<DocumentDetails, 'issueDate' | 'expiryDate'>;
 
 export const expiresLater = (next: Dates, old: Dates): boolean =>
   next.expiryDate !== null &&

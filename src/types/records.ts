@@ -44,8 +44,8 @@ export type Drone = DroneProfile & {
   updatedAt: Timestamp;
 };
 
+/** What all the records of one document have in common, besides their file. */
 export type DocumentDetails = {
-  droneId: string | null;
   type: DocumentType;
   title: string;
   issuer: string | null;
@@ -55,11 +55,8 @@ export type DocumentDetails = {
   reminderLeadDays: number | null;
 };
 
-/** What all the records of one document have in common, besides their file. */
-export type SharedDetails = Omit<DocumentDetails, 'droneId'>;
-
 /** What the document form saves. */
-export type DocumentInput = SharedDetails & { droneIds: readonly string[] };
+export type DocumentInput = DocumentDetails & { droneIds: readonly string[] };
 
 export type FileFacts = {
   /** The name to show. The path in storage comes from the hash and type alone. */
@@ -73,6 +70,7 @@ export type FileFacts = {
 export type WalletDocument = DocumentDetails &
   FileFacts & {
     id: string;
+    droneId: string | null;
     /** A record of the document that this one renews. */
     renewsId: string | null;
     /** Set on a copy that a restore made, until the user keeps it. */

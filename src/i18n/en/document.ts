@@ -1,7 +1,6 @@
 export const document = {
   add: 'Add document',
   editTitle: 'Edit document',
-  viewerTitle: 'Document',
   filters: 'Filter by status',
   count_one: '{{count}} document',
   count_other: '{{count}} documents',
@@ -81,12 +80,11 @@ export const document = {
   renewal: {
     action: 'Renew',
     title: 'Renew document',
-    message:
-      'Add the document that follows this one. This one is kept as proof, and stops counting once the new one takes over.',
+    message: 'Add the new document. This one is kept as proof.',
     fromWallet: 'Already in the wallet',
     chooseTitle: 'Choose the renewal',
     chooseLead:
-      'Tap the document that follows this one. These are of the same type and expire later.',
+      'These are of the same type and expire later. Tap the one that renews it.',
     emptyTitle: 'Nothing here can renew it',
     emptyText:
       'A renewal is a document of the same type that expires later. Go back and choose its file.',

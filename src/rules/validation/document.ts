@@ -4,7 +4,6 @@ import type {
   CalendarDate,
   DocumentDetails,
   DocumentInput,
-  SharedDetails,
 } from '../../types/records';
 import { isCalendarDate } from '../calendar';
 import { needsDrone } from '../linking';
@@ -28,9 +27,7 @@ const expiryDate = optionalDate.custom((expiry: string, helpers) => {
     : expiry;
 });
 
-export { DOCUMENT_FIELDS } from './stored';
-
-export type DocumentFormValues = Record<keyof SharedDetails, string> &
+export type DocumentFormValues = Record<keyof DocumentDetails, string> &
   Pick<DocumentInput, 'droneIds'>;
 
 const droneIds = Joi.array().items(Joi.string());

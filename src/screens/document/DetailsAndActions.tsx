@@ -1,4 +1,3 @@
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Link from 'lucide-react-native/icons/link';
 import Replace from 'lucide-react-native/icons/replace';
 import Trash from 'lucide-react-native/icons/trash';
@@ -32,29 +31,18 @@ const MOST_NAMED = 12;
 
 /** What the viewer and the repair screen say of a document, and what they can do with it. */
 export default function DetailsAndActions({ entry, onReplace }: Props) {
-  const { document, droneIds, status, isCopy, renews, renewedBy } = entry;
+  const { document, droneIds, isCopy, renews, renewedBy } = entry;
   const { t } = useTranslation();
   const { documents } = useServices();
   const { attempt } = useAttempt();
   const changeDrones = useChangeDrones();
   const deleteDocument = useDeleteDocument();
-  const renew = useRenew(document.id);
+  const renewal = useRenew(entry);
   const drones = useDroneList(droneIds, MOST_NAMED);
-
-  const counts = stillCounts(entry);
-  const renewable = counts && document.expiryDate !== null;
-  const renewalIsDue =
-    renewable && (status === 'expiring' || status === 'expired');
-  const renewal = {
-    glyph: CalendarSync,
-    label: t('document.renewal.action'),
-    onPress: renew,
-  };
 
   return (
     <>
       <ConnectedSummary {...entry} />
-      {renewalIsDue && <Button {...renewal} />}
       {isCopy && (
         <CopyNotice
           subject="document"
@@ -62,9 +50,14 @@ export default function DetailsAndActions({ entry, onReplace }: Props) {
           onDelete={() => deleteDocument(entry)}
         />
       )}
-      {counts && renewedBy.length > 0 && <StillCountsNotice {...entry} />}
+      {renewedBy.length > 0 && stillCounts(entry) && (
+        <StillCountsNotice {...entry} />
+      )}
       {renewedBy.map(({ document: next }) => (
         <RenewalLink key={next.id} old={document} next={next} opens="next" />
+      ))}
+      {renews.map(({ document: old }) => (
+        <RenewalLink key={old.id} old={old} next={document} opens="old" />
       ))}
       {droneIds.length > 1 && droneIds.length <= MOST_NAMED && (
         <FactGrid
@@ -81,7 +74,7 @@ export default function DetailsAndActions({ entry, onReplace }: Props) {
           label={t('document.drones.title')}
           onPress={() => changeDrones(entry)}
         />
-        {renewable && !renewalIsDue && <ListRow {...renewal} />}
+        {renewal.offered && !renewal.due && <ListRow {...renewal.control} />}
         {onReplace && (
           <ListRow
             glyph={Replace}
@@ -90,9 +83,6 @@ export default function DetailsAndActions({ entry, onReplace }: Props) {
           />
         )}
       </RowGroup>
-      {renews.map(({ document: old }) => (
-        <RenewalLink key={old.id} old={old} next={document} opens="old" />
-      ))}
       {!isCopy && (
         <Button
           kind="destructive"

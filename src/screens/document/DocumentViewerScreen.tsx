@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-import Page from '../../components/page/Page';
 import type { StackProps } from '../../types/routes';
 import { useLeaveWhen } from '../shared/useLeaveWhen';
 import OpenDocument from './OpenDocument';
@@ -9,13 +7,7 @@ export default function DocumentViewerScreen({
   route,
 }: StackProps<'DocumentViewer'>) {
   const { documentId } = route.params;
-  const { t } = useTranslation();
   const entry = useDocument(documentId);
   useLeaveWhen(!entry);
-
-  return entry ? (
-    <OpenDocument key={documentId} {...entry} />
-  ) : (
-    <Page title={t('document.viewerTitle')} />
-  );
+  return entry ? <OpenDocument key={documentId} {...entry} /> : null;
 }

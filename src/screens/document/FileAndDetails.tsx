@@ -5,14 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/common/Button';
 import PageScroll from '../../components/page/PageScroll';
-import { useThemedStyles, type Theme } from '../../theme';
+import { CONTENT_WIDTH, useThemedStyles, type Theme } from '../../theme';
 import type { WalletDocument } from '../../types/records';
 import FileView from '../shared/FileView';
 
-type Props = { document: WalletDocument; children: ReactNode };
+type Props = {
+  document: WalletDocument;
+  /** A button that stays in view, however the details are scrolled. */
+  action?: ReactNode;
+  children: ReactNode;
+};
 
 /** The file above and its details below. Each scrolls by itself, so zooming never fights the page. */
-export default function FileAndDetails({ document, children }: Props) {
+export default function FileAndDetails({ document, action, children }: Props) {
   const { t } = useTranslation();
   const styles = useThemedStyles(makeStyles);
   const [detailed, setDetailed] = useState(true);
@@ -22,12 +27,15 @@ export default function FileAndDetails({ document, children }: Props) {
         <FileView file={document} label={document.title} />
       </View>
       <View style={[styles.details, detailed && styles.open]}>
-        <Button
-          kind="quiet"
-          glyph={detailed ? ChevronDown : ChevronUp}
-          label={t(detailed ? 'document.enlarge' : 'document.shrink')}
-          onPress={() => setDetailed(!detailed)}
-        />
+        <View style={[styles.bar, Boolean(action) && styles.barWithAction]}>
+          <Button
+            kind={action ? 'flush' : 'quiet'}
+            glyph={detailed ? ChevronDown : ChevronUp}
+            label={t(detailed ? 'document.enlarge' : 'document.shrink')}
+            onPress={() => setDetailed(!detailed)}
+          />
+          {action}
+        </View>
         {detailed && (
           <PageScroll tabIndex={0} contentContainerStyle={styles.content}>
             {children}
@@ -38,13 +46,22 @@ export default function FileAndDetails({ document, children }: Props) {
   );
 }
 
-const makeStyles = ({ colors }: Theme) =>
+const makeStyles = ({ colors, space }: Theme) =>
   StyleSheet.create({
     file: { flex: 5 },
     details: {
       borderTopWidth: 1,
       borderTopColor: colors.outline,
       backgroundColor: colors.raised,
+    },
+    bar: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+    barWithAction: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      paddingHorizontal: space.lg,
+      paddingVertical: space.sm,
     },
     open: { flex: 4 },
     content: { paddingTop: 0 },

@@ -60,7 +60,7 @@ const makeStyles = ({ colors, radius, space }: Theme) =>
     row: { flexDirection: 'row', alignItems: 'center' },
     picture: {
       width: 88,
-      height: 96,
+      height: 88,
       overflow: 'hidden',
       borderRadius: radius.control,
       borderWidth: 1,

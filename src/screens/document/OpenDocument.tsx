@@ -13,6 +13,7 @@ import { useFileCheck } from '../shared/useFileCheck';
 import DetailsAndActions from './DetailsAndActions';
 import FileAndDetails from './FileAndDetails';
 import FileRepair from './FileRepair';
+import { useRenew } from './useRenew';
 import { useReplace } from './useReplace';
 
 /** The viewer, or the repair screen in its place while the file is missing. */
@@ -24,6 +25,7 @@ export default function OpenDocument(entry: DocumentWithStatus) {
   const { documents } = useServices();
   const { attempt } = useAttempt();
   const { replace, repair } = useReplace(document);
+  const renewal = useRenew(entry);
 
   if (unchecked) {
     return (
@@ -70,7 +72,10 @@ export default function OpenDocument(entry: DocumentWithStatus) {
         </>
       }
     >
-      <FileAndDetails document={document}>
+      <FileAndDetails
+        document={document}
+        action={renewal.due && <Button {...renewal.control} />}
+      >
         <DetailsAndActions entry={entry} onReplace={replace} />
       </FileAndDetails>
     </Page>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
+import Button from '../../components/common/Button';
 import ListRow from '../../components/common/ListRow';
 import RowGroup from '../../components/common/RowGroup';
 import { showDate } from '../../rules/calendar';
@@ -36,7 +37,8 @@ export default function RenewalLink({ opens, ...pair }: Props) {
         }
         onPress={() => navigation.push('DocumentViewer', { documentId: id })}
       />
-      <ListRow
+      <Button
+        kind="quiet"
         glyph={Undo}
         label={t('document.renewal.undo')}
         onPress={() =>
