@@ -11,6 +11,7 @@ const {
   importDocument,
   makePdf,
   makePng,
+  openDocument,
   openWallet,
   pdfSheet,
   picture,
@@ -22,6 +23,8 @@ const {
 
 test.use({ hasTouch: true });
 
+const LONG_COMMENT = `%${'x'.repeat(5000)}\n`;
+
 const widthOf = async locator => (await locator.boundingBox()).width;
 
 async function centreOfFile(page) {
@@ -29,7 +32,10 @@ async function centreOfFile(page) {
   return { x: 195, y: y - 100 };
 }
 
-test('the PDF renderer is not loaded until a PDF is opened', async ({
+const pdfWorkers = page =>
+  page.workers().filter(worker => worker.url().includes('pdf.worker'));
+
+test('the PDF renderer is not loaded until there is a PDF', async ({
   page,
 }) => {
   const loaded = [];
@@ -42,6 +48,22 @@ test('the PDF renderer is not loaded until a PDF is opened', async ({
   await importDocument(page, { title: 'Licence' });
   await expectPdfPage(page, 1, 1);
   expect(renderer()).not.toEqual([]);
+});
+
+test('one renderer starts after Home, and opens every PDF', async ({ page }) => {
+  await openWallet(page);
+  await importDocument(page, { title: 'Licence' });
+  await page.reload();
+  await expect(button(page, 'Control Mode')).toBeVisible();
+  await expect.poll(() => pdfWorkers(page)).toHaveLength(1);
+  const [started] = pdfWorkers(page);
+
+  for (let opened = 0; opened < 3; opened++) {
+    await openDocument(page, 'Licence');
+    await expectPdfPage(page, 1, 1);
+  }
+  await expect.poll(() => pdfWorkers(page).length).toBe(1);
+  expect(pdfWorkers(page)[0] === started).toBe(true);
 });
 
 test.describe(() => {
@@ -114,15 +136,48 @@ test.describe(() => {
       }, step);
       await card(page, 'Manual').click();
       await page.waitForFunction(() => globalThis.hasLeft);
-      await expect
-        .poll(() =>
-          page.workers().filter(worker => worker.url().includes('pdf.worker')),
-        )
-        .toHaveLength(0);
+      await expect.poll(() => pdfWorkers(page).length).toBe(1);
     }
 
     await card(page, 'Manual').click();
     await expectPdfPage(page, 1, 3);
+  });
+
+  test('every page fits the width, whatever its size', async ({ page }) => {
+    const sizes = ['243 153', '595 842', '842 595', '2384 3370'];
+    await importDocument(page, {
+      file: makePdf({
+        pages: sizes.length,
+        size: number => sizes[number - 1],
+        draw: () => '0 0 200 100 re f',
+      }),
+      title: 'Card and letter',
+    });
+    const { width } = page.viewportSize();
+    for (let number = 1; number <= sizes.length; number++) {
+      await pdfSheet(page, number).scrollIntoViewIfNeeded();
+      await expect(pdfSheet(page, number).locator('canvas')).toBeVisible();
+      const sheet = await pdfSheet(page, number).boundingBox();
+      const [wide, high] = sizes[number - 1].split(' ');
+      expect(sheet.width).toBeLessThan(width);
+      expect(sheet.width).toBeGreaterThan(0.85 * width);
+      expect(sheet.height / sheet.width).toBeCloseTo(high / wide, 1);
+    }
+  });
+
+  test('a signed PDF is displayed, and shared with its ending', async ({ page }) => {
+    const buffer = Buffer.concat([
+      Buffer.from('3082091306092a864886f70d010702a0820904', 'hex'),
+      makePdf().buffer,
+      Buffer.alloc(1400, 0x30),
+    ]);
+    const name = 'polizza.pdf.p7m';
+    await importDocument(page, {
+      file: { name, mimeType: 'application/pkcs7-mime', buffer },
+      title: 'Signed',
+    });
+    await expectPdfPage(page, 1, 1);
+    expect(await download(page)).toEqual({ name, bytes: buffer });
   });
 
   const ZOOMABLE = {
@@ -178,6 +233,10 @@ test.describe(() => {
 
   for (const [kind, whole, length] of [
     ['A PDF cut in half', makePdf({ pages: 3 }), 600],
+    // The comment puts these entries beyond the part that the app reads itself.
+    ['A portfolio', makePdf({ catalog: `${LONG_COMMENT}/Collection << /View /D >>` })],
+    ['An XFA form', makePdf({ catalog: `${LONG_COMMENT}/AcroForm << /Fields [] /XFA [(template) 6 0 R] >>` })],
+    ['A sign-in page', { ...makePdf(), buffer: Buffer.from('<!DOCTYPE html><form>Sign in') }],
     ['A picture cut after its signature', makePng(), 20],
   ]) {
     test(`${kind} is kept, says that it cannot be shown, and can be shared`, async ({

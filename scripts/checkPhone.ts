@@ -8,10 +8,12 @@ import { CODEGEN_CHECKS } from './phone/codegen';
 import { FONT_CHECKS } from './phone/fonts';
 import { IOS_CHECKS } from './phone/ios';
 import { LIBRARY_CHECKS } from './phone/libraries';
+import { PDF_CHECKS } from './phone/pdfRenderer';
 import { PERMISSION_CHECKS } from './phone/permissions';
 
 const CHECKS = [
   LIBRARY_CHECKS,
+  PDF_CHECKS,
   ANDROID_CHECKS,
   PERMISSION_CHECKS,
   IOS_CHECKS,

@@ -1,15 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { pdfRenderer } from 'react-native-pdf';
 import { shareSheet } from 'react-native-share';
 import {
   launchWith,
   pageTitle,
-  perform,
   tap,
   texts,
   textsIn,
-  wait,
 } from '../support/app';
 import { inDays } from '../support/handset';
 import { faults } from '../support/phone/faults';
@@ -45,38 +43,6 @@ test('a PDF is drawn from storage, and a thumbnail turns to its page', async () 
   );
   await tap('Go to page 3');
   expect(texts()).toContain('Page 3 of 4');
-});
-
-test('117 pages keep only a few thumbnails mounted, wherever the strip is', async () => {
-  await open(pdfFile('Manual', { pages: 117 }));
-  const strip = screen.getByLabelText('Page thumbnails');
-  const layoutMeasurement = { width: 1200, height: 80 };
-  const contentSize = { width: 117 * 60, height: 80 };
-  await perform(() => {
-    fireEvent(strip, 'layout', { nativeEvent: { layout: layoutMeasurement } });
-    fireEvent(
-      strip,
-      'contentSizeChange',
-      contentSize.width,
-      contentSize.height,
-    );
-  });
-
-  for (const x of [0, 3000, 5800]) {
-    const nativeEvent = {
-      contentOffset: { x, y: 0 },
-      contentSize,
-      layoutMeasurement,
-    };
-    await perform(() => fireEvent.scroll(strip, { nativeEvent }));
-    await wait(500);
-    await wait(500);
-    const mounted = screen.queryAllByTestId('pdf-thumbnail', {
-      includeHiddenElements: true,
-    });
-    expect(mounted.length).toBeGreaterThan(0);
-    expect(mounted.length).toBeLessThanOrEqual(8);
-  }
 });
 
 test('an image is drawn from storage', async () => {

@@ -3,12 +3,14 @@ const fs = require('node:fs/promises');
 const { test } = require('@playwright/test');
 const { PNG } = require('pngjs');
 
-/** A PDF for the file chooser. Each page has a blue band, `text` and its number, or what `draw` gives; `padding` adds bytes. */
+/** A PDF for the file chooser. Each page has a blue band, `text` and its number, or what `draw` gives; `padding` adds bytes, and `catalog` entries. */
 function makePdf({
   name = 'policy.pdf',
   text = 'Policy',
   pages = 1,
   padding = 0,
+  catalog = '',
+  size = () => '595 842',
   draw = page =>
     `0.1 0.3 0.8 rg 0 762 595 80 re f 0 g BT /F 32 Tf 48 700 Td (${text}, sheet ${page}) Tj ET`,
 } = {}) {
@@ -16,13 +18,13 @@ function makePdf({
   const stream = body =>
     `<< /Length ${body.length} >>\nstream\n${body}\nendstream`;
   const objects = [
-    '<< /Type /Catalog /Pages 2 0 R >>',
+    `<< /Type /Catalog /Pages 2 0 R ${catalog}>>`,
     `<< /Type /Pages /Count ${pages} /Kids [${numbers
       .map(page => `${2 + 2 * page} 0 R`)
       .join(' ')}] >>`,
     '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
     ...numbers.flatMap(page => [
-      `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Resources << /Font << /F 3 0 R >> >> /Contents ${
+      `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${size(page)}] /Resources << /Font << /F 3 0 R >> >> /Contents ${
         3 + 2 * page
       } 0 R >>`,
       stream(draw(page)),

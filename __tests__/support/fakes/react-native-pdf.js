@@ -9,10 +9,13 @@ import { onNewPhone } from '../phone/phone';
 export const pdfRenderer = {
   /** Set it to stand for a user password, which only a real renderer can tell from an owner's. */
   asksForPassword: false,
+  /** How often a renderer has opened a document. */
+  loads: 0,
 };
 
 onNewPhone(() => {
   pdfRenderer.asksForPassword = false;
+  pdfRenderer.loads = 0;
 });
 
 /** Checks the file's two ends and counts its uncompressed page objects. It draws nothing. */
@@ -47,6 +50,7 @@ export default function Pdf({ ref, ...props }) {
   // Only a changed address loads again.
   useEffect(() => {
     let mounted = true;
+    pdfRenderer.loads++;
     nativeCall(() => countPages(uri)).then(
       count => {
         if (mounted) {
