@@ -50,7 +50,9 @@ test('the PDF renderer is not loaded until there is a PDF', async ({
   expect(renderer()).not.toEqual([]);
 });
 
-test('one renderer starts after Home, and opens every PDF', async ({ page }) => {
+test('one renderer starts after Home, and opens every PDF', async ({
+  page,
+}) => {
   await openWallet(page);
   await importDocument(page, { title: 'Licence' });
   await page.reload();
@@ -165,7 +167,9 @@ test.describe(() => {
     }
   });
 
-  test('a signed PDF is displayed, and shared with its ending', async ({ page }) => {
+  test('a signed PDF is displayed, and shared with its ending', async ({
+    page,
+  }) => {
     const buffer = Buffer.concat([
       Buffer.from('3082091306092a864886f70d010702a0820904', 'hex'),
       makePdf().buffer,
@@ -234,9 +238,20 @@ test.describe(() => {
   for (const [kind, whole, length] of [
     ['A PDF cut in half', makePdf({ pages: 3 }), 600],
     // The comment puts these entries beyond the part that the app reads itself.
-    ['A portfolio', makePdf({ catalog: `${LONG_COMMENT}/Collection << /View /D >>` })],
-    ['An XFA form', makePdf({ catalog: `${LONG_COMMENT}/AcroForm << /Fields [] /XFA [(template) 6 0 R] >>` })],
-    ['A sign-in page', { ...makePdf(), buffer: Buffer.from('<!DOCTYPE html><form>Sign in') }],
+    [
+      'A portfolio',
+      makePdf({ catalog: `${LONG_COMMENT}/Collection << /View /D >>` }),
+    ],
+    [
+      'An XFA form',
+      makePdf({
+        catalog: `${LONG_COMMENT}/AcroForm << /Fields [] /XFA [(template) 6 0 R] >>`,
+      }),
+    ],
+    [
+      'A sign-in page',
+      { ...makePdf(), buffer: Buffer.from('<!DOCTYPE html><form>Sign in') },
+    ],
     ['A picture cut after its signature', makePng(), 20],
   ]) {
     test(`${kind} is kept, says that it cannot be shown, and can be shared`, async ({

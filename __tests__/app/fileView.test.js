@@ -33,7 +33,9 @@ describe('thumbnails', () => {
     const layoutMeasurement = { width, height: 80 };
     const contentSize = { width: pages * CELL_WIDTH, height: 80 };
     await perform(() => {
-      fireEvent(strip, 'layout', { nativeEvent: { layout: layoutMeasurement } });
+      fireEvent(strip, 'layout', {
+        nativeEvent: { layout: layoutMeasurement },
+      });
       fireEvent(strip, 'contentSizeChange', contentSize.width, 80);
     });
     return async (cell, ms) => {
@@ -106,7 +108,10 @@ describe('a PDF that the renderer would open without its content', () => {
 
   test.each([
     ['a form with pages of its own', withCatalog('/NeedsRendering false')],
-    ['a PDF that names a collection', edited('/Pages /', '/Pages /A /Collection /')],
+    [
+      'a PDF that names a collection',
+      edited('/Pages /', '/Pages /A /Collection /'),
+    ],
     ['a whole PDF that misstates its length', forTheWeb('')],
   ])('%s is displayed', async (_what, bytes) => {
     await open({ name: 'a.pdf', bytes });

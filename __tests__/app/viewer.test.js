@@ -2,13 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { pdfRenderer } from 'react-native-pdf';
 import { shareSheet } from 'react-native-share';
-import {
-  launchWith,
-  pageTitle,
-  tap,
-  texts,
-  textsIn,
-} from '../support/app';
+import { launchWith, pageTitle, tap, texts, textsIn } from '../support/app';
 import { inDays } from '../support/handset';
 import { faults } from '../support/phone/faults';
 import { makePdf, makePng, OPENINGS } from '../support/sampleBytes';

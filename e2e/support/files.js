@@ -24,7 +24,9 @@ function makePdf({
       .join(' ')}] >>`,
     '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
     ...numbers.flatMap(page => [
-      `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${size(page)}] /Resources << /Font << /F 3 0 R >> >> /Contents ${
+      `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${size(
+        page,
+      )}] /Resources << /Font << /F 3 0 R >> >> /Contents ${
         3 + 2 * page
       } 0 R >>`,
       stream(draw(page)),

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import PdfThumbnail from './PdfThumbnail.web';
 import type { PdfFirstPageProps } from './pdfContract';
 
-const DRAWN_SIZE = { width: 160, height: 160 };
+const DRAWN_SIZE = { width: 88, height: 96 };
 
 export default function PdfFirstPage({ uri, onFail }: PdfFirstPageProps) {
   const [pdf, setPdf] = useState<PDFDocumentProxy>();

@@ -9,6 +9,7 @@ import {
   EventBus,
   PDFLinkService,
   PDFViewer,
+  type PDFPageView,
 } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import { openPdf } from './openPdf.web';
 import './pdfSession.web.css';
@@ -64,6 +65,11 @@ export async function startPdfSession(
       onFail();
     }
   });
+
+  // pdf.js makes each page's text a tab stop, which the tap guard would take for a control that zooming removes.
+  eventBus.on('textlayerrendered', ({ source }: { source: PDFPageView }) =>
+    source.div.querySelector('.textLayer')?.removeAttribute('tabindex'),
+  );
 
   const pdf = await openPdf(uri, signal);
   const laidOut = new Promise(resolve => eventBus.on('pagesinit', resolve));
