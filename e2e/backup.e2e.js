@@ -1,5 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
+const { gzipSync } = require('node:zlib');
 const {
   FAR_AHEAD,
   LONG_AGO,
@@ -71,6 +72,21 @@ async function driftFromFixture(page) {
   await loseStoredFiles(page);
 }
 
+test.describe('with downloads blocked', () => {
+  test.use({ acceptDownloads: false });
+
+  test('a backup is not called saved, and is not dated', async ({ page }) => {
+    await openWallet(page);
+    await goToTab(page, 'Settings');
+    await button(page, 'Backup').click();
+    const starting = page.waitForEvent('download');
+    await button(page, 'Create backup').click();
+    expect(await (await starting).failure()).not.toBeNull();
+    await expectShown(page, 'Check your downloads', 'Never');
+    await expect(shown(page, 'Backup saved')).toHaveCount(0);
+  });
+});
+
 test.describe('in an open wallet', () => {
   test.beforeEach(({ page }) => openWallet(page));
 
@@ -104,6 +120,8 @@ test.describe('in an open wallet', () => {
       files.map(file => sha256(file.buffer)),
     );
     await expectNothingStaged(page);
+    await button(page, 'I have the file').click();
+    await expectShown(page, 'Backup saved');
     const lastBackup = shown(page, /^\d+ \w{3} \d{4}$/);
     const date = await lastBackup.textContent();
 
@@ -163,6 +181,7 @@ test.describe('in an open wallet', () => {
       'This backup is damaged': changed,
       'This file is empty': Buffer.alloc(0),
       'This is not a wallet backup': makePdf().buffer,
+      'This file is compressed': gzipSync(whole),
       'This backup needs a newer app': buildBackup({
         count: 1,
         formatVersion: 2,
