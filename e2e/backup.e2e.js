@@ -37,6 +37,7 @@ const {
   extractBackup,
   restoreBackup,
 } = require('./support/backups');
+const { holdToExit } = require('./support/inspection');
 
 const FIXTURE = path.join(__dirname, '../__tests__/fixtures/format-1.tar');
 const MEGABYTE = 1024 * 1024;
@@ -226,6 +227,35 @@ test.describe('in an open wallet', () => {
     await button(page, 'Add to wallet').click();
     await expectShown(page, 'Restore complete');
     expect(await contentsOf(page)).toEqual(after);
+  });
+
+  test('a copy is marked in control mode until it is kept, and is not added again', async ({
+    page,
+  }) => {
+    const marks = shown(page, 'Copy from backup');
+    const archive = buildBackup({ count: 1 });
+    await restoreBackup(page, archive);
+    await openDocument(page, 'Paper 0');
+    await button(page, 'Edit').click();
+    await fillIn(page, { 'Expiry date': LONG_AGO });
+    await button(page, 'Save').click();
+    await expect(button(page, 'Share file')).toBeVisible();
+
+    await restoreBackup(page, archive);
+    await expectShown(page, 'Document. Differs in: expiry date');
+    await goToTab(page, 'Home');
+    await button(page, 'Control Mode').click();
+    const copy = card(page, 'Paper 0').filter({ hasText: 'Valid' });
+    await expect(copy).toContainText('Copy from backup');
+    await expect(marks).toHaveCount(1);
+    await holdToExit(page);
+
+    await goToTab(page, 'Documents');
+    await copy.click();
+    await button(page, 'Keep').click();
+    await expect(marks).toHaveCount(0);
+    await chooseBackup(page, archive);
+    await expectShown(page, 'Nothing new');
   });
 
   test('a restore keeps the operator ID', async ({ page }) => {

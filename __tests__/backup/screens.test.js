@@ -225,6 +225,19 @@ test('the preview names what goes to a copied drone, and a document that gets a 
   expect(texts().join()).not.toContain('A deleted drone');
 });
 
+test('a copied drone is marked until it is kept, and is not added again', async () => {
+  const bytes = await launchAfter(({ drones }, { quad }) =>
+    drones.update(quad.id, { ...quad, name: 'Renamed' }),
+  );
+  await chooseBackup(bytes);
+  await tap('Add to wallet', 'Done', 'Home');
+  expectShown('Copy from backup');
+  await tap('Quad', 'Keep', 'Back');
+  expect(texts()).not.toContain('Copy from backup');
+  await chooseBackup(bytes);
+  expectShown('Nothing new');
+});
+
 test.each([
   ['denied', true, 'Notifications are turned off'],
   ['granted', false, 'No reminder was set'],
