@@ -196,7 +196,7 @@ describe('a backup from after a renewal', () => {
 
   test('says when the old policy comes back without its renewal', async () => {
     await documents.remove(policy.id);
-    expect((await restoreHere()).notRenewed).toBe(1);
+    expect((await restoreHere()).notRenewed).toEqual(['Policy']);
     expect(lines()).toEqual(['Next valid AB', 'Policy valid AB']);
   });
 });

@@ -225,6 +225,26 @@ test('the preview names what goes to a copied drone, and a document that gets a 
   expect(texts().join()).not.toContain('A deleted drone');
 });
 
+test('the preview names a document that comes back without its renewal', async () => {
+  await chooseBackup(
+    await launchWith(async wallet => {
+      const old = await wallet.addDocument({
+        title: 'Old',
+        expiryDate: '2027-01-01',
+      });
+      await wallet.addDocument({ expiryDate: '2028-01-01', renews: old });
+      const backup = await backUp(wallet);
+      await wallet.services.documents.remove(old.id);
+      return backup;
+    }),
+  );
+  expectShown(
+    '1 document comes back as not renewed',
+    'Old',
+    'No longer renewed',
+  );
+});
+
 test('a copied drone is marked until it is kept, and is not added again', async () => {
   const bytes = await launchAfter(({ drones }, { quad }) =>
     drones.update(quad.id, { ...quad, name: 'Renamed' }),

@@ -151,6 +151,7 @@ export const backup = {
     relinksMessage:
       'The backup has links that your wallet lacked. If one is no longer true, open the document and change its drones.',
     notRenewed: {
+      row: 'No longer renewed',
       title_one: '{{count}} document comes back as not renewed',
       title_other: '{{count}} documents come back as not renewed',
       message:

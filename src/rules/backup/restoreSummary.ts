@@ -36,8 +36,8 @@ export type RestoreSummary = {
   withoutFile: number;
   /** The wallet's documents that stay unassigned although their deleted drone comes back. */
   leftUnassigned: number;
-  /** Documents that come back no longer renewed. */
-  notRenewed: number;
+  /** The titles of the documents that come back no longer renewed. */
+  notRenewed: readonly string[];
   /** Whether anything is added that should get a reminder. */
   addsExpiryDates: boolean;
   changesWallet: boolean;
@@ -164,7 +164,9 @@ export function summariseRestore(
       ),
     ),
     leftUnassigned: leftUnassigned(plan, wallet),
-    notRenewed: plan.documents.filter(one => one.losesRenewal).length,
+    notRenewed: plan.documents
+      .filter(one => one.losesRenewal)
+      .map(one => one.title),
     addsExpiryDates: [...newRecords, ...additions.operatorIds].some(
       ({ expiryDate }) => expiryDate !== null,
     ),

@@ -19,7 +19,7 @@ const OUTCOMES = ['added', 'copied', 'skipped'] as const;
 function RestoreReport({ summary, tense }: Props) {
   const { t } = useTranslation();
   const localDate = useLocalDate();
-  const { counts, copies, relinks, operatorId, repaired } = summary;
+  const { counts, copies, relinks, notRenewed, operatorId, repaired } = summary;
   const remindersOn = useWallet(
     state => state.records.settings.remindersEnabled,
   );
@@ -43,7 +43,7 @@ function RestoreReport({ summary, tense }: Props) {
     );
   }
 
-  const caution = (about: 'withoutFile' | 'leftUnassigned' | 'notRenewed') =>
+  const caution = (about: 'withoutFile' | 'leftUnassigned') =>
     summary[about] > 0 && (
       <Notice
         tone="warning"
@@ -74,6 +74,10 @@ function RestoreReport({ summary, tense }: Props) {
     ...relinks.map(({ title, drones }) => ({
       name: title,
       details: [t(`${words}.relinked`, { drones: drones.join(', ') })],
+    })),
+    ...notRenewed.map(name => ({
+      name,
+      details: [t('backup.restore.notRenewed.row')],
     })),
   ];
 
@@ -121,7 +125,13 @@ function RestoreReport({ summary, tense }: Props) {
       )}
       {caution('withoutFile')}
       {caution('leftUnassigned')}
-      {caution('notRenewed')}
+      {copies.length > 0 && (
+        <Notice
+          tone="info"
+          title={t(`${words}.copies`, { count: copies.length })}
+          message={t(`${words}.copiesMessage`)}
+        />
+      )}
       {relinks.length > 0 && (
         <Notice
           tone="warning"
@@ -129,11 +139,13 @@ function RestoreReport({ summary, tense }: Props) {
           message={t('backup.restore.relinksMessage')}
         />
       )}
-      {copies.length > 0 && (
+      {notRenewed.length > 0 && (
         <Notice
-          tone="info"
-          title={t(`${words}.copies`, { count: copies.length })}
-          message={t(`${words}.copiesMessage`)}
+          tone="warning"
+          title={t('backup.restore.notRenewed.title', {
+            count: notRenewed.length,
+          })}
+          message={t('backup.restore.notRenewed.message')}
         />
       )}
     </>
