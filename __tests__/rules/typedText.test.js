@@ -4,7 +4,7 @@ import { withoutSecretPart } from '../../src/rules/operatorNumber';
 import { checklistForm } from '../../src/rules/validation/checklist';
 import { droneForm } from '../../src/rules/validation/drone';
 import { operatorForm } from '../../src/rules/validation/operator';
-import { leadForm } from '../../src/rules/validation/reminder';
+import { reminderForm } from '../../src/rules/validation/reminder';
 
 const SEED = 14;
 
@@ -14,6 +14,9 @@ function check(form, typed) {
   });
   return error ? i18n.t(error.message) : value;
 }
+
+const checkLead = defaultLeadDays =>
+  check(reminderForm, { remindersEnabled: true, defaultLeadDays });
 
 describe('the secret part', () => {
   test.each([
@@ -110,7 +113,7 @@ test.each([
 test.each(['٣٠', '۳۰', '३०', '３０', '\u200e30', '30 Tage', '30天'])(
   'a lead of %j is 30 days',
   defaultLeadDays => {
-    expect(check(leadForm, { defaultLeadDays })).toEqual({
+    expect(checkLead(defaultLeadDays)).toMatchObject({
       defaultLeadDays: 30,
     });
   },
@@ -119,7 +122,7 @@ test.each(['٣٠', '۳۰', '३०', '３０', '\u200e30', '30 Tage', '30天'])(
 test.each(['\u200b', '2 weeks', '٩١'])(
   'a lead of %j is refused',
   defaultLeadDays => {
-    expect(check(leadForm, { defaultLeadDays })).toBe(
+    expect(checkLead(defaultLeadDays)).toBe(
       'Enter a whole number of days from 1 to 90',
     );
   },
@@ -192,7 +195,7 @@ test('invisible characters, other dashes and other digits never change what is s
       registrationMark: code,
     }),
     check(droneForm, { name: 'Quad', weightGrams: number }),
-    check(leadForm, { defaultLeadDays: number }),
+    checkLead(number),
     withoutSecretPart(code),
   ];
   fc.assert(

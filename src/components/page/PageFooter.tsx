@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles, type Theme } from '../../theme';
 import { makePageStyles } from './pageStyles';
 
-type Props = {
-  children: ReactNode;
-};
+type Props = { children: ReactNode };
 
 /** Holds a page's main action below the scrolling part, and so above the keyboard. */
 export default function PageFooter({ children }: Props) {

@@ -87,12 +87,6 @@ export const optionalDate = optional(
   }),
 );
 
-export const leadDays = Joi.number()
-  .strict()
-  .integer()
-  .min(MIN_LEAD_DAYS)
-  .max(MAX_LEAD_DAYS);
-
 /** Digits only: joi's own conversion would read "1e1" as 10 and "1.000" as 1. */
 export const typedLeadDays = code
   .custom((typed: string, helpers) => {
