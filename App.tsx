@@ -4,20 +4,29 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { device } from './src/device';
+import { diagnostics } from './src/diagnostics';
 import { i18n } from './src/i18n';
 import SystemTheme from './src/theme/SystemTheme';
+import { createWalletOpener } from './src/walletOpener';
 import WalletRoot from './src/WalletRoot';
 
-export default function App() {
-  return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <I18nextProvider i18n={i18n}>
-          <SystemTheme>
-            <WalletRoot />
-          </SystemTheme>
-        </I18nextProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
-  );
+/** The root component of one process, which Android may mount several times. */
+export function createApp() {
+  const opener = createWalletOpener(device, diagnostics.report);
+  return function App() {
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <I18nextProvider i18n={i18n}>
+            <SystemTheme>
+              <WalletRoot opener={opener} />
+            </SystemTheme>
+          </I18nextProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
 }
+
+export default createApp();

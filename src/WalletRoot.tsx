@@ -1,17 +1,27 @@
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
-import { openWallet, type Wallet } from './bootstrap';
+import type { Wallet } from './bootstrap';
 import ErrorBoundary from './components/common/ErrorBoundary';
-import { device } from './device';
 import { diagnostics } from './diagnostics';
 import DiagnosticsDelivery from './diagnostics/DiagnosticsDelivery';
 import WalletGate from './navigation/WalletGate';
 import FailureScreen from './screens/start/FailureScreen';
 import OpeningScreen from './screens/start/OpeningScreen';
+import RecoveryScreen from './screens/start/RecoveryScreen';
+import type { RecoveryChoice } from './services/recovery';
 import { ServicesContext, useWallet } from './store/hooks';
-import { errorCodeOf, type ErrorCode } from './types/errors';
+import { errorCodeOf, WalletError, type ErrorCode } from './types/errors';
+import type { WalletOpener } from './walletOpener';
 
-/** It sends too, or a wallet that never reaches Home would never be heard of. */
+type Props = { opener: WalletOpener };
+
+/** How to open the wallet. Each new object opens it again. */
+type Attempt = { recovery?: RecoveryChoice; despiteDamage?: boolean };
+
+/** `wasOpen` marks damage that showed only after the wallet had opened. */
+type Failure = { code: ErrorCode; wasOpen?: boolean };
+
+/** Sends queued reports too, because this wallet may never reach Home. */
 const failureScreen = (code: ErrorCode, retry: () => void) => (
   <>
     <FailureScreen code={code} onRetry={retry} />
@@ -30,45 +40,58 @@ function DeliveryFromHome() {
 }
 
 /** Opens the wallet, and shows it or the reason that it will not open. */
-export default function WalletRoot() {
-  const [outcome, setOutcome] = useState<Wallet | ErrorCode>();
-  const [tries, setTries] = useState(0);
+export default function WalletRoot({ opener }: Props) {
+  const [attempt, setAttempt] = useState<Attempt>({});
+  const [outcome, setOutcome] = useState<Wallet | Failure>();
 
   useEffect(() => {
+    async function open(): Promise<void> {
+      const wallet = await opener.open(attempt.recovery);
+      setOutcome(wallet);
+      if (!attempt.despiteDamage) {
+        await wallet.damageFound;
+        diagnostics.report(new WalletError('databaseDamaged'));
+        setOutcome({ code: 'databaseDamaged', wasOpen: true });
+      }
+    }
     setOutcome(undefined);
-    const opening = openWallet(device, diagnostics.report);
-    opening.then(setOutcome, error => {
+    open().catch(error => {
       diagnostics.report(error);
-      setOutcome(errorCodeOf(error, 'databaseUnreadable'));
+      setOutcome({ code: errorCodeOf(error, 'startFailed') });
     });
     return () => {
-      opening.then(
-        wallet => wallet.close(),
-        () => undefined,
-      );
+      opener.close();
     };
-  }, [tries]);
+  }, [attempt, opener]);
 
-  function content() {
-    if (outcome === undefined) {
-      return <OpeningScreen />;
-    }
-    if (typeof outcome === 'string') {
-      return failureScreen(outcome, () => setTries(tries + 1));
-    }
+  if (outcome === undefined) {
+    return <OpeningScreen />;
+  }
+  if ('store' in outcome) {
     return (
-      <Provider store={outcome.store}>
-        <ServicesContext value={outcome.services}>
-          <WalletGate />
-          <DeliveryFromHome />
-        </ServicesContext>
-      </Provider>
+      <ErrorBoundary onError={diagnostics.report} fallback={crashScreen}>
+        <Provider store={outcome.store}>
+          <ServicesContext value={outcome.services}>
+            <WalletGate />
+            <DeliveryFromHome />
+          </ServicesContext>
+        </Provider>
+      </ErrorBoundary>
     );
   }
-
+  if (outcome.code !== 'databaseDamaged') {
+    return failureScreen(outcome.code, () => setAttempt({}));
+  }
   return (
-    <ErrorBoundary onError={diagnostics.report} fallback={crashScreen}>
-      {content()}
-    </ErrorBoundary>
+    <>
+      <RecoveryScreen
+        stillOpens={Boolean(outcome.wasOpen)}
+        setAside={opener.setAside}
+        report={diagnostics.report}
+        onSetAside={recovery => setAttempt({ recovery })}
+        onOpen={() => setAttempt({ despiteDamage: outcome.wasOpen })}
+      />
+      <DiagnosticsDelivery />
+    </>
   );
 }

@@ -1,28 +1,83 @@
-import { connect, readContents } from './database';
+import { connect, readContents, type Database } from './database';
 import { createServices, type Services } from './services';
+import type { ServiceContext } from './services/context';
+import { loadLockSetting } from './services/lockSetting';
+import type { RecoveryChoice } from './services/recovery';
+import { scheduleUpkeep } from './services/upkeep';
 import { selectReminderWallet } from './store/selectors/reminders';
+import {
+  deviceStateChanged,
+  type DeviceState,
+} from './store/slices/deviceState';
 import { changeCommitted } from './store/slices/records';
-import { deviceStateChanged } from './store/slices/deviceState';
 import { createWalletStore, type WalletStore } from './store/store';
 import type { Device } from './types/device';
+import { WalletError } from './types/errors';
+import type { WalletContents } from './types/records';
+import type { Unsubscribe } from './types/unsubscribe';
 
-export type Wallet = { services: Services; store: WalletStore; close(): void };
+export type Wallet = {
+  services: Services;
+  store: WalletStore;
+  damageFound: Database['damageFound'];
+  /** Lets the writes that are under way finish. */
+  close(): Promise<void>;
+};
 
-/** Sizes cost far more than the listing that a start waits for, so Home is drawn first. */
-const AFTER_START_MS = 1000;
+/** Only for errors of the database, so that no other is blamed on it. */
+function unreadable(error: unknown): never {
+  throw error instanceof WalletError
+    ? error
+    : new WalletError('databaseUnreadable', error);
+}
 
-/** Joins device, database, services and store. When it rejects, no stored file has been touched. */
-export async function openWallet(
-  device: Device,
-  report: (error: unknown) => void = () => undefined,
+/** Keeps the store up to date with the database and the device. */
+function startServices(
+  { device, database, report }: ServiceContext,
+  { documentFiles, today, lock, reminders }: Services,
+  store: WalletStore,
+): Unsubscribe[] {
+  const update = (change: Partial<DeviceState>) =>
+    store.dispatch(deviceStateChanged(change));
+  // Not awaited, because the browser may ask the user.
+  device
+    .persistStorage()
+    .then(granted => granted || update({ storageErasable: true }), report);
+  return [
+    database.onCommit(change => store.dispatch(changeCommitted(change))),
+    documentFiles.onPresenceChange(storedFiles => update({ storedFiles })),
+    today.onChange(({ date, timeZone }) => update({ today: date, timeZone })),
+    lock.onChange(state => update({ lock: state })),
+    reminders.onChange(state => update({ reminders: state })),
+    today.start(),
+    lock.start(),
+    reminders.start(() => selectReminderWallet(store.getState())),
+    device.lifecycle.onChange(
+      presence =>
+        presence === 'active' && documentFiles.checkAll().catch(report),
+    ),
+  ];
+}
+
+async function loadWallet(
+  context: ServiceContext,
+  choice: RecoveryChoice | undefined,
 ): Promise<Wallet> {
-  const database = await connect(await device.openDatabase());
-  const contents = await database.read(from => readContents(from, 'shown'));
-  const context = { device, database, report };
-  const services = createServices(context, contents.settings);
-  const { documentFiles, today, disclaimer, lock, reminders } = services;
+  const { device, database, report } = context;
+  const read = (): Promise<WalletContents> =>
+    database.read(from => readContents(from, 'shown')).catch(unreadable);
 
-  await documentFiles.loadDamaged();
+  let contents = await read();
+  const { lockEnabled, reconcile } = await loadLockSetting(
+    context,
+    contents.settings.lockEnabled,
+  );
+  const settings = { ...contents.settings, lockEnabled };
+  const services = createServices(context, settings, choice);
+  const { documentFiles, recovery, today, disclaimer, lock, reminders } =
+    services;
+
+  await documentFiles.loadDamaged().catch(unreadable);
   // Neither is needed to read the wallet, so a full disk does not keep it shut.
   await device.files.prepare().catch(report);
   await documentFiles.sweep().catch(report);
@@ -31,43 +86,58 @@ export async function openWallet(
     documentFiles.checkAll(),
   ]);
 
-  const { date, timeZone } = today.current();
-  const store = createWalletStore(contents, {
-    today: date,
-    timeZone,
-    storedFiles: documentFiles.present(),
-    disclaimerAccepted,
-    lock: lock.current(),
-    reminders: reminders.current(),
-  });
+  if (choice === 'files') {
+    await recovery.recoverFiles();
+    contents = await read();
+  } else if (!choice && (await recovery.recordsAreLost(contents))) {
+    throw new WalletError('databaseDamaged');
+  }
+  await reconcile().catch(report);
 
-  const sizeCheck = setTimeout(
-    () => documentFiles.checkSizes(contents.documents).catch(report),
-    AFTER_START_MS,
+  const { date, timeZone } = today.current();
+  const store = createWalletStore(
+    { ...contents, settings },
+    {
+      today: date,
+      timeZone,
+      storedFiles: documentFiles.present(),
+      storageErasable: false,
+      disclaimerAccepted,
+      lock: lock.current(),
+      reminders: reminders.current(),
+    },
   );
   const stops = [
-    database.onCommit(change => store.dispatch(changeCommitted(change))),
-    documentFiles.onPresenceChange(storedFiles =>
-      store.dispatch(deviceStateChanged({ storedFiles })),
-    ),
-    today.onChange(day =>
-      store.dispatch(
-        deviceStateChanged({ today: day.date, timeZone: day.timeZone }),
-      ),
-    ),
-    lock.onChange(state => store.dispatch(deviceStateChanged({ lock: state }))),
-    reminders.onChange(state =>
-      store.dispatch(deviceStateChanged({ reminders: state })),
-    ),
-    today.start(),
-    lock.start(),
-    reminders.start(() => selectReminderWallet(store.getState())),
-    () => clearTimeout(sizeCheck),
-    device.lifecycle.onChange(
-      presence =>
-        presence === 'active' && documentFiles.checkAll().catch(report),
-    ),
+    ...startServices(context, services, store),
+    scheduleUpkeep(context, services, contents.documents),
   ];
 
-  return { services, store, close: () => stops.forEach(stop => stop()) };
+  return {
+    services,
+    store,
+    damageFound: database.damageFound,
+    close() {
+      stops.forEach(stop => stop());
+      return documentFiles.exclusively(database.close);
+    },
+  };
+}
+
+/**
+ * Joins device, database, services and store. `recovery` is the user's choice after a damaged
+ * database was set aside. When it rejects, the database is closed again.
+ */
+export async function openWallet(
+  device: Device,
+  report: (error: unknown) => void = () => undefined,
+  recovery?: RecoveryChoice,
+): Promise<Wallet> {
+  const file = await device.openDatabase().catch(unreadable);
+  try {
+    const database = await connect(file).catch(unreadable);
+    return await loadWallet({ device, database, report }, recovery);
+  } catch (error) {
+    await file.close().catch(report);
+    throw error;
+  }
 }

@@ -2,6 +2,7 @@ import { setConnected } from '@react-native-community/netinfo';
 import fs from 'fs';
 import Config from 'react-native-config';
 import { keychain } from 'react-native-keychain';
+import { flags } from '../../src/device/flags';
 import { diagnostics } from '../../src/diagnostics';
 import { DELIVERY_DELAY_MS } from '../../src/diagnostics/DiagnosticsDelivery';
 import * as WalletHero from '../../src/screens/home/WalletHero';
@@ -63,6 +64,7 @@ test('Sentry is evaluated only with a DSN, a queued event and Home in sight', as
   expect(texts()).not.toContain('Add your first drone');
 
   setLock(0);
+  await flags.set('lockEnabled', false);
   await launchApp();
   expect(texts()).toContain('Add your first drone');
   expect(mockEvaluated).not.toHaveBeenCalled();
@@ -110,7 +112,7 @@ test('a wallet that will not open is reported, and sent from that screen', async
   fs.writeFileSync(databaseFile(), 'not a database '.repeat(99));
   setConnected(true);
   await launchApp();
-  expect(pageTitle()).toBe('The wallet could not be opened');
+  expect(pageTitle()).toBe('The wallet is damaged');
   await expectDelivery(1);
 });
 
@@ -120,7 +122,7 @@ test('a screen that crashes is reported, and sent from the crash screen', async 
     throw new RangeError('x');
   });
   setConnected(true);
-  await launchWith();
+  await launchWith(wallet => wallet.addDrone());
   expect(pageTitle()).toBe('Something went wrong');
   expect(queuedTypes()).toEqual(['RangeError']);
   await expectDelivery(1);

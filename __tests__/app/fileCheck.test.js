@@ -1,4 +1,5 @@
 import fs from 'fs';
+import { shareSheet } from 'react-native-share';
 import {
   killApp,
   launchApp,
@@ -10,6 +11,7 @@ import {
   textsIn,
   wait,
 } from '../support/app';
+import { damageFileOf } from '../support/damage';
 import { freshPhone, inDays } from '../support/handset';
 import { stayAway } from '../support/inspection';
 import { faults } from '../support/phone/faults';
@@ -21,7 +23,7 @@ const STATUS = /^(Valid|File missing)$/;
 
 describe.each([
   ['the viewer', 'Documents', 'Repair document'],
-  ["control mode's viewer", 'Control Mode', 'Document'],
+  ["control mode's viewer", 'Control Mode', 'Policy'],
 ])('%s', (_, from, repairTitle) => {
   let document;
 
@@ -43,7 +45,55 @@ describe.each([
     expect(pageTitle()).toBe(repairTitle);
     expect(texts(STATUS)).toEqual(['File missing']);
   });
+
+  test('draws the file before it is hashed', async () => {
+    const hashes = () =>
+      faults.steps.filter(step => /^hash .*\/documents\//.test(step));
+    await tap('Policy');
+    expect([texts(/^Page 1 of/).length, hashes().length]).toEqual([1, 0]);
+    await wait(500);
+    expect([texts(STATUS), hashes().length]).toEqual([['Valid'], 1]);
+  });
+
+  test('finds a file that was overwritten in part, which stays missing across restarts until it is repaired', async () => {
+    damageFileOf(document);
+    await tap('Policy');
+    await wait(500);
+    expect(texts(STATUS)).toEqual(['File missing']);
+
+    await launchApp();
+    await tap('Documents');
+    expect(textsIn('Policy')).toContain('File missing');
+    await tap('Policy');
+    await pickFile(pdfFile('Policy'));
+    await launchApp();
+    await tap('Documents');
+    expect(textsIn('Policy')).toContain('Valid');
+  });
 });
+
+test.each([
+  ['damaged', damageFileOf],
+  ['gone', loseFileOf],
+])(
+  'a file that is %s is not shared, and the message says why',
+  async (_, harm) => {
+    const document = await launchWith(wallet =>
+      wallet.addDocument({ title: 'Policy', expiryDate: inDays(100) }),
+    );
+    await tap('Documents', 'Policy');
+    await wait(500);
+    harm(document);
+    await tap('Share file');
+    expect(texts()).toContain('The file is missing or damaged');
+    expect(shareSheet.received).toEqual([]);
+    await tap('Close');
+    expect([pageTitle(), texts(STATUS)]).toEqual([
+      'Repair document',
+      ['File missing'],
+    ]);
+  },
+);
 
 test('a stored file that was cut short reads File missing until it is picked again', async () => {
   const document = await launchWith(wallet =>

@@ -1,18 +1,27 @@
 import fs from 'fs';
+import { holdCommit, openConnections } from 'react-native-quick-sqlite';
 import { SCHEMA_VERSION } from '../../src/database/migrations';
 import {
   killApp,
+  fill,
   launchApp,
   launchWith,
   pageTitle,
+  perform,
+  recreateActivity,
   tap,
   texts,
   textsIn,
 } from '../support/app';
-import { inDays } from '../support/handset';
+import { freshPhone, inDays, setZone } from '../support/handset';
 import { disk } from '../support/phone/disk';
 import { faults } from '../support/phone/faults';
-import { databaseFile, storedHashes, withDatabase } from '../support/storage';
+import {
+  databaseFile,
+  rowsOf,
+  storedHashes,
+  withDatabase,
+} from '../support/storage';
 
 async function closedWallet() {
   const document = await launchWith(async wallet => {
@@ -31,7 +40,7 @@ test('an unreadable database gets a screen that says so, and opens once it can b
 
   await launchApp();
   await tap('Try again');
-  expect(pageTitle()).toBe('The wallet could not be opened');
+  expect(pageTitle()).toBe('The wallet is damaged');
   expect(fs.readFileSync(databaseFile(), 'utf8')).toBe(damaged);
   expect(storedHashes()).toEqual([fileHash]);
 
@@ -59,6 +68,62 @@ test.each(['killAt', 'failAt'])(
     expect(texts(/\bvalid\b|in date/i)).toEqual([]);
   },
 );
+
+test.each([
+  [/^ls .*\/documents$/, 'The app could not start'],
+  [/FROM DRONES/, 'The wallet could not be opened'],
+])(
+  'a start that fails at %s says "%s", and can be tried again',
+  async (step, title) => {
+    await closedWallet();
+    faults.failAt(step);
+    await launchApp();
+    expect(pageTitle()).toBe(title);
+    await tap('Try again');
+    expect(textsIn('Quad')).toContain('Valid');
+    expect(openConnections.size).toBe(1);
+  },
+);
+
+test.each([
+  ['America/Sao_Paulo', 'Expiring'],
+  ['Europe/Berlin', 'Expired'],
+])(
+  "in a zone that the engine does not know, the device's offset serves (%s)",
+  async (zone, status) => {
+    freshPhone({ zone, time: '2027-03-11T01:00:00Z' });
+    await launchWith(wallet =>
+      wallet.addDocument({ expiryDate: '2027-03-10' }),
+    );
+    killApp();
+    setZone('Etc/Unknown');
+    await recreateActivity();
+    await tap('Documents');
+    expect(textsIn('Policy')).toContain(status);
+  },
+);
+
+test('when Android recreates the activity during a save, the save ends and the database is open once', async () => {
+  freshPhone({ platform: 'android' });
+  await launchWith();
+  await tap('Add drone');
+  await fill({ Name: 'Quad' });
+  let finishSave;
+  holdCommit(
+    new Promise(resolve => {
+      finishSave = resolve;
+    }),
+  );
+  await tap('Save');
+  await recreateActivity();
+  await perform(finishSave);
+  expect(textsIn('Quad')).toContain('Quad');
+
+  await tap('Add drone');
+  await fill({ Name: 'Wing' });
+  await tap('Save');
+  expect([rowsOf('DRONES').length, openConnections.size]).toEqual([2, 1]);
+});
 
 test('a full disk does not trap anyone on the disclaimer', async () => {
   await launchApp();

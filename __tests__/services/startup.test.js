@@ -2,7 +2,7 @@ import fs from 'fs';
 import { SCHEMA_VERSION } from '../../src/database/migrations';
 import { device } from '../../src/device';
 import { storedPath } from '../../src/rules/fileNames';
-import { freshPhone, inDays, quit } from '../support/handset';
+import { freshPhone, idle, inDays, quit } from '../support/handset';
 import { disk } from '../support/phone/disk';
 import { faults } from '../support/phone/faults';
 import { moveContainer, phone, PLATFORMS } from '../support/phone/phone';
@@ -52,23 +52,26 @@ describe.each(PLATFORMS)('starting on %s', platform => {
   test('a lost database does not take the files with it', async () => {
     quit();
     fs.rmSync(databaseFile());
-    wallet = await startWallet();
-    expect(wallet.records().documents).toEqual([]);
-
-    const other = await wallet.addDocument({ title: 'Other' });
-    await wallet.services.documents.remove(other.id);
-    await startWallet();
+    await expect(startWallet()).rejects.toMatchObject({
+      code: 'databaseDamaged',
+    });
     expect(storedHashes()).toEqual([document.fileHash]);
   });
 
-  test('a failed import spares the same bytes that a lost database left', async () => {
+  test('a failed import spares the same bytes that a lost record left, and they are recovered', async () => {
+    await wallet.addDrone();
     quit();
-    fs.rmSync(databaseFile());
+    withDatabase(database => database.exec('DELETE FROM DOCUMENTS'));
     wallet = await startWallet();
     faults.failAt(/INTO DOCUMENTS/);
     await expect(wallet.addDocument()).rejects.toThrow();
-    await startWallet();
+    wallet = await startWallet();
+    jest.advanceTimersByTime(1000);
+    await idle();
     expect(storedHashes()).toEqual([document.fileHash]);
+    expect(wallet.records().documents).toMatchObject([
+      { title: 'Recovered file 1', fileHash: document.fileHash },
+    ]);
   });
 
   test.each([

@@ -3,7 +3,7 @@ import { documentPicker } from '@react-native-documents/picker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, TextInput } from 'react-native';
 import { photoLibrary } from 'react-native-image-picker';
-import App from '../../App';
+import { createApp } from '../../App';
 import { idle, quit } from './handset';
 import { emitBackPress } from './phone/backHandler';
 import { faults } from './phone/faults';
@@ -13,6 +13,7 @@ import { startWallet } from './wallet';
 const FRAME_MS = 20;
 const CONTROL = /^(button|tab|radio|checkbox|combobox|switch)$/;
 
+let App;
 let running = null;
 
 afterEach(() => {
@@ -48,6 +49,13 @@ export function killApp() {
 /** Starts the whole app in a new process on the current phone, so it also restarts it. */
 export async function launchApp() {
   killApp();
+  App = createApp();
+  await recreateActivity();
+}
+
+/** What Android does for a new font size or language: the app mounts again in the same process. */
+export async function recreateActivity() {
+  running?.unmount();
   running = render(<App />);
   await perform();
 }

@@ -19,6 +19,7 @@ export const LOCK_AFTER_SECONDS = 60;
 export const REMINDER_HOUR = 9;
 export const MAX_PENDING_REMINDERS = 60;
 export const MAX_QUEUED_DIAGNOSTICS = 200;
+export const HASH_AFTER_OPENING_MS = 480;
 
 /** Lists of drones get a search field from this many. */
 export const SEARCH_FROM_DRONES = 9;

@@ -1,16 +1,18 @@
-import type { SqlConnection } from '../types/device';
+import type { DatabaseFile } from '../types/device';
 import type {
   Collection,
   RecordOf,
   WalletChange,
   WalletContents,
 } from '../types/records';
-import { createSerialQueue } from '../utils/serialQueue';
+import { createSerialQueue, type SerialQueue } from '../utils/serialQueue';
 import { createSignal, type Subscribe } from '../utils/signal';
+import { detectingDamage } from './damage';
 import { DAMAGED_FILES, NOTED_FILES, type FileRow } from './fileRows';
 import { migrate } from './migrate';
 import { createRepository, type Repository } from './repository';
 import { createSettingsRepository, type SettingsRepository } from './settings';
+import { mayBeFullDisk } from './sqlErrors';
 import { TABLES } from './tables';
 import { inTransaction } from './transaction';
 
@@ -33,8 +35,21 @@ export interface Database {
   read<T>(work: (from: Readers) => Promise<T>): Promise<T>;
   /** One transaction: all of it is stored or none. */
   write<T>(work: (tx: Repositories) => Promise<T>): Promise<T>;
+  /** As `write`, for a deletion, which must work on a full device. `work` may run twice. */
+  writeEvenIfFull<T>(work: (tx: Repositories) => Promise<T>): Promise<T>;
   /** Tells what each transaction changed, after its commit and before its `write` resolves. */
   onCommit: Subscribe<WalletChange>;
+  /** Resolves when any call first meets damage. That call rejects with `databaseDamaged`. */
+  damageFound: Promise<void>;
+  /** For damage that SQLite cannot see, such as a database that has lost all its rows. */
+  declareDamaged(): void;
+  /** Slow. Rejects with `databaseDamaged`. */
+  checkIntegrity(): Promise<void>;
+  /** Slow. Writes the file afresh, with nothing left of deleted rows. */
+  compact(): Promise<void>;
+  fillReserve(): Promise<void>;
+  /** Waits for the calls made so far. Later ones reject. */
+  close(): Promise<void>;
 }
 
 export async function readContents(
@@ -53,14 +68,26 @@ export async function readContents(
   };
 }
 
-export async function connect(sql: SqlConnection): Promise<Database> {
+export async function connect(file: DatabaseFile): Promise<Database> {
+  let declareDamaged = () => {};
+  const damageFound = new Promise<void>(resolve => {
+    declareDamaged = resolve;
+  });
+  const sql = detectingDamage(file, declareDamaged);
   // No key cascades: every changed row passes through a repository, so `onCommit` misses none.
   await sql.execute('PRAGMA foreign_keys = ON');
   // Up to Android 12 SQLite finds no temporary folder, and a large restore would spill its journal there.
   await sql.execute('PRAGMA temp_store = MEMORY');
+  await sql.execute('PRAGMA secure_delete = ON');
   await migrate(sql);
 
-  const inTurn = createSerialQueue();
+  const queue = createSerialQueue();
+  let closed = false;
+  // The phone's library finds a connection by name, so a late call would join the next wallet's transaction.
+  const inTurn: SerialQueue = task =>
+    queue(() =>
+      closed ? Promise.reject(new Error('The database is closed')) : task(),
+    );
   const committed = createSignal<WalletChange>();
   let change: WalletChange = {};
 
@@ -87,18 +114,40 @@ export async function connect(sql: SqlConnection): Promise<Database> {
     damagedFiles: createRepository(sql, DAMAGED_FILES, () => undefined),
   };
 
+  async function write<T>(work: (tx: Repositories) => Promise<T>): Promise<T> {
+    change = {};
+    const result = await inTransaction(sql, () => work(repositories));
+    if (Object.keys(change).length > 0) {
+      committed.emit(change);
+    }
+    return result;
+  }
+
   return {
     onCommit: committed.subscribe,
     // Also a transaction: if a failed write could not be rolled back, its rows are never read as committed.
     read: work => inTurn(() => inTransaction(sql, () => work(repositories))),
-    write: work =>
-      inTurn(async () => {
-        change = {};
-        const result = await inTransaction(sql, () => work(repositories));
-        if (Object.keys(change).length > 0) {
-          committed.emit(change);
-        }
-        return result;
+    write: work => inTurn(() => write(work)),
+    writeEvenIfFull: work =>
+      inTurn(() =>
+        write(work).catch(error => {
+          if (!mayBeFullDisk(error)) {
+            throw error;
+          }
+          return file.withReserve(() => write(work));
+        }),
+      ),
+    damageFound,
+    declareDamaged,
+    checkIntegrity: () => inTurn(sql.checkIntegrity),
+    async compact() {
+      await inTurn(() => sql.execute('VACUUM'));
+    },
+    fillReserve: () => inTurn(file.fillReserve),
+    close: () =>
+      inTurn(() => {
+        closed = true;
+        return file.close();
       }),
   };
 }

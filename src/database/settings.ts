@@ -19,7 +19,9 @@ export function createSettingsRepository(
   onWrite: (settings: Settings) => void,
 ): SettingsRepository {
   async function get(): Promise<Settings> {
-    const [row] = await sql.execute('SELECT * FROM SETTINGS');
+    const [row] = await sql.execute(
+      'SELECT lockEnabled, remindersEnabled, defaultLeadDays, lastBackupAt FROM SETTINGS',
+    );
     return row
       ? {
           lockEnabled: row.lockEnabled === 1,

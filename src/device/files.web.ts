@@ -15,8 +15,6 @@ const AREAS: readonly Area[] = ['documents', 'staging', 'outbox'];
 export const files: FileStore = {
   async prepare() {
     await Promise.all(AREAS.map(area => folderOf(area, { create: true })));
-    // Asks the browser not to evict the wallet. Not awaited, because it may wait on a prompt.
-    navigator.storage.persist();
   },
 
   async list(area) {

@@ -7,6 +7,7 @@ import { flags } from './flags';
 import { newId } from './ids';
 import { lifecycle } from './lifecycle';
 import { ownerCheck } from './ownerCheck';
+import { persistStorage } from './persistence';
 import { pickers } from './pickers';
 import { scheduler } from './scheduler';
 import { sharer } from './sharer';
@@ -15,6 +16,7 @@ import { openDatabase } from './sql';
 /** The browser's build takes the `.web.ts` twin of each adapter that has one. */
 export const device: Device = {
   openDatabase,
+  persistStorage,
   files,
   pickers,
   sharer,

@@ -1,4 +1,4 @@
-import type { SqlConnection } from '../types/device';
+import type { DatabaseFile } from '../types/device';
 import { connect } from './web/remote';
 import type { SqlWorker } from './web/sql.worker';
 import { claimWallet } from './web/tabLock';
@@ -10,10 +10,26 @@ const ask = connect<SqlWorker>(
   }),
 );
 
-export async function openDatabase(): Promise<SqlConnection> {
+export async function openDatabase(): Promise<DatabaseFile> {
   await claimWallet();
   await ask(worker => worker.open());
+  const execute: DatabaseFile['execute'] = (sql, params = []) =>
+    ask(worker => worker.execute(sql, params));
   return {
-    execute: (sql, params = []) => ask(worker => worker.execute(sql, params)),
+    execute,
+    close: () => ask(worker => worker.close()),
+    setAside: id => ask(worker => worker.setAside(id)),
+
+    // Far over its quota, a browser gives back none of the room that a reserve file would free.
+    // It still overwrites in place, so the reserve is a journal in memory.
+    fillReserve: async () => undefined,
+    async withReserve(transaction) {
+      await execute('PRAGMA journal_mode = MEMORY');
+      try {
+        return await transaction();
+      } finally {
+        await execute('PRAGMA journal_mode = DELETE');
+      }
+    },
   };
 }

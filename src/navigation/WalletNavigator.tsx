@@ -30,6 +30,7 @@ import DiagnosticsScreen from '../screens/settings/DiagnosticsScreen';
 import DisclaimerTextScreen from '../screens/settings/DisclaimerTextScreen';
 import { useActiveTheme } from '../theme';
 import type { StackRoutes } from '../types/routes';
+import { useRecoveryRestore } from './useRecoveryRestore';
 import { useReminderTaps } from './useReminderTaps';
 import WalletTabs from './WalletTabs';
 
@@ -44,6 +45,7 @@ const CONTROL_MODE = { animation: 'none', gestureEnabled: false } as const;
 export default function WalletNavigator() {
   const navigation = useNavigationContainerRef<StackRoutes>();
   useReminderTaps(navigation);
+  useRecoveryRestore(navigation);
   const { colors, mode } = useActiveTheme();
   const theme = useMemo(
     () => ({

@@ -34,17 +34,30 @@ export function showDate(date: CalendarDate): string {
   return dayjs.utc(date).format('D MMM YYYY');
 }
 
+/** Null when the engine does not know the zone, such as Chromium's `Etc/Unknown`. */
+function formatFor(timeZone: string, parts: Intl.DateTimeFormatOptions) {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...parts, timeZone });
+  } catch {
+    return null;
+  }
+}
+
 /**
  * Gives a reader of the numbers that a named zone's calendar or clock shows at an instant. Hermes
- * caches the zone that it started in, so `Date`'s local getters go stale when the phone travels.
+ * caches the zone that it started in, so `Date`'s own offset serves only for an unknown zone.
  */
 function zoneReader(parts: Intl.DateTimeFormatOptions) {
-  const formats = new Map<string, Intl.DateTimeFormat>();
-  return (timeZone: string, instant: number): string[] => {
-    const format =
-      formats.get(timeZone) ??
-      new Intl.DateTimeFormat('en-US', { ...parts, timeZone });
-    formats.set(timeZone, format);
+  const formats = new Map<string, Intl.DateTimeFormat | null>();
+  return function read(timeZone: string, instant: number): string[] {
+    if (!formats.has(timeZone)) {
+      formats.set(timeZone, formatFor(timeZone, parts));
+    }
+    const format = formats.get(timeZone);
+    if (!format) {
+      const offset = new Date(instant).getTimezoneOffset() * MINUTE_MS;
+      return read('UTC', instant - offset);
+    }
     const numbers = format.format(instant).match(/\d+/g) ?? [];
     return numbers.map(digits => digits.padStart(2, '0'));
   };

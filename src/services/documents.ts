@@ -3,7 +3,6 @@ import type { WantedDocument } from '../rules/documentRecords';
 import { sharedName, storedPath } from '../rules/fileNames';
 import { needsDrone } from '../rules/linking';
 import { expiresLater } from '../rules/renewal';
-import type { FileAddress } from '../types/device';
 import { WalletError } from '../types/errors';
 import type {
   DocumentInput,
@@ -167,11 +166,15 @@ export function createDocuments(
         );
       }),
 
-    locate: (
-      file: Pick<FileFacts, 'fileHash' | 'mimeType'>,
-    ): Promise<FileAddress> => device.files.locate(storedPath(file)),
-
-    share: (file: FileFacts): Promise<void> =>
-      device.sharer.share(storedPath(file), sharedName(file), file.mimeType),
+    async share(file: FileFacts): Promise<void> {
+      if (!(await documentFiles.checkHash(file))) {
+        throw new WalletError('fileMissing');
+      }
+      await device.sharer.share(
+        storedPath(file),
+        sharedName(file),
+        file.mimeType,
+      );
+    },
   };
 }

@@ -25,7 +25,7 @@ export type Commit = <T>(
  * loses nothing, and a lost database does not take the files with it.
  */
 export function createFileCommits(
-  { device: { files }, database, report }: ServiceContext,
+  { device: { files, flags }, database, report }: ServiceContext,
   presence: FilePresence,
 ) {
   const inTurn = createSerialQueue();
@@ -51,7 +51,8 @@ export function createFileCommits(
     for (const file of noted) {
       await files.remove(`outbox/${file.id}`);
     }
-    await database.write(tx =>
+    await flags.set('databaseCompacted', null);
+    await database.writeEvenIfFull(tx =>
       tx.notedFiles.remove(noted.map(file => file.id)),
     );
   }
@@ -94,7 +95,9 @@ export function createFileCommits(
       for (const file of repairs) {
         await files.move(file.path, storedPath(file));
       }
-      result = await database.write(async tx => {
+      const write =
+        incoming.length === 0 ? database.writeEvenIfFull : database.write;
+      result = await write(async tx => {
         await tx.notedFiles.remove(incoming.map(storedName));
         return work(tx, file => tx.notedFiles.put([fileRowOf(file)]));
       });

@@ -11,6 +11,7 @@ import { createFileDisplay } from './fileDisplay';
 import { createIntake } from './intake';
 import { createLock } from './lock';
 import { createOperator } from './operator';
+import { createRecovery, type RecoveryChoice } from './recovery';
 import { createReminders } from './reminders';
 import { createToday } from './today';
 import { createDocumentFiles } from './documentFiles';
@@ -18,6 +19,7 @@ import { createDocumentFiles } from './documentFiles';
 export function createServices(
   context: ServiceContext,
   settingsAtStart: Settings,
+  recoveryChoice?: RecoveryChoice,
 ) {
   const today = createToday(context);
   const documentFiles = createDocumentFiles(context);
@@ -37,6 +39,7 @@ export function createServices(
     lock: createLock(context, settingsAtStart),
     checklists: createChecklists(context),
     reminders: createReminders(context, today),
+    recovery: createRecovery(context, documentFiles, recoveryChoice),
     backup: createBackup(context, documentFiles),
   };
 }

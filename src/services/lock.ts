@@ -9,16 +9,12 @@ import type { LockState, UnlockMeans, Verdict } from '../types/inspection';
 import type { Settings } from '../types/records';
 import { createSignal } from '../utils/signal';
 import type { ServiceContext } from './context';
+import { saveLockSetting } from './lockSetting';
 
 /** Feeds the lock policy with what the device and the user do. `title` is the system prompt's heading. */
-export function createLock(
-  {
-    device: { clock, display, lifecycle, ownerCheck },
-    database,
-    report,
-  }: ServiceContext,
-  { lockEnabled }: Settings,
-) {
+export function createLock(context: ServiceContext, { lockEnabled }: Settings) {
+  const { device, database, report } = context;
+  const { clock, display, lifecycle, ownerCheck } = device;
   const changed = createSignal<LockState>();
   let policy = policyAtStart(lockEnabled);
   let asking: Promise<Verdict> | undefined;
@@ -52,9 +48,6 @@ export function createLock(
   /** One prompt at a time: a second caller gets the answer to the first. */
   const unlock = (title: string): Promise<Verdict> => (asking ??= ask(title));
 
-  const save = (enabled: boolean) =>
-    database.write(tx => tx.settings.update({ lockEnabled: enabled }));
-
   return {
     current: (): LockState => lockStateOf(policy),
     onChange: changed.subscribe,
@@ -65,7 +58,7 @@ export function createLock(
     async turnOn(title: string): Promise<Verdict> {
       const verdict = await unlock(title);
       if (verdict === 'confirmed') {
-        await save(true);
+        await saveLockSetting(context, true);
       }
       return verdict;
     },
@@ -75,7 +68,7 @@ export function createLock(
       const verdict = await unlock(title);
       if (verdict === 'confirmed' || verdict === 'noPasscode') {
         apply({ type: 'waived' });
-        await save(false);
+        await saveLockSetting(context, false);
       }
       return verdict;
     },

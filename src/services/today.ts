@@ -8,7 +8,7 @@ export type LocalDay = { date: CalendarDate; timeZone: string };
 
 const MINUTE = 60_000;
 
-/** Follows the local calendar day through midnight, travel and changes to the clock. */
+/** Tracks the local calendar day through midnight, travel and changes to the clock. */
 export function createToday({ device: { clock, lifecycle } }: ServiceContext) {
   const changed = createSignal<LocalDay>();
 

@@ -1,7 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import type { WalletContents } from '../types/records';
 import { recordsReducer } from './slices/records';
-import { deviceStateReducer, type DeviceState } from './slices/deviceState';
+import { deviceStateSlice, type DeviceState } from './slices/deviceState';
 
 /** Starts from what was read and checked, so no screen ever sees an unchecked wallet. */
 export function createWalletStore(
@@ -11,8 +11,9 @@ export function createWalletStore(
   return configureStore({
     reducer: {
       records: recordsReducer(contents),
-      deviceState: deviceStateReducer(deviceState),
+      deviceState: deviceStateSlice.reducer,
     },
+    preloadedState: { deviceState },
     // The development checks walk the whole wallet on each action, and refuse its sets and maps.
     middleware: defaults =>
       defaults({

@@ -13,6 +13,17 @@ export interface SqlConnection {
   ): Promise<Record<string, SqlValue>[]>;
 }
 
+/** The wallet's database, open. Only one may be open at a time. */
+export interface DatabaseFile extends SqlConnection {
+  close(): Promise<void>;
+  /** Closes it and keeps its file under another name, made from `id`. The next opening finds no database. */
+  setAside(id: string): Promise<void>;
+  /** Takes the room that `withReserve` will need. */
+  fillReserve(): Promise<void>;
+  /** Runs a small transaction although the device is full. */
+  withReserve<T>(transaction: () => Promise<T>): Promise<T>;
+}
+
 /**
  * `documents` holds the stored files. `staging` holds files on their way in, on the same volume so
  * that a move is a rename. `outbox` holds copies on their way out, where other apps may read them.
@@ -91,11 +102,18 @@ export interface Sharer {
   save(path: WalletPath, mimeType: string): Promise<SaveOutcome>;
 }
 
-export type Flag = 'disclaimerAccepted' | 'notificationsAsked';
+export type Flag =
+  | 'disclaimerAccepted'
+  | 'lockEnabled'
+  | 'databaseCompacted'
+  | 'notificationsAsked';
 
 export interface FlagStore {
+  /** Null when it has no value. */
+  get(flag: Flag): Promise<boolean | null>;
   isSet(flag: Flag): Promise<boolean>;
-  set(flag: Flag): Promise<void>;
+  /** True by default. Null removes the value. */
+  set(flag: Flag, value?: boolean | null): Promise<void>;
 }
 
 export interface Clock {
@@ -113,7 +131,9 @@ export interface Lifecycle {
 
 export interface Device {
   /** Rejects with the `openElsewhere` WalletError when another browser tab holds the wallet. */
-  openDatabase(): Promise<SqlConnection>;
+  openDatabase(): Promise<DatabaseFile>;
+  /** Asks that the wallet is never erased to make room. False when a browser refuses. */
+  persistStorage(): Promise<boolean>;
   files: FileStore;
   pickers: Pickers;
   sharer: Sharer;

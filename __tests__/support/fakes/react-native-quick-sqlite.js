@@ -19,15 +19,26 @@ const NEWER_THAN_BUNDLED = new RegExp(
   'i',
 );
 
-const connections = new Map();
+/** The library keeps one connection for each name, and every call finds it by that name. */
+let connections = new Map();
 
-function close(name) {
-  connections.get(name)?.close();
-  connections.delete(name);
+/** Also those that a second `open` has displaced, which keep their locks until the process ends. */
+export const openConnections = new Set();
+
+let commitWaitsFor;
+
+/** Keeps transactions under way until `promise` resolves. */
+export function holdCommit(promise) {
+  commitWaitsFor = promise;
 }
 
 // Closing rolls an open transaction back, as the next start does after a kill.
-onProcessEnd(() => [...connections.keys()].forEach(close));
+onProcessEnd(() => {
+  openConnections.forEach(database => database.close());
+  openConnections.clear();
+  connections = new Map();
+  commitWaitsFor = undefined;
+});
 
 /** better-sqlite3 would bind whole numbers as reals. */
 function bindable(value) {
@@ -56,12 +67,24 @@ function run(database, sql, params) {
 }
 
 export function open({ name }) {
-  close(name);
   const file = path.join(phone.folder('documents'), name);
-  const database = new Database(file);
+  const database = new Database(file, { timeout: 0 });
   // better-sqlite3 turns them on; SQLite itself does not.
   database.pragma('foreign_keys = OFF');
-  connections.set(name, database);
+  const ofThisProcess = connections.set(name, database);
+  openConnections.add(database);
+
+  function named() {
+    if (!ofThisProcess.has(name)) {
+      throw new Error(`${name} is not open`);
+    }
+    return ofThisProcess.get(name);
+  }
+
+  function close() {
+    openConnections.delete(named().close());
+    ofThisProcess.delete(name);
+  }
 
   let used = false;
   function execute(sql, params = []) {
@@ -72,7 +95,7 @@ export function open({ name }) {
         database.pragma('synchronous = OFF');
         used = true;
       }
-      return run(database, sql, params);
+      return run(named(), sql, params);
     } catch ({ message }) {
       throw new Error(
         `[react-native-quick-sqlite] SQL execution error: ${message}`,
@@ -81,13 +104,17 @@ export function open({ name }) {
   }
 
   return {
-    close: () => close(name),
+    close,
     delete() {
-      close(name);
+      close();
       fs.rmSync(file);
     },
     execute,
     executeAsync: (sql, params) =>
-      step(`sql ${sql}`, () => execute(sql, params)),
+      step(`sql ${sql}`, () =>
+        sql === 'COMMIT' && commitWaitsFor
+          ? commitWaitsFor.then(() => execute(sql))
+          : execute(sql, params),
+      ),
   };
 }

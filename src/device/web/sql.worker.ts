@@ -18,6 +18,8 @@ const POOL_OPTIONS = {
   forceReinitIfPreviouslyFailed: true,
 };
 
+const PATH = '/wallet.db';
+
 const engine = initSqlite();
 let database: Database | undefined;
 
@@ -42,8 +44,34 @@ const sqlWorker = {
     const pool = await openPool(await engine);
     // A first start that was cut short leaves too few slots for the journal.
     await pool.reserveMinimumCapacity(6);
+    sqlWorker.close();
+    database = new pool.OpfsSAHPoolDb(PATH);
+  },
+
+  close(): void {
     database?.close();
-    database = new pool.OpfsSAHPoolDb('/wallet.db');
+    database = undefined;
+  },
+
+  /** The pool cannot rename, so the files are copied out of it before they are dropped. */
+  async setAside(id: string): Promise<void> {
+    sqlWorker.close();
+    const pool = await openPool(await engine);
+    const root = await navigator.storage.getDirectory();
+    for (const ending of ['-journal', '']) {
+      if (pool.getFileNames().includes(PATH + ending)) {
+        const copy = await root.getFileHandle(
+          `wallet.db.damaged-${id}${ending}`,
+          { create: true },
+        );
+        const stream = await copy.createWritable();
+        await stream.write(
+          new Uint8Array(await pool.exportFile(PATH + ending)),
+        );
+        await stream.close();
+        pool.unlink(PATH + ending);
+      }
+    }
   },
 
   execute(sql: string, params: readonly SqlValue[]) {

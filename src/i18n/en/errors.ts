@@ -14,6 +14,16 @@ export const errors = {
     message:
       'Its records could not be read. Nothing was changed or deleted. Check that the device has free space and try again. Do not uninstall the app: that would remove your files.',
   },
+  databaseDamaged: {
+    title: 'The wallet is damaged',
+    message:
+      'Its records are gone or cannot be read. Your files have not been deleted. Do not uninstall the app: that would remove them.',
+  },
+  startFailed: {
+    title: 'The app could not start',
+    message:
+      'Nothing was deleted. Try again, or restart the device. Do not uninstall the app: that would remove your files.',
+  },
   databaseNewer: {
     title: 'This wallet needs a newer app',
     message:
@@ -41,6 +51,10 @@ export const errors = {
   shareFailed: {
     title: 'Could not share the file',
     message: 'Check that the device has free space, then try again.',
+  },
+  fileMissing: {
+    title: 'The file is missing or damaged',
+    message: 'Nothing was shared. Choose the file again, or restore a backup.',
   },
   recordGone: {
     title: 'Could not save',

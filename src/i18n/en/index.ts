@@ -8,6 +8,7 @@ import { errors } from './errors';
 import { home } from './home';
 import { lock } from './lock';
 import { operator } from './operator';
+import { recovery } from './recovery';
 import { reminder } from './reminder';
 import { settings } from './settings';
 import { status } from './status';
@@ -24,6 +25,7 @@ export const en = {
   home,
   lock,
   operator,
+  recovery,
   reminder,
   settings,
   status,

@@ -10,6 +10,7 @@ import { useWallet } from '../../store/hooks';
 import { selectDrones } from '../../store/selectors/drones';
 import { selectOutlook } from '../../store/selectors/home';
 import type { TabProps } from '../../types/routes';
+import StorageNotice from '../shared/StorageNotice';
 import WrongDateNotice from '../shared/WrongDateNotice';
 import BackupRow from './BackupRow';
 import ControlModeButton from './ControlModeButton';
@@ -73,7 +74,14 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>) {
         }
         blank={drones.length > 0 ? search.noMatch : !empty && firstDrone}
         footer={
-          empty ? <ControlModeButton kind="outline" /> : <UnassignedCard />
+          empty ? (
+            <ControlModeButton kind="outline" />
+          ) : (
+            <>
+              <UnassignedCard />
+              <StorageNotice />
+            </>
+          )
         }
       />
     </Page>

@@ -11,6 +11,7 @@ import Page from '../../components/page/Page';
 import PageScroll from '../../components/page/PageScroll';
 import type { TabProps } from '../../types/routes';
 import AppLockRow from '../lock/AppLockRow';
+import StorageNotice from '../shared/StorageNotice';
 import { useSettingValues } from './useSettingValues';
 
 const GLYPHS = {
@@ -46,6 +47,7 @@ export default function SettingsScreen({ navigation }: TabProps<'Settings'>) {
           {rowFor('Backup')}
           {rowFor('Restore')}
         </RowGroup>
+        <StorageNotice />
         <RowGroup caption={t('settings.groups.app')}>
           {rowFor('Diagnostics')}
           {rowFor('DisclaimerText')}

@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
 import Notice from '../../components/common/Notice';
 import Waiting from '../../components/common/Waiting';
+import { HASH_AFTER_OPENING_MS } from '../../constants';
 import { useServices } from '../../store/hooks';
 import type { WalletDocument } from '../../types/records';
 
 /**
  * Looks for a document's file, or for every file, when a screen opens. Until that has succeeded it
- * gives what to show in place of any status, and then null.
+ * gives what to show in place of any status, and then null. A document's file is then hashed too.
  */
 export function useFileCheck(document?: WalletDocument): ReactElement | null {
   const { t } = useTranslation();
   const { documentFiles, report } = useServices();
   const [state, setState] = useState<'running' | 'done' | 'failed'>('running');
-  // As on opening: a file that replaces it has just been hashed.
+  // Only the file that the screen opened with: its replacement was hashed on the way in.
   const [file] = useState(document);
 
   const run = useCallback(() => {
@@ -29,6 +30,18 @@ export function useFileCheck(document?: WalletDocument): ReactElement | null {
   }, [file, report, documentFiles]);
 
   useEffect(run, [run]);
+
+  // Later, because iOS runs file calls one at a time, and the first page would wait behind the hash.
+  useEffect(() => {
+    if (state !== 'done' || !file) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => documentFiles.checkHash(file).catch(report),
+      HASH_AFTER_OPENING_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [state, file, report, documentFiles]);
 
   const words = `document.check.${file ? 'one' : 'all'}` as const;
   if (state === 'failed') {

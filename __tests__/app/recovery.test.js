@@ -1,0 +1,221 @@
+import { storedValues } from '@react-native-async-storage/async-storage';
+import { documentPicker } from '@react-native-documents/picker';
+import fs from 'fs';
+import { keychain } from 'react-native-keychain';
+import {
+  killApp,
+  launchApp,
+  launchWith,
+  pageTitle,
+  tap,
+  texts,
+  textsIn,
+  wait,
+} from '../support/app';
+import { backUp } from '../support/backups';
+import { databasesSetAside, zeroPageOf } from '../support/damage';
+import { freshPhone, inDays } from '../support/handset';
+import { faults } from '../support/phone/faults';
+import { PLATFORMS } from '../support/phone/phone';
+import {
+  databaseFile,
+  rowsOf,
+  storedHashes,
+  withDatabase,
+} from '../support/storage';
+
+const DAMAGED = 'The wallet is damaged';
+const LOCKED = 'Drone Wallet is locked';
+
+const titles = () =>
+  rowsOf('DOCUMENTS')
+    .map(({ title }) => title)
+    .sort();
+const runSql = sql => withDatabase(database => database.exec(sql));
+const overwriteDatabase = () =>
+  fs.writeFileSync(databaseFile(), 'not a database '.repeat(99));
+
+/** Leaves the app closed. The backup has the drone and its policy, but not the licence. */
+async function closedWallet({ lock = false } = {}) {
+  const backup = await launchWith(async wallet => {
+    const { id } = await wallet.addDrone({ name: 'Quad' });
+    await wallet.addDocument({ droneId: id, expiryDate: inDays(100) });
+    const bytes = await backUp(wallet);
+    await wallet.addDocument({ title: 'Licence' });
+    if (lock) {
+      await wallet.services.lock.turnOn('Turn on');
+    }
+    return { name: 'backup.tar', bytes };
+  });
+  killApp();
+  return { backup, files: storedHashes() };
+}
+
+describe.each(PLATFORMS)('on %s', platform => {
+  beforeEach(() => freshPhone({ platform }));
+
+  test.each([
+    ['overwritten', overwriteDatabase],
+    ['gone', () => fs.rmSync(databaseFile())],
+    ['cut to nothing', () => fs.truncateSync(databaseFile(), 0)],
+    [
+      'without its rows',
+      () => runSql('DELETE FROM DOCUMENTS; DELETE FROM DRONES'),
+    ],
+    ['zeroed in a table', () => zeroPageOf('DOCUMENTS')],
+    ['zeroed where no start reads', () => zeroPageOf('DOCUMENTS_BY_HASH')],
+    ['unreadable in a row', () => runSql("UPDATE DRONES SET name = x'ff00'")],
+  ])('the files of a database that is %s are recovered', async (_, damage) => {
+    const { files } = await closedWallet();
+    damage();
+    for (const start of ['first', 'second']) {
+      await launchApp();
+      await wait(1000);
+      expect([start, pageTitle()]).toEqual([start, DAMAGED]);
+    }
+    const old = fs.readFileSync(databaseFile());
+    await tap('Recover my files', 'Documents');
+
+    expect(texts(/^Recovered/)).toEqual([
+      'Recovered file 1',
+      'Recovered file 2',
+    ]);
+    expect(textsIn('Recovered file 1')).toContain('Validity not confirmed');
+    expect(
+      rowsOf('DOCUMENTS')
+        .map(row => row.fileHash)
+        .sort(),
+    ).toEqual(files);
+    expect(storedHashes()).toEqual(files);
+    expect(databasesSetAside().map(bytes => bytes.equals(old))).toEqual([true]);
+    expect(keychain.prompts).toBe(0);
+  });
+
+  test('a backup is restored, and the file that it lacks is recovered', async () => {
+    const { backup, files } = await closedWallet();
+    overwriteDatabase();
+    await launchApp();
+    documentPicker.choose(backup);
+    await tap('Restore a backup');
+    await wait(1000);
+    await tap('Choose backup file', 'Add to wallet', 'Done');
+    expect(textsIn('Quad')).toContain('Valid');
+    expect(titles()).toEqual(['Policy', 'Recovered file 1']);
+    expect(storedHashes()).toEqual(files);
+  });
+});
+
+test('leaving Restore without a backup offers the choice again', async () => {
+  await closedWallet();
+  overwriteDatabase();
+  await launchApp();
+  await tap('Restore a backup', 'Back');
+  expect(pageTitle()).toBe(DAMAGED);
+  await tap('Recover my files');
+  expect(titles()).toEqual(['Recovered file 1', 'Recovered file 2']);
+});
+
+test('a start completes a recovery that was killed just after its restore', async () => {
+  const { backup } = await closedWallet();
+  overwriteDatabase();
+  await launchApp();
+  documentPicker.choose(backup);
+  await tap('Restore a backup', 'Choose backup file', 'Add to wallet');
+  await launchApp();
+  await wait(1000);
+  expect(titles()).toEqual(['Policy', 'Recovered file 1']);
+});
+
+test('damage that a backup meets leads to the recovery screen', async () => {
+  await closedWallet();
+  await launchApp();
+  await wait(1000);
+  await tap('Settings', 'Backup');
+  runSql("UPDATE DRONES SET name = x'ff00'");
+  await tap('Create backup');
+  expect(pageTitle()).toBe(DAMAGED);
+});
+
+test('a wallet that can still be read opens anyway, and asks again at the next start', async () => {
+  await closedWallet();
+  zeroPageOf('DOCUMENTS_BY_HASH');
+  await launchApp();
+  await wait(1000);
+  await tap('Open it anyway');
+  await wait(1000);
+  expect(textsIn('Quad')).toContain('Valid');
+  await launchApp();
+  await wait(1000);
+  expect(pageTitle()).toBe(DAMAGED);
+});
+
+describe('the lock', () => {
+  const cancelPrompts = () => {
+    keychain.answer = 'E_AUTH_CANCELED';
+  };
+  const forgetCopy = () => storedValues.delete('flags/lockEnabled');
+
+  test.each([
+    ['is on', { lock: true }, () => {}],
+    ['is unknown', { lock: false }, forgetCopy],
+  ])(
+    'that %s asks for the owner before either choice, and is on afterwards',
+    async (_, settings, prepare) => {
+      await closedWallet(settings);
+      prepare();
+      fs.rmSync(databaseFile());
+      cancelPrompts();
+      await launchApp();
+      for (const choice of ['Restore a backup', 'Recover my files']) {
+        await tap(choice);
+        expect(texts()).toContain('Could not confirm that it is you');
+      }
+      expect(databasesSetAside()).toEqual([]);
+
+      keychain.answer = 'pass';
+      await tap('Recover my files');
+      expect(titles()).toHaveLength(2);
+      cancelPrompts();
+      await launchApp();
+      expect(pageTitle()).toBe(LOCKED);
+    },
+  );
+
+  test.each([true, false])(
+    'of a wallet from release 1 is copied at its first start (%s)',
+    async lock => {
+      await closedWallet({ lock });
+      forgetCopy();
+      await launchApp();
+      expect(storedValues.get('flags/lockEnabled')).toBe(String(lock));
+    },
+  );
+
+  test('stays on when the database loses only that setting', async () => {
+    await closedWallet({ lock: true });
+    runSql('UPDATE SETTINGS SET lockEnabled = 0');
+    cancelPrompts();
+    await launchApp();
+    expect(pageTitle()).toBe(LOCKED);
+  });
+
+  test('keeps nobody out on a phone that has no passcode', async () => {
+    await closedWallet({ lock: true });
+    overwriteDatabase();
+    Object.assign(keychain, { passcode: false, biometrics: false });
+    await launchApp();
+    await tap('Recover my files', 'Turn off app lock', 'Documents');
+    expect(texts(/^Recovered/)).toHaveLength(2);
+  });
+});
+
+test('a recovery that cannot start says so, and can be tried again', async () => {
+  await closedWallet();
+  overwriteDatabase();
+  await launchApp();
+  faults.failAt(/^mv .*wallet/);
+  await tap('Recover my files');
+  expect(texts()).toContain('Could not start the recovery');
+  await tap('Recover my files');
+  expect(titles()).toHaveLength(2);
+});

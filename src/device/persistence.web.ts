@@ -1,0 +1,2 @@
+export const persistStorage = (): Promise<boolean> =>
+  navigator.storage.persist();
