@@ -287,7 +287,9 @@ describe('a copy from a backup', () => {
   });
 
   test('of a drone can be kept', async () => {
-    await tap('Quad', 'Keep', 'Back');
+    await tap('Quad');
+    expect(texts()[2]).toBe('Copy from backup');
+    await tap('Keep', 'Back');
     expect(textsIn('Quad')).not.toContain('Copy from backup');
     expect(rowsOf('DRONES')).toMatchObject([{ copiedAt: null }]);
   });

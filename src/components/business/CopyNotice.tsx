@@ -14,7 +14,7 @@ export default function CopyNotice({ subject, onKeep, onDelete }: Props) {
   return (
     <Notice
       tone="info"
-      title={t('document.copy.title')}
+      title={t(`${subject}.copy.title`)}
       message={t(`${subject}.copy.message`)}
     >
       <ButtonPair>

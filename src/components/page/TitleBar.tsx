@@ -60,6 +60,6 @@ const makeStyles = ({ colors, space }: Theme) =>
       minHeight: 54,
       padding: space.xs,
     },
-    title: { flex: 1 },
+    title: { flex: 1, paddingRight: space.xs },
     inset: { paddingLeft: space.md },
   });

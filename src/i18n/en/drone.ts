@@ -48,7 +48,7 @@ export const drone = {
   sameSerial: '"{{name}}" has the same serial number. You can still save.',
   noInsurance: 'No insurance is linked to this drone.',
   link: 'Link existing document',
-  documentStatus: 'Its documents',
+  documents: 'Documents',
   remove: {
     action: 'Delete drone',
     title: 'Delete "{{name}}"?',
@@ -63,6 +63,7 @@ export const drone = {
     runs_other: '{{count}} checklist runs will be kept without a drone.',
   },
   copy: {
+    title: 'Copy from backup',
     message:
       'The backup and the wallet had different versions of this drone. Keep this one as a drone of its own, or delete it.',
   },

@@ -1,6 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import BadgedHeading from '../../components/business/BadgedHeading';
 import CopyNotice from '../../components/business/CopyNotice';
 import DroneFacts, {
@@ -15,6 +16,7 @@ import PageFooter from '../../components/page/PageFooter';
 import { hasInsurance } from '../../rules/attention';
 import { useServices, useWallet } from '../../store/hooks';
 import { selectDrone } from '../../store/selectors/drones';
+import { useThemedStyles, type Theme } from '../../theme';
 import type { StackProps } from '../../types/routes';
 import { useImport } from '../document/useImport';
 import DocumentsByType from '../shared/DocumentsByType';
@@ -38,6 +40,7 @@ export default function DroneDetailScreen({
 }: StackProps<'DroneDetail'>) {
   const { droneId } = route.params;
   const { t } = useTranslation();
+  const styles = useThemedStyles(makeStyles);
   const { drones } = useServices();
   const { attempt } = useAttempt();
   const remove = useDroneDeletion();
@@ -69,14 +72,18 @@ export default function DroneDetailScreen({
                 onDelete={() => remove(drone)}
               />
             )}
-            <Panel>
+            {FACTS.some(field => drone[field] !== null) && (
+              <Panel>
+                <DroneFacts drone={drone} show={FACTS} />
+              </Panel>
+            )}
+            <View style={styles.heading}>
               <BadgedHeading droneId={droneId} documents={documents}>
-                <Typography variant="action">
-                  {t('drone.documentStatus')}
+                <Typography variant="title" heading={2}>
+                  {t('drone.documents')}
                 </Typography>
               </BadgedHeading>
-              <DroneFacts drone={drone} show={FACTS} />
-            </Panel>
+            </View>
             {!hasInsurance(documents) && (
               <Notice tone="info" title={t('drone.noInsurance')} />
             )}
@@ -100,3 +107,8 @@ export default function DroneDetailScreen({
     </Page>
   );
 }
+
+const makeStyles = ({ space }: Theme) =>
+  StyleSheet.create({
+    heading: { paddingTop: space.sm, paddingHorizontal: space.xs },
+  });
