@@ -24,6 +24,7 @@ const {
   shown,
   startImport,
   test,
+  tickDrones,
   retitleDocument,
 } = require('./support');
 const { auditScreen, findFaults, settled } = require('./support/audit');
@@ -178,9 +179,6 @@ const TOURS = {
     await button(page, 'Hide details').click();
     await look(page, 'viewer-enlarged', 'Show details');
     await button(page, 'Show details').click();
-    await button(page, 'Copy to another drone').click();
-    await chooseDrone(page, 'Thermal hexacopter');
-    await lookAtSheet(page, 'document-copied', 'Close');
     await button(page, 'Delete').click();
     await lookAtSheet(page, 'document-delete');
     await button(page, 'Edit').click();
@@ -198,6 +196,7 @@ const TOURS = {
     await openFiltered(page, 'File missing', 'Lost permit');
     await look(page, 'repair', 'The file is missing');
     await pickFile(page, makePng({ seed: 9 }));
+    await button(page, 'Use new file').click();
     await lookAtSheet(page, 'check-dates', 'Dates are right');
     await goToTab(page, 'Documents');
     await radio(page, 'File missing').click();
@@ -220,6 +219,42 @@ const TOURS = {
     await button(page, 'Control Mode').click();
     await button(page, 'Drone 2').click();
     await look(page, 'control-jumped', 'Show from the top');
+  },
+
+  async 'a fleet, its renewal and a new file'(page) {
+    const { buffer, ...picture } = makePng();
+    const cutShort = { ...picture, buffer: buffer.subarray(0, -200) };
+    await openSampleWallet(page);
+    await openFiltered(page, 'Expiring', 'Third-party liability');
+    await expect(button(page, 'Renew')).toBeInViewport({ ratio: 0.99 });
+    await button(page, 'Drones').click();
+    await tickDrones(page, 'Survey quad');
+    await look(page, 'drones-none', sheet(page).getByRole('alert'));
+    await tickDrones(page, 'All drones');
+    await button(page, 'Renew').click();
+    await lookAtSheet(page, 'renewal-source', 'Already in the wallet');
+    await look(page, 'renewal-choice', 'Travel cover');
+    await card(page, 'Travel cover').click();
+    await look(page, 'viewer-renewed', button(page, 'Undo renewal'));
+    await button(page, 'Renew').click();
+    await pickFile(page, cutShort);
+    await look(page, 'renewal-form', 'This picture is incomplete');
+    await card(page, 'This picture is incomplete').click();
+    await look(page, 'form-file', heading(page, picture.name));
+    await button(page, 'Back').click();
+    await fillIn(page, { 'Expiry date': '2028-03-28' });
+    await button(page, 'Save').click();
+    await button(page, 'Replace file').click();
+    await lookAtSheet(page, 'replace-source');
+    for (const [name, file, proof] of [
+      ['replace', makePdf(), 'Page 1 of 1'],
+      ['replace-incomplete', cutShort, 'This picture is incomplete'],
+    ]) {
+      await button(page, 'Replace file').click();
+      await pickFile(page, file);
+      await look(page, name, proof);
+      await button(page, 'Keep current file').click();
+    }
   },
 
   async 'the operator ID and control mode'(page) {
