@@ -28,7 +28,7 @@ export const common = {
   secretPart: {
     title: 'This includes the secret part',
     message:
-      'An EU operator number is issued with three secret characters at its end. They should not be shown to anyone, an officer included, or marked on a drone. Without them it reads:\n{{publicPart}}',
+      'The last three characters of an EU operator number are secret. Do not show them or mark them on a drone. Without them it reads:\n\n{{publicPart}}',
     remove: 'Save without the secret part',
     keep: 'Keep as typed',
   },
