@@ -22,9 +22,9 @@ import { faults } from '../support/phone/faults';
 import { databaseFile, rowsOf, withDatabase } from '../support/storage';
 
 const mockEvaluated = jest.fn();
-jest.mock('@sentry/react-native', () => {
+jest.mock('@sentry/react-native/dist/js/client', () => {
   mockEvaluated();
-  return jest.requireActual('@sentry/react-native');
+  return jest.requireActual('@sentry/react-native/dist/js/client');
 });
 
 const sentry = withSentry();

@@ -12,7 +12,7 @@ import {
   textsIn,
   wait,
 } from '../support/app';
-import { backUp } from '../support/backups';
+import { backUp, fillWallet } from '../support/backups';
 import { databasesSetAside, zeroPageOf } from '../support/damage';
 import { freshPhone, inDays } from '../support/handset';
 import { faults } from '../support/phone/faults';
@@ -134,6 +134,29 @@ test('damage that a backup meets leads to the recovery screen', async () => {
   runSql("UPDATE DRONES SET name = x'ff00'");
   await tap('Create backup');
   expect(pageTitle()).toBe(DAMAGED);
+});
+
+test.each([
+  "DOCUMENTS SET expiryDate = '2027-0w-01'",
+  "DOCUMENTS SET mimeType = 'application/pdd'",
+  "OPERATOR_IDS SET expiryDate = '2027-0w-01'",
+  "CHECKLIST_RUNS SET completedAt = '202w'",
+])('an unreadable value is found after a start: %s', async change => {
+  await launchWith(fillWallet);
+  await wait(1000);
+  expect(pageTitle()).not.toBe(DAMAGED);
+  runSql(`UPDATE ${change}`);
+  await launchApp();
+  await wait(1000);
+  expect(pageTitle()).toBe(DAMAGED);
+});
+
+test('an unreadable time of the last backup counts as no backup', async () => {
+  await closedWallet();
+  runSql("UPDATE SETTINGS SET lastBackupAt = '202w'");
+  await launchApp();
+  await tap('Settings');
+  expect(pageTitle()).toBe('Settings');
 });
 
 test('a wallet that can still be read opens anyway, and asks again at the next start', async () => {

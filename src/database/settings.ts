@@ -27,7 +27,10 @@ export function createSettingsRepository(
           lockEnabled: row.lockEnabled === 1,
           remindersEnabled: row.remindersEnabled === 1,
           defaultLeadDays: Number(row.defaultLeadDays),
-          lastBackupAt: row.lastBackupAt as string | null,
+          // A damaged value only makes the app offer a backup.
+          lastBackupAt: Date.parse(String(row.lastBackupAt))
+            ? String(row.lastBackupAt)
+            : null,
         }
       : FIRST_SETTINGS;
   }

@@ -82,7 +82,7 @@ export function createChecklists({ device, database }: ServiceContext) {
 
     /** Its items and runs go with it. */
     remove: (id: string): Promise<void> =>
-      database.write(async tx => {
+      database.writeEvenIfFull(async tx => {
         await tx.runs.remove(idsOf(await tx.runs.where('templateId', [id])));
         await tx.items.remove(idsOf(await tx.items.where('templateId', [id])));
         await tx.templates.remove([id]);

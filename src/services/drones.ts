@@ -38,7 +38,7 @@ export function createDrones({ device, database }: ServiceContext) {
 
     /** Its documents and checklist runs stay, unassigned, with their files and reminders. */
     remove: (id: string): Promise<void> =>
-      database.write(async tx => {
+      database.writeEvenIfFull(async tx => {
         const updatedAt = timestampOf(device);
         const documents = await tx.documents.where('droneId', [id]);
         const runs = await tx.runs.where('droneId', [id]);
