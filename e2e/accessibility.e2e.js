@@ -29,6 +29,7 @@ const {
 } = require('./support');
 const { auditScreen, findFaults, settled } = require('./support/audit');
 const { chooseBackup, createBackup } = require('./support/backups');
+const { zeroDatabasePages } = require('./support/damage');
 const {
   addAuthenticator,
   holdToExit,
@@ -383,6 +384,21 @@ const TOURS = {
     await stallFileReads(page);
     await button(page, 'Create backup').click();
     await look(page, 'backup-progress', 'Creating the backup');
+  },
+
+  async 'a damaged wallet'(page) {
+    const reader = await addAuthenticator(page);
+    await openWallet(page);
+    await addDrone(page, 'Mavic');
+    await goToTab(page, 'Settings');
+    await look(page, 'storage-refused', 'This browser may erase the wallet');
+    await page.getByRole('switch', { name: 'App lock' }).click();
+    await expect(page.getByRole('switch', { name: 'App lock' })).toBeChecked();
+    await reader.recognise(false);
+    await zeroDatabasePages(page);
+    await look(page, 'recovery', 'The wallet is damaged');
+    await button(page, 'Recover my files').click();
+    await look(page, 'recovery-refused', 'Could not confirm that it is you');
   },
 
   async 'the lock and the screens before the wallet'(page, fit) {
