@@ -1,31 +1,38 @@
 type NativeLibrary = {
   name: string;
+  /** SPDX ids joined by " AND ", or null where SPDX has none. */
   licence: string | null;
   /** Matches the dependencies, as Gradle files and podspecs name them, that are or contain this library. */
   declaredAs: RegExp;
-  /** In `assets/notices`. Each is the text that the project publishes; those inside PDFium are from pdfium-binaries. */
-  files: string[];
+  /** Left out where the licence's text names the holder, or asks for none. */
+  copyright?: string;
 };
 
 const PDFIUM = /^io\.legere:pdfiumandroid$/;
 const HERMES = /^hermes-engine$/;
+const META = 'Meta Platforms, Inc. and affiliates';
+const FACEBOOK = 'Facebook, Inc. and its affiliates';
 
 const library = (
   name: string,
   licence: string | null,
   declaredAs: RegExp,
-  ...files: string[]
-): NativeLibrary => ({ name, licence, declaredAs, files });
+  copyright?: string,
+): NativeLibrary => ({ name, licence, declaredAs, copyright });
 
-const apache = (name: string, declaredAs: RegExp, ...files: string[]) =>
-  library(name, 'Apache-2.0', declaredAs, ...files, 'apache-2.0');
+const apache = (name: string, declaredAs: RegExp, copyright?: string) =>
+  library(name, 'Apache-2.0', declaredAs, copyright);
 
 /** What only Gradle or CocoaPods fetch, so that no licence file is installed with it. */
 const LIBRARIES = [
   apache('Abseil', PDFIUM),
-  apache('AndroidPdfViewer', /:AndroidPdfViewer$/, 'android-pdf-viewer'),
+  apache('AndroidPdfViewer', /:AndroidPdfViewer$/, 'Bartosz Schiller'),
   apache('AndroidX', /^androidx\./),
-  apache('Apache Commons Lang', /:commons-lang3$/, 'commons-lang'),
+  apache(
+    'Apache Commons Lang',
+    /:commons-lang3$/,
+    'The Apache Software Foundation',
+  ),
   apache('EventBus', /^org\.greenrobot:eventbus$/),
   apache('fbjni', /:fbjni$/),
   apache('Folly', /^RCT-Folly$/),
@@ -35,53 +42,59 @@ const LIBRARIES = [
   apache('JSR 305 annotations', /:jsr305$/),
   apache('Kermit', /:shared-storage-android$/),
   apache('Kotlin and its coroutines', /^org\.jetbrains\.kotlinx?:/),
+  apache('LLVM', HERMES),
   apache('Material Components', /^com\.google\.android\.material:/),
   apache('OkHttp and Okio', /^com\.squareup\.(okhttp3|okio):/),
-  apache('PdfiumAndroidKt', PDFIUM, 'pdfium-android'),
+  apache(
+    'PdfiumAndroidKt',
+    PDFIUM,
+    'Bekket McClane, Bartosz Schiller and John Gray',
+  ),
   apache('SoLoader', /:soloader$/),
-  library('Anti-Grain Geometry', null, PDFIUM, 'agg'),
-  library('Boost', 'BSL-1.0', /^boost$/, 'boost'),
+  library('Anti-Grain Geometry', null, PDFIUM, '2002-2005 Maxim Shemanarev'),
+  library('Boost', 'BSL-1.0', /^boost$/),
   library(
     'double-conversion',
     'BSD-3-Clause',
     /^DoubleConversion$/,
-    'double-conversion',
+    '2006-2011, the V8 project authors',
   ),
-  library('dtoa', null, HERMES, 'dtoa'),
-  library('fast_float', 'MIT', /^fast_float$/, 'fast_float'),
-  library('fmt', 'MIT', /^fmt$/, 'fmt'),
-  library('FreeType', 'FTL', PDFIUM, 'freetype'),
-  library('Fresco', 'MIT', /^com\.facebook\.fresco:/, 'fresco'),
-  library('glog', 'BSD-3-Clause', /^glog$/, 'glog'),
-  library('Hermes', 'MIT', HERMES, 'hermes'),
-  library('ICU', 'Unicode-3.0', PDFIUM, 'icu'),
-  library('Infer annotations', 'MIT', /:infer-annotation$/, 'infer'),
-  library('libjpeg-turbo', 'IJG AND BSD-3-Clause', PDFIUM, 'libjpeg-turbo'),
-  library('libpng', 'libpng-2.0', PDFIUM, 'libpng'),
-  library('LibTIFF', 'libtiff', PDFIUM, 'libtiff'),
-  library('Little CMS', 'MIT', PDFIUM, 'lcms'),
-  library('LLVM', 'Apache-2.0 WITH LLVM-exception', HERMES, 'llvm'),
-  library('OpenJPEG', 'BSD-2-Clause', PDFIUM, 'openjpeg'),
-  library('PDFium', 'BSD-3-Clause', PDFIUM, 'pdfium'),
+  library('dtoa', 'dtoa', HERMES),
+  library('fast_float', 'MIT', /^fast_float$/, '2021 The fast_float authors'),
+  library('fmt', 'MIT', /^fmt$/, 'Victor Zverovich and {fmt} contributors'),
+  library('FreeType', 'FTL', PDFIUM, 'The FreeType Project'),
+  library('Fresco', 'MIT', /^com\.facebook\.fresco:/, META),
+  library('glog', 'BSD-3-Clause', /^glog$/, 'Google Inc.'),
+  library('Hermes', 'MIT', HERMES, META),
+  library('ICU', 'Unicode-3.0', PDFIUM),
+  library('Infer annotations', 'MIT', /:infer-annotation$/, FACEBOOK),
+  library(
+    'libjpeg-turbo',
+    'IJG AND BSD-3-Clause',
+    PDFIUM,
+    'D. R. Commander and Viktor Szathmáry. Based in part on the work of the Independent JPEG Group',
+  ),
+  library('libpng', 'libpng-2.0', PDFIUM),
+  library('LibTIFF', 'libtiff', PDFIUM),
+  library('Little CMS', 'MIT', PDFIUM, 'Marti Maria Saguer'),
+  library('OpenJPEG', 'BSD-2-Clause', PDFIUM, 'The OpenJPEG authors'),
+  library('PDFium', 'BSD-3-Clause', PDFIUM, '2014 The PDFium Authors'),
   library(
     'Sentry for Android',
     'MIT',
     /^io\.sentry:/,
-    'sentry-java',
-    'sentry-native',
-    'sentry-java-third-party',
+    '2019 Sentry, and 2015 Salomon BRYS',
   ),
   library(
     'Sentry for iOS',
     'MIT',
     /^Sentry$/,
-    'sentry-cocoa',
-    'sentry-cocoa-third-party',
+    '2015 Sentry, and 2012 Karl Stenerud',
   ),
-  library('simdutf', 'MIT', PDFIUM, 'simdutf'),
-  library('SocketRocket', 'BSD-3-Clause', /^SocketRocket$/, 'socketrocket'),
-  library('Yoga', 'MIT', /^(Yoga$|com\.facebook\.yoga:)/, 'yoga'),
-  library('zlib', 'Zlib', PDFIUM, 'zlib'),
+  library('simdutf', 'MIT', PDFIUM, '2021 The simdutf authors'),
+  library('SocketRocket', 'BSD-3-Clause', /^SocketRocket$/, FACEBOOK),
+  library('Yoga', 'MIT', /^(Yoga$|com\.facebook\.yoga:)/, FACEBOOK),
+  library('zlib', 'Zlib', PDFIUM, 'Jean-loup Gailly and Mark Adler'),
 ];
 
 /** Parts of npm packages, whose own notices cover them. */
