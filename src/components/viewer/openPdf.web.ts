@@ -2,6 +2,7 @@ import {
   getDocument,
   VerbosityLevel,
   type PDFDocumentProxy,
+  type PDFWorker,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { returnWorker, takeWorker } from './pdfWorkers.web';
 
@@ -37,9 +38,10 @@ function equalisePageWidths(pdf: PDFDocumentProxy): void {
 export async function openPdf(
   url: string,
   signal: AbortSignal,
+  borrowedWorker?: PDFWorker,
 ): Promise<PDFDocumentProxy> {
   signal.throwIfAborted();
-  const worker = takeWorker();
+  const worker = borrowedWorker ?? takeWorker();
   const task = getDocument({
     url,
     worker,
@@ -50,7 +52,9 @@ export async function openPdf(
     isEvalSupported: false,
     verbosity: VerbosityLevel.ERRORS,
   });
-  signal.addEventListener('abort', () => returnWorker(worker, task.destroy()));
+  signal.addEventListener('abort', () =>
+    borrowedWorker ? task.destroy() : returnWorker(worker, task.destroy()),
+  );
 
   const pdf = await task.promise;
   equalisePageWidths(pdf);

@@ -13,6 +13,7 @@ import {
 } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import { openPdf } from './openPdf.web';
 import './pdfSession.web.css';
+import { startFirstWorker } from './pdfWorkers.web';
 import { attachPdfZoom } from './pdfZoom.web';
 
 export type PdfSession = {
@@ -97,10 +98,14 @@ trailer <</Root 1 0 R>>`;
 
 /** Draws a page that nobody sees, because a worker's first document takes several times as long as its next. */
 export async function warmUp(): Promise<void> {
+  const worker = startFirstWorker();
+  if (!worker) {
+    return;
+  }
   const closing = new AbortController();
   const url = URL.createObjectURL(new Blob([SAMPLE_PDF]));
   try {
-    const page = await (await openPdf(url, closing.signal)).getPage(1);
+    const page = await (await openPdf(url, closing.signal, worker)).getPage(1);
     await page.render({
       canvas: document.createElement('canvas'),
       viewport: page.getViewport({ scale: 1 }),

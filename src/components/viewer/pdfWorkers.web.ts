@@ -11,11 +11,22 @@ const CLOSE_TIMEOUT_MS = 2000;
 
 /** Starting a worker takes longer than opening a PDF, so one is kept between documents. */
 let spare: PDFWorker | undefined;
+let anyStarted = false;
+
+/** Gives nothing once a worker has been started. A document may take this one while it warms up. */
+export function startFirstWorker(): PDFWorker | undefined {
+  if (anyStarted) {
+    return undefined;
+  }
+  spare = takeWorker();
+  return spare;
+}
 
 /** Each open document has a worker to itself, so that one which hangs holds up no other. */
 export function takeWorker(): PDFWorker {
   const worker = spare ?? new PDFWorker();
   spare = undefined;
+  anyStarted = true;
   return worker;
 }
 
