@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Fragment, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import BlankSlate from '../../components/common/BlankSlate';
 import Button from '../../components/common/Button';
@@ -70,22 +70,20 @@ export default function RecoveryScreen({
           message={t(`recovery.${problem}.message`)}
         />
       )}
-      <Panel>
-        {CHOICES.map(choice => (
-          <Fragment key={choice}>
-            <Button
-              kind={choice === 'backup' ? 'main' : 'outline'}
-              label={t(`recovery.${choice}.label`)}
-              busy={chosen === choice}
-              disabled={chosen !== undefined}
-              onPress={() => choose(choice)}
-            />
-            <Typography variant="fact" color="inkMuted" centered>
-              {t(`recovery.${choice}.hint`)}
-            </Typography>
-          </Fragment>
-        ))}
-      </Panel>
+      {CHOICES.map(choice => (
+        <Panel key={choice}>
+          <Button
+            kind={choice === 'backup' ? 'main' : 'outline'}
+            label={t(`recovery.${choice}.label`)}
+            busy={chosen === choice}
+            disabled={chosen !== undefined}
+            onPress={() => choose(choice)}
+          />
+          <Typography variant="fact" color="inkMuted" centered>
+            {t(`recovery.${choice}.hint`)}
+          </Typography>
+        </Panel>
+      ))}
       <Button
         kind="quiet"
         label={t(stillOpens ? 'recovery.open.label' : 'common.retry')}
