@@ -160,7 +160,7 @@ const TOURS = {
     await look(page, 'drone-form', heading(page, 'Add drone'));
     await fillIn(page, { Name: 'Survey quad', Weight: '2 lb' });
     await button(page, 'Save').click();
-    await expect(shown(page, /^Enter a weight/)).toBeInViewport({
+    await expect(shown(page, /^Enter one number/)).toBeInViewport({
       ratio: 0.99,
     });
     await look(page, 'drone-form-errors', shown(page, /^Another drone/));
@@ -236,6 +236,8 @@ const TOURS = {
     await lookAtSheet(page, 'renewal-source', 'Already in the wallet');
     await look(page, 'renewal-choice', 'Travel cover');
     await card(page, 'Travel cover').click();
+    await card(page, 'Renews "Third-party liability"').click();
+    await expect(page.getByRole('region', { name: /^Page / })).toHaveCount(3);
     await look(page, 'viewer-renewed', button(page, 'Undo renewal'));
     await button(page, 'Renew').click();
     await pickFile(page, cutShort);

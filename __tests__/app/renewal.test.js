@@ -132,6 +132,8 @@ describe('Already in the wallet', () => {
     expect(texts(/^Paper/)).toEqual(['Paper later']);
 
     await tap('Paper later');
+    expect(pageTitle()).toBe('Paper later');
+    await tap('Renews "Cover"');
     expect(pageTitle()).toBe('Cover');
     expect(texts()).toEqual(
       expect.arrayContaining(['Expiring', 'Renewed by "Paper later"']),

@@ -31,7 +31,7 @@ export default function ChooseRenewalScreen({
   const renewWith = (newId: string) =>
     attempt(async () => {
       await documents.renewWith(documentId, newId);
-      navigation.popTo('DocumentViewer', { documentId });
+      navigation.popTo('DocumentViewer', { documentId: newId });
     });
 
   return (

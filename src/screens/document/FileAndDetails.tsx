@@ -28,12 +28,14 @@ export default function FileAndDetails({ document, action, children }: Props) {
       </View>
       <View style={[styles.details, detailed && styles.open]}>
         <View style={[styles.bar, Boolean(action) && styles.barWithAction]}>
-          <Button
-            kind={action ? 'flush' : 'quiet'}
-            glyph={detailed ? ChevronDown : ChevronUp}
-            label={t(detailed ? 'document.enlarge' : 'document.shrink')}
-            onPress={() => setDetailed(!detailed)}
-          />
+          <View style={styles.toggle}>
+            <Button
+              kind={action ? 'flush' : 'quiet'}
+              glyph={detailed ? ChevronDown : ChevronUp}
+              label={t(detailed ? 'document.enlarge' : 'document.shrink')}
+              onPress={() => setDetailed(!detailed)}
+            />
+          </View>
           {action}
         </View>
         {detailed && (
@@ -57,12 +59,13 @@ const makeStyles = ({ colors, space }: Theme) =>
     bar: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
     barWithAction: {
       flexDirection: 'row',
-      flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
+      gap: space.xs,
       paddingHorizontal: space.lg,
       paddingVertical: space.sm,
     },
+    toggle: { flexShrink: 1 },
     open: { flex: 4 },
     content: { paddingTop: 0 },
   });

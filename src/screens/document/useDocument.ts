@@ -11,14 +11,15 @@ export function useDocument(
   recordId: string | undefined,
 ): DocumentWithStatus | undefined {
   const lastIds = useRef<ReadonlySet<string>>(new Set());
-  const entry = useWallet(
-    state =>
-      selectDocument(state, recordId) ??
-      selectDocument(
-        state,
-        state.records.documents.find(({ id }) => lastIds.current.has(id))?.id,
-      ),
-  );
+  const entry = useWallet(state => {
+    const named = selectDocument(state, recordId);
+    if (named || lastIds.current.size === 0) {
+      return named;
+    }
+    const { documents } = state.records;
+    const survivor = documents.find(({ id }) => lastIds.current.has(id));
+    return selectDocument(state, survivor?.id);
+  });
   useEffect(() => {
     if (entry) {
       lastIds.current = new Set(entry.records.map(record => record.id));
