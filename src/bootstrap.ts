@@ -78,7 +78,7 @@ async function loadWallet(
     services;
 
   await documentFiles.loadDamaged().catch(unreadable);
-  // Neither is needed to read the wallet, so a full disk does not keep it shut.
+  // The wallet can be read without these two steps, so their failure on a full disk is only reported.
   await device.files.prepare().catch(report);
   await documentFiles.sweep().catch(report);
   const [disclaimerAccepted] = await Promise.all([

@@ -195,10 +195,10 @@ describe.each(PLATFORMS)('import on %s', platform => {
     'with %d bytes free the import fails and the wallet is as it was',
     async free => {
       await wallet.addDocument({ title: 'Earlier' });
-      const before = walletOnDisk();
+      const earlier = walletOnDisk();
       disk.free = free;
       await expect(wallet.addDocument()).rejects.toThrow();
-      expect(walletOnDisk()).toEqual(before);
+      expect(walletOnDisk()).toEqual(earlier);
       expect(leftovers()).toEqual([]);
     },
   );

@@ -125,7 +125,7 @@ export async function connect(file: DatabaseFile): Promise<Database> {
 
   return {
     onCommit: committed.subscribe,
-    // Also a transaction: if a failed write could not be rolled back, its rows are never read as committed.
+    // A read is a transaction too, so the rows of a write that failed to roll back are never taken as committed.
     read: work => inTurn(() => inTransaction(sql, () => work(repositories))),
     write: work => inTurn(() => write(work)),
     writeEvenIfFull: work =>

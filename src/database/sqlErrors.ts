@@ -4,7 +4,7 @@
 const DAMAGE =
   /malformed|not a database|unsupported file format|readonly database|cannot hold BLOB|no such (table|column|collation)|has no column|already exists|duplicate column|foreign key mismatch|ON CONFLICT clause/;
 
-/** A journal that cannot be created or written gives the last two. */
+/** SQLite gives the last two messages when it cannot create or write its journal. */
 const NO_ROOM = /disk is full|unable to open database file|disk I\/O error/;
 
 export const isDamage = (error: unknown): boolean => DAMAGE.test(String(error));

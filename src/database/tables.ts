@@ -21,7 +21,7 @@ export const TABLES: { [C in Collection]: TableOf<RecordOf[C]> } = {
   },
   documents: {
     name: 'DOCUMENTS',
-    // For speed only: the store sorts them, and rows from this index leave it nothing to move.
+    // The store sorts documents itself, which is quicker when they come in this order.
     shown: 'ORDER BY expiryDate IS NULL, expiryDate, createdAt, id',
     columns: {
       id: 'plain',

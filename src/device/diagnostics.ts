@@ -32,7 +32,7 @@ export const diagnostics: DiagnosticsDevice = {
   queue: diagnosticsQueue,
 
   onConnection(listener) {
-    // Or iOS would poll Google. It comes first, because it drops the listeners.
+    // Stops iOS from polling Google. `configure` comes first, because it drops the listeners.
     configure({ reachabilityShouldRun: () => false });
     return addEventListener(state => listener(state.isConnected === true));
   },

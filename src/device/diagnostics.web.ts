@@ -27,12 +27,12 @@ export const diagnostics: DiagnosticsDevice = {
   queue: diagnosticsQueue,
 
   onConnection(listener) {
-    const tell = () => listener(navigator.onLine);
+    const notify = () => listener(navigator.onLine);
     const subscription = new AbortController();
     for (const type of ['online', 'offline']) {
-      window.addEventListener(type, tell, { signal: subscription.signal });
+      window.addEventListener(type, notify, { signal: subscription.signal });
     }
-    tell();
+    notify();
     return () => subscription.abort();
   },
 

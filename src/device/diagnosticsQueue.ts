@@ -10,7 +10,7 @@ function withQueue<Result>(
   const database = open({ name: 'diagnostics.sqlite' });
   let damaged = false;
   try {
-    // The write then outlives the process without holding the interface up for the disk.
+    // An unsynced write outlives the process, and does not make the interface wait for the disk.
     database.execute('PRAGMA synchronous = OFF');
     database.execute(
       'CREATE TABLE IF NOT EXISTS EVENTS (position INTEGER PRIMARY KEY, id TEXT NOT NULL, event TEXT NOT NULL)',
@@ -20,7 +20,7 @@ function withQueue<Result>(
     damaged = DAMAGED.test(String(error));
     throw error;
   } finally {
-    // Nothing in it is the user's, so a damaged queue starts afresh.
+    // The queue holds none of the user's data, so a damaged one starts afresh.
     damaged ? database.delete() : database.close();
   }
 }

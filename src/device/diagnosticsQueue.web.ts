@@ -6,7 +6,7 @@ function list(): DiagnosticEvent[] {
   try {
     return [...JSON.parse(localStorage.getItem(KEY) ?? '[]')];
   } catch {
-    // Nothing in it is the user's, so a damaged queue starts afresh.
+    // The queue holds none of the user's data, so a damaged one starts afresh.
     return [];
   }
 }

@@ -95,7 +95,7 @@ export const files: FileStore = {
   },
 
   async freeSpace() {
-    // iOS gives the first, and Android the second as text.
+    // iOS gives `free`, and Android gives `internal_free` as text.
     const { free, internal_free } = await fs.df();
     return Number(free ?? internal_free);
   },

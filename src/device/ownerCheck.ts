@@ -17,7 +17,7 @@ declare const performance: { now(): number };
 
 const service = 'app-lock';
 
-/** The entry is at fault and not the person, so trying it again would never succeed. */
+/** Errors that mean the keychain entry is broken, so that reading it again would never succeed. */
 const BROKEN_ENTRY: readonly unknown[] = [
   ERROR_CODE.AUTH_INVALIDATED,
   ERROR_CODE.INTERNAL_ERROR,

@@ -13,7 +13,7 @@ const challenge = () => crypto.getRandomValues(new Uint8Array(32));
 const hasAuthenticator = () =>
   PublicKeyCredential.isUserVerifyingPlatformAuthenticatorAvailable();
 
-/** Each of these two gives the authenticator's own account of what it checked. */
+/** This function and the next give the authenticator data, which says whether the user was verified. */
 async function enrol(): Promise<ArrayBuffer> {
   const credential = (await navigator.credentials.create({
     publicKey: {

@@ -26,7 +26,7 @@ async function permissionState(): Promise<PermissionState> {
     case AuthorizationStatus.NOT_DETERMINED:
       return 'undecided';
     default:
-      // Android says "denied" before it has ever asked.
+      // Android reports "denied" also before it has ever asked for permission.
       return Platform.OS === 'android' &&
         !(await flags.isSet('notificationsAsked'))
         ? 'undecided'

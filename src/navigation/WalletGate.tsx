@@ -7,10 +7,10 @@ import { useWallet } from '../store/hooks';
 import { useThemedStyles, type Theme } from '../theme';
 import WalletNavigator from './WalletNavigator';
 
-/** One element for good, so that locking does not draw every screen again. */
+/** The navigator's element is created once, so that locking does not draw every screen again. */
 const SCREENS = <WalletNavigator />;
 
-/** What stands between an open wallet and its screens. They stay mounted under the lock, half-filled forms included. */
+/** Shows the disclaimer or the lock in front of the screens. The screens stay mounted under the lock, half-filled forms included. */
 export default function WalletGate() {
   const styles = useThemedStyles(makeStyles);
   const accepted = useWallet(state => state.deviceState.disclaimerAccepted);

@@ -19,7 +19,7 @@ function belongsTo(subject: Subject, { name, params = {} }: Route): boolean {
     : name === 'OperatorId' || name === 'OperatorEditor';
 }
 
-/** An open form counts too: a second one over it would be undone by saving the first. */
+/** A document counts as open under its form too, since saving that form would undo edits made above it. */
 const isOpen = (subject: Subject, routes: readonly Route[]) =>
   routes.some(
     (route, index) =>

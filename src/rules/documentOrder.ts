@@ -3,7 +3,7 @@ import type { CalendarDate, DocumentWithStatus } from '../types/records';
 import { groupBy } from '../utils/groupBy';
 import { stillCounts, type Scope } from './renewal';
 
-/** By its date, since the status of a document without its file does not say. */
+/** Goes by the date, because an expired document without its file has the status `file_missing`. */
 const hasExpired = (
   { document: { expiryDate } }: DocumentWithStatus,
   today: CalendarDate,

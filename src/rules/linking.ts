@@ -1,7 +1,7 @@
 import type { DocumentType, DocumentWithStatus } from '../types/records';
 import { expiresLater } from './renewal';
 
-/** Such a document is saved only with a drone. It is without one only after its drone was deleted. */
+/** Insurance is saved only with a drone, and lacks one only after its last drone was deleted. */
 export function needsDrone(type: DocumentType): boolean {
   return type === 'insurance';
 }

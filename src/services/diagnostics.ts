@@ -61,7 +61,7 @@ export function createDiagnostics({
   }
 
   async function sendWhileAsked(): Promise<void> {
-    // A connection that returns during a hung request still gets its try.
+    // If the connection returns while a request hangs, the queue is sent again afterwards.
     while (askedAgain) {
       askedAgain = false;
       await sendQueue().catch(() => undefined);

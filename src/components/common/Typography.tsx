@@ -31,7 +31,7 @@ export default function Typography({
   const theme = useActiveTheme();
   const look = {
     color: tone ? theme.tones[tone].text : theme.colors[color],
-    // Left, so that a right-to-left name stays beside its own facts.
+    // Text is aligned left, so that a right-to-left name stays beside its own facts.
     textAlign: centered ? 'center' : 'left',
     flexShrink: 1,
     maxWidth: '100%',

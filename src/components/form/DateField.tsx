@@ -34,7 +34,7 @@ export default function DateField({
   const opensAt = value || today;
   const noon = useMemo(() => new Date(`${opensAt}T12:00:00Z`), [opensAt]);
 
-  // Stable, since Android opens its dialog again whenever a handler changes.
+  // The handlers keep their identity, since Android opens its dialog again whenever one changes.
   const close = useCallback(() => setOpen(false), []);
   const pick = useCallback(
     (_event: unknown, date: Date) => {

@@ -28,7 +28,7 @@ export default function RevealingScroll({ children }: Props) {
     kept.current?.measureLayout(content.current, (_x, top, _width, height) => {
       const showingBottom = top + height + 2 * gutter - sight.current.height;
       const y = Math.min(top, Math.max(sight.current.top, showingBottom));
-      // At once, and even to the same place: the last scroll event may be behind the real position.
+      // The view scrolls even to the same place, because the last scroll event may be behind the real position.
       scroll.current?.scrollTo({ y, animated: false });
     });
   }, [gutter]);

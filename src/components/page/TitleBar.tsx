@@ -15,7 +15,7 @@ export default function TitleBar({ title, back, action }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(makeStyles);
-  // A smaller step of the scale, or a word would break between the bar's buttons.
+  // The title uses a smaller size, or a word would break between the bar's buttons.
   const largeText = useLargeText();
   const { top, left, right } = useSafeAreaInsets();
   return (

@@ -13,7 +13,7 @@ import Tappable from '../common/Tappable';
 
 type Props = {
   label: string;
-  /** Without it, only the sheet's own content can end it. */
+  /** Without `onDismiss`, only the sheet's own content can close the sheet. */
   onDismiss?: () => void;
   children: ReactNode;
 };

@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 export function useFocusReturn(covered: boolean): void {
   const opener = useRef<HTMLElement>(null);
 
-  // Followed all along, since a busy button has lost the focus by the time its sheet opens.
+  // The focus is tracked all the time, since a busy button has lost it by the time its sheet opens.
   useEffect(() => {
     const note = ({ target }: FocusEvent) => {
       if (target instanceof HTMLElement && !target.closest('[role="dialog"]')) {
@@ -19,7 +19,7 @@ export function useFocusReturn(covered: boolean): void {
     if (covered) {
       return undefined;
     }
-    // A frame later that button is enabled again, or the answer has moved the focus itself.
+    // After a frame, the button that opened the sheet is enabled again, or the focus has moved on.
     const frame = requestAnimationFrame(() => {
       if (document.activeElement === document.body) {
         opener.current?.focus({ preventScroll: true });

@@ -9,7 +9,7 @@ type Props = { uri: string; label: string; size: Size; onFail(): void };
 /** Android's canvas refuses a bitmap of more than 100 MB, at four bytes a pixel. */
 const MAX_FULL_SIZE_PIXELS = 21_000_000;
 
-/** Spread, because React Native's types lack the multiplier. */
+/** These props are spread, because React Native's types lack the multiplier. */
 const SHRUNK = { resizeMethod: 'resize', resizeMultiplier: 3 } as const;
 
 /** Any other method makes Android shrink the long side to 2,048 px or less, which blurs small print. */

@@ -50,7 +50,7 @@ export function useImageZoom(picture: Size) {
     onDeactivate: settle,
   });
   const pan = usePanGesture({
-    // Until then a drag belongs to the screen: its scrolling and its swipe back.
+    // Until the picture is zoomed, a drag scrolls the screen or swipes back.
     enabled: zoom > MIN_ZOOM,
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {

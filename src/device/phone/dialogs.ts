@@ -1,6 +1,6 @@
 import { errorCodes, isErrorWithCode } from '@react-native-documents/picker';
 
-/** A second tap while the dialog opens is no more a choice than a cancel is. */
+/** A second tap while the dialog opens counts as a cancel. */
 const NOTHING_CHOSEN: readonly string[] = [
   errorCodes.OPERATION_CANCELED,
   errorCodes.IN_PROGRESS,

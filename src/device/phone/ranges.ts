@@ -21,7 +21,7 @@ export async function copyRange(
   await fs.slice(source, target, start || FIRST_BYTE, start + length);
 }
 
-/** Counted, because each new id is a native call that blocks. */
+/** Temporary files are numbered, because making a new id is a native call that blocks. */
 let rangesRead = 0;
 let runId: string | undefined;
 

@@ -4,7 +4,7 @@ import { createSignal } from '../../utils/signal';
 /** Runs one piece of long work at a time, and cancels it when the screen closes. */
 export function useProgress<Stage extends string>() {
   const [stage, setStage] = useState<Stage | null>(null);
-  // Not state, so that only the bar is drawn again as the work goes on.
+  // Progress is not React state, so that only the bar is drawn again as the work goes on.
   const [advanced] = useState(createSignal<number>);
   const running = useRef<AbortController | null>(null);
   const cancel = () => running.current?.abort();

@@ -40,7 +40,7 @@ export default function ControlModeScreen({
 
   function exit(): void {
     leaving.current = true;
-    // First, so that Home is never drawn for whoever holds the phone.
+    // The lock comes before navigating, so that Home is never drawn for whoever holds the phone.
     lock.afterControlMode();
     navigation.popToTop();
   }

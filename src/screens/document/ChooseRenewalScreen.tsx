@@ -25,7 +25,7 @@ export default function ChooseRenewalScreen({
   const { attempt } = useAttempt();
   const old = useDocument(documentId);
   const all = useWallet(selectDocuments);
-  // As on opening, so that the chosen one stays while the screen slides away.
+  // The list is fixed on opening, so that the chosen document stays while the screen slides away.
   const [candidates] = useState(() => (old ? renewalCandidates(old, all) : []));
 
   const renewWith = (newId: string) =>

@@ -28,7 +28,7 @@ export default function ReplaceFileScreen({
   const { attempt } = useAttempt();
   const checkDates = useDatesCheck();
   const largeText = useLargeText();
-  // As on opening, so that the words hold while the screen slides away.
+  // The document is read once, so that the wording does not change while the screen slides away.
   const [before] = useState(useDocument(documentId));
   const [unreadable, setUnreadable] = useState(false);
   useDiscardOnLeaving(staged);

@@ -21,7 +21,7 @@ export default function DroneEditorScreen({
   const checkSecretPart = useSecretPartCheck();
   const drone = useWallet(state => selectDrone(state, droneId));
   const fleet = useWallet(selectDrones);
-  // As on opening, so that a drone just saved is not called a repeat of itself.
+  // The other drones are fixed on opening, so that a drone just saved is not called a repeat of itself.
   const [others] = useState(() => fleet.filter(({ id }) => id !== droneId));
 
   async function save(typed: DroneProfile) {

@@ -59,7 +59,7 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>) {
         // A new list starts at the top, where the notice that a deleted drone leaves is in view.
         key={drones.length}
         data={search.found}
-        // Under the hero, a phone has room for no more.
+        // A phone has room for at most four cards under the hero.
         initialNumToRender={4}
         renderRow={drone => <DroneCard drone={drone} />}
         header={

@@ -24,7 +24,7 @@ export default function OperatorEditorScreen({
   const { operator } = useServices();
   const checkSecretPart = useSecretPartCheck();
   const today = useWallet(selectToday);
-  // As on opening, so that the title does not change while the screen slides away.
+  // The title is fixed on opening, so that it does not change while the screen slides away.
   const [saved] = useState(useWallet(selectOperator));
 
   async function save(typed: OperatorDetails) {

@@ -8,7 +8,7 @@ import OperatorStatus from './OperatorStatus';
 
 type Props = { operator: OperatorId };
 
-/** The ID as it is held out to someone: its code, its text and its status. */
+/** The operator ID as an officer sees it: its QR code, text and status. */
 export default function OperatorPanel({ operator }: Props) {
   const largeText = useLargeText();
   return (
