@@ -220,6 +220,8 @@ test('nothing that it offers changes the wallet', async () => {
   expect(
     faults.steps
       .slice(from)
+      // Reading the start of a PDF goes through a temporary file.
+      .filter(step => !/^unlink .*\/staging\/[^/]+\.range$/.test(step))
       .filter(step => /INSERT|UPDATE|DELETE|^(mv|cp|unlink)/.test(step)),
   ).toEqual([]);
 });
