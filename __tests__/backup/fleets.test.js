@@ -105,6 +105,24 @@ describe('after its date is corrected', () => {
     expect(lines()).toEqual(['Policy valid AB']);
   });
 
+  test.each([
+    ['copy', copy, inDays(-1), 'Policy expired AB'],
+    ['original', current, inDays(100), 'Policy valid AB'],
+  ])(
+    'the %s that is edited to match the other leaves one document, which is no copy',
+    async (_, edited, expiryDate, line) => {
+      await restoreHere();
+      await editDocument(wallet, edited(), { expiryDate });
+      expect(lines()).toEqual([line]);
+    },
+  );
+
+  test('the copy keeps its mark through other edits', async () => {
+    await restoreHere();
+    await editDocument(wallet, copy(), { title: 'Old' });
+    expect(lines()).toEqual(['Old valid AB copy', 'Policy expired AB']);
+  });
+
   test('it is marked although none of its ids is left in the wallet', async () => {
     for (const kept of [a, b]) {
       await setDrones(kept);
@@ -115,6 +133,17 @@ describe('after its date is corrected', () => {
     ]);
     expect(lines()).toEqual(['Policy expired AB', 'Policy valid AB copy']);
   });
+});
+
+test("a drone's copies stand after it", async () => {
+  // Several, because their ids alone would put one after it half of the time.
+  for (let edit = 0; edit < 12; edit++) {
+    const older = await backUp(wallet);
+    await wallet.services.drones.update(a.id, { notes: `Edit ${edit}` });
+    await restore(wallet, older);
+  }
+  const { drones } = wallet.records();
+  expect([drones.length, drones[0].id]).toEqual([14, a.id]);
 });
 
 test("a drone's copy is not added again once it is kept and the original deleted", async () => {

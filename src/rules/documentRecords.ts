@@ -19,7 +19,12 @@ export type WantedDocument = {
  * keep their ids wherever they can, so at least one of them always stays.
  */
 export function recordsFor(
-  { content, droneIds, renews }: WantedDocument,
+  {
+    content,
+    droneIds,
+    renews,
+    copiedAt,
+  }: WantedDocument & Pick<WalletDocument, 'copiedAt'>,
   existing: Records,
   now: Timestamp,
   newId: () => string,
@@ -32,7 +37,6 @@ export function recordsFor(
     record =>
       !drones.has(record.droneId) || byDrone.get(record.droneId) !== record,
   );
-  const copiedAt = existing.find(record => record.copiedAt)?.copiedAt ?? null;
 
   // A record can name one old document. If there are too few, those that share a drone come first.
   const sharesDrone = (old: Records) =>

@@ -17,8 +17,15 @@ export function oldestFirst(a: Created, b: Created): number {
   );
 }
 
-export function byName(a: Created & Pick<Drone, 'name'>, b: typeof a): number {
-  return compareNames(a.name, b.name) || oldestFirst(a, b);
+type Named = Created & Pick<Drone, 'name'> & Partial<Pick<Drone, 'copiedAt'>>;
+
+/** A copy from a backup is as old as its original, and stands after it. */
+export function byName(a: Named, b: Named): number {
+  return (
+    compareNames(a.name, b.name) ||
+    compareCodeUnits(a.copiedAt ?? '', b.copiedAt ?? '') ||
+    oldestFirst(a, b)
+  );
 }
 
 /** Soonest expiry first, undated last. */

@@ -16,6 +16,9 @@ export type StoredDocument = WantedDocument & {
 
 const idsOf = (records: Records) => records.map(record => record.id);
 
+const copyMarkOf = (records: Records) =>
+  records.find(record => record.copiedAt)?.copiedAt ?? null;
+
 async function recordsLike(
   tx: Repositories,
   content: WantedDocument['content'],
@@ -120,6 +123,9 @@ export async function writeDocument(
       content: wanted.content,
       droneIds: [...wanted.droneIds, ...droneIdsOf(twins)],
       renews,
+      // A copy that merges with its original loses the mark, which would invite deleting the only one left.
+      copiedAt:
+        twins.length > 0 && !copyMarkOf(twins) ? null : copyMarkOf(before),
     },
     replaced,
     timestampOf(device),
