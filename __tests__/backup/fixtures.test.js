@@ -12,6 +12,8 @@ import {
   repack,
   restore,
 } from '../support/backups';
+import { disk, DISK_BYTES } from '../support/phone/disk';
+import { makeHeif, sha256 } from '../support/sampleBytes';
 import { databaseFile, withDatabase } from '../support/storage';
 import { startWallet } from '../support/wallet';
 
@@ -54,6 +56,32 @@ test('the version 1 database opens, and its backup only puts the files back', as
   expect((await restore(wallet, ARCHIVE)).repaired).toBe(3);
   expect({ ...backedUpState(), files: [] }).toEqual(before);
   expectFixtureWallet(wallet);
+});
+
+test('the version 1 database is left as it is on a full device, and opens once there is room', async () => {
+  const old = fixture('version-1.sqlite');
+  fs.writeFileSync(databaseFile(), old);
+  disk.free = 0;
+  await expect(startWallet()).rejects.toMatchObject({
+    code: 'databaseUnreadable',
+  });
+  expect(fs.readFileSync(databaseFile()).equals(old)).toBe(true);
+  disk.free = DISK_BYTES;
+  expect((await startWallet()).records().documents).toHaveLength(3);
+});
+
+test('an AVIF that release 1 stored as HEIC restores', async () => {
+  const bytes = makeHeif('mif1', 'avif');
+  const [fileHash, fileSize] = [sha256(bytes), bytes.length];
+  const archive = repack(ARCHIVE, ({ records, files }, folder) => {
+    const [document] = records.documents;
+    const file = files.find(one => one.sha256 === document.fileHash);
+    fs.writeFileSync(path.join(folder, file.fileName), bytes);
+    Object.assign(file, { sha256: fileHash, size: fileSize });
+    Object.assign(document, { fileHash, fileSize, mimeType: 'image/heic' });
+  });
+  await restore(await emptyWallet(), archive);
+  expect(backedUpState().files).toContain(fileHash);
 });
 
 test('the version 1 database migrates to the schema of a new install', async () => {

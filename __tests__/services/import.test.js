@@ -7,6 +7,7 @@ import { faults } from '../support/phone/faults';
 import { PLATFORMS } from '../support/phone/phone';
 import { userFile } from '../support/phone/userFiles';
 import {
+  makeHeif,
   makeJpeg,
   makePdf,
   makePng,
@@ -25,8 +26,7 @@ const LIMIT = 50 * 1024 * 1024;
 const PDF = 'application/pdf';
 const pdf = makePdf();
 const before = text => Buffer.concat([Buffer.from(text), pdf]);
-const heicOfBrand = brand =>
-  Buffer.from(`\0\0\0\x1cftyp${brand}\0\0\0\0mif1heic${brand}`, 'latin1');
+const heicOfBrand = brand => makeHeif(brand, 'heic');
 
 /** The start of a PKCS #7 envelope, the PDF, and bytes that stand for the signature. */
 const signed = Buffer.concat([
@@ -139,6 +139,16 @@ describe.each(PLATFORMS)('import on %s', platform => {
       expectRefused({ name, type, bytes: OPENINGS[kind] }, 'fileUnsupported'),
     );
   });
+
+  test.each([
+    ['mif1', 'avif'],
+    ['msf1', 'avis'],
+  ])('an AVIF under the general brand %s is refused', (major, brand) =>
+    expectRefused(
+      { name: 'a.heic', bytes: makeHeif(major, brand) },
+      'fileUnsupported',
+    ),
+  );
 
   test('unknown content that claims to be an image is refused', () =>
     expectRefused(

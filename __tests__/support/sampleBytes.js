@@ -59,6 +59,10 @@ export function makeJpeg(comment = 'Photo') {
 const opening = text =>
   Buffer.concat([Buffer.from(text, 'latin1'), Buffer.alloc(64)]);
 
+/** The opening of a file in the container that HEIC and AVIF share. */
+export const makeHeif = (majorBrand, codecBrand) =>
+  opening(`\0\0\0\x1cftyp${majorBrand}\0\0\0\0mif1${codecBrand}${majorBrand}`);
+
 /** Only how each format begins, which is all that decides its type. */
 export const OPENINGS = {
   heic: opening('\0\0\0\x18ftypheic\0\0\0\0mif1heic'),

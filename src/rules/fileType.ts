@@ -28,6 +28,15 @@ const STORED_AS: Record<string, MimeType> = {
 
 type Claims = { name: string | null; declaredType: string | null };
 
+const guessTypes = (leadingBytes: Uint8Array): string[] =>
+  filetypemime(leadingBytes).filter(guess => guess && !TEXT_TYPE.test(guess));
+
+const storedTypeOf = (guesses: readonly string[]): MimeType | undefined =>
+  guesses.map(guess => STORED_AS[guess]).find(Boolean);
+
+/** An AVIF may lead with a brand that HEIC shares, and list its own among the next few. */
+const AVIF_BRANDS = /ftypm[is]f1[^]{4}(?:\w{4})*?avi[fs]/;
+
 /**
  * Content decides. Text or unknown content is a PDF if it holds a PDF header, or if its name or the
  * picker says so, because unreadable PDFs are kept.
@@ -36,20 +45,21 @@ export function fileTypeOf(
   leadingBytes: Uint8Array,
   { name, declaredType }: Claims,
 ): MimeType | null {
-  const guesses = filetypemime(leadingBytes).filter(
-    guess => guess && !TEXT_TYPE.test(guess),
-  );
+  const text = fromAnyBytes(leadingBytes.subarray(0, LEADING_BYTES));
+  const guesses = guessTypes(leadingBytes);
   if (guesses.length > 0) {
-    return guesses.map(guess => STORED_AS[guess]).find(Boolean) ?? null;
+    const type = storedTypeOf(guesses);
+    return !type || (type === 'image/heic' && AVIF_BRANDS.test(text))
+      ? null
+      : type;
   }
   const isPdf =
-    fromAnyBytes(leadingBytes.subarray(0, LEADING_BYTES)).includes('%PDF-') ||
+    text.includes('%PDF-') ||
     /\.pdf(\.p7m)*\s*$/i.test(name ?? '') ||
     /^application\/(x-)?pdf\b/i.test(declaredType ?? '');
   return isPdf ? 'application/pdf' : null;
 }
 
-/** The type under which import stored these bytes. Only a PDF can have content that is not recognised. */
+/** The type under which any release stored these bytes, so it refuses nothing. Only a PDF can have content that is not recognised. */
 export const typeOfContent = (leadingBytes: Uint8Array): MimeType =>
-  fileTypeOf(leadingBytes, { name: null, declaredType: null }) ??
-  'application/pdf';
+  storedTypeOf(guessTypes(leadingBytes)) ?? 'application/pdf';
