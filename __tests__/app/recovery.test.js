@@ -1,3 +1,4 @@
+import { notifications } from '@notifee/react-native';
 import { storedValues } from '@react-native-async-storage/async-storage';
 import { documentPicker } from '@react-native-documents/picker';
 import fs from 'fs';
@@ -13,7 +14,7 @@ import {
   wait,
 } from '../support/app';
 import { backUp, fillWallet } from '../support/backups';
-import { databasesSetAside, zeroPageOf } from '../support/damage';
+import { damageFileOf, databasesSetAside, zeroPageOf } from '../support/damage';
 import { freshPhone, inDays } from '../support/handset';
 import { faults } from '../support/phone/faults';
 import { PLATFORMS } from '../support/phone/phone';
@@ -105,6 +106,21 @@ describe.each(PLATFORMS)('on %s', platform => {
   });
 });
 
+test('a file that was too damaged for the backup is still missing after the recovery', async () => {
+  const bytes = await launchWith(async wallet => {
+    damageFileOf(await wallet.addDocument({ expiryDate: inDays(100) }));
+    return backUp(wallet);
+  });
+  killApp();
+  overwriteDatabase();
+  await launchApp();
+  documentPicker.choose({ name: 'backup.tar', bytes });
+  await tap('Restore a backup', 'Choose backup file', 'Add to wallet', 'Done');
+  await wait(1000);
+  await tap('Documents');
+  expect(textsIn('Policy')).toContain('File missing');
+});
+
 test('leaving Restore without a backup offers the choice again', async () => {
   await closedWallet();
   overwriteDatabase();
@@ -149,6 +165,39 @@ test.each([
   await launchApp();
   await wait(1000);
   expect(pageTitle()).toBe(DAMAGED);
+});
+
+test('an expiry that is no longer a date never reads Valid, and the other reminders are set', async () => {
+  notifications.permission = 'granted';
+  await launchWith(async wallet => {
+    const expiryDate = inDays(100);
+    await wallet.addDocument({ title: 'Policy', expiryDate });
+    await wallet.addDocument({ title: 'Licence', expiryDate });
+    await wallet.services.operator.save({ idText: 'OP-12345', expiryDate });
+    runSql(`UPDATE OPERATOR_IDS SET expiryDate = '2027-0w-01';
+      UPDATE DOCUMENTS SET expiryDate = '2027-0w-01' WHERE title = 'Policy'`);
+  });
+  expect(textsIn('Operator ID')).toContain('Validity not confirmed');
+  await wait(1000);
+  await tap('Open it anyway');
+  await wait(1000);
+  expect(notifications.pending()).toMatchObject([{ title: 'Licence' }]);
+  await tap('Documents');
+  expect(textsIn('Policy')).toContain('Validity not confirmed');
+  expect(textsIn('Licence')).toContain('Valid');
+});
+
+test('a run whose ticks cannot be read is left off its list, and the wallet opens', async () => {
+  await launchWith(async wallet => {
+    await fillWallet(wallet);
+    runSql(
+      `UPDATE CHECKLIST_RUNS SET checkedItemIds = 'Z' || substr(checkedItemIds, 2)`,
+    );
+  });
+  await wait(1000);
+  expect(pageTitle()).not.toBe(DAMAGED);
+  await tap('Checklists', 'Pre-flight');
+  expect(texts(/^No runs yet/)).toHaveLength(1);
 });
 
 test('an unreadable time of the last backup counts as no backup', async () => {

@@ -39,6 +39,11 @@ test.each([
     { runs: 0 },
   ],
   [
+    `UPDATE CHECKLIST_RUNS SET checkedItemIds = 'Z' || substr(checkedItemIds, 2)`,
+    ['runs Pre-flight leftOut'],
+    { runs: 0 },
+  ],
+  [
     "UPDATE DRONES SET weightGrams = -7 WHERE name = 'Quad'",
     [
       'drones Quad leftOut',

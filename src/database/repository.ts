@@ -25,6 +25,10 @@ const ROWS_PER_STATEMENT = 500;
 
 const ANY_OF = 'IN (SELECT value FROM json_each(?))';
 
+/** Damaged text comes back as a list's only entry, so that one row does not make the whole table unreadable. */
+const asList = (column: string) =>
+  `json(CASE WHEN json_valid(${column}) THEN ${column} ELSE json_array(${column}) END)`;
+
 export function createRepository<R extends { id: string }>(
   sql: SqlConnection,
   { name, columns, shown = '' }: TableOf<R>,
@@ -33,7 +37,7 @@ export function createRepository<R extends { id: string }>(
   const fields = Object.keys(columns) as (keyof R & string)[];
   const isJson = (field: keyof R) => columns[field] === 'json';
   const pairs = fields.map(
-    field => `'${field}', ${isJson(field) ? `json(${field})` : field}`,
+    field => `'${field}', ${isJson(field) ? asList(field) : field}`,
   );
   const slots = `(${fields.map(() => '?').join()})`;
   const rewrite = fields

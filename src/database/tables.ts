@@ -68,7 +68,7 @@ export const TABLES: { [C in Collection]: TableOf<RecordOf[C]> } = {
   runs: {
     name: 'CHECKLIST_RUNS',
     // Runs pile up with every flight. Only an unfinished one is ever deleted alone, so an older completed one never returns to a list.
-    shown: `WHERE completedAt IS NULL OR id IN (
+    shown: `WHERE completedAt IS NULL OR json_valid(checkedItemIds) AND id IN (
       SELECT run.id FROM CHECKLIST_TEMPLATES AS template CROSS JOIN CHECKLIST_RUNS AS run
       WHERE run.id IN (
         SELECT id FROM CHECKLIST_RUNS WHERE templateId = template.id AND completedAt IS NOT NULL

@@ -8,14 +8,17 @@ const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Four-digit years only, so that dates compare correctly as text. */
+const DATE_SHAPE = /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+
+/** False also for a stored date that damage has turned into other text. */
+export const hasDateShape = (text: string | null): text is CalendarDate =>
+  text !== null && DATE_SHAPE.test(text);
+
 export function isCalendarDate(text: string): boolean {
-  const parts = /^([1-9]\d{3})-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.exec(
-    text,
-  );
-  if (!parts) {
+  if (!hasDateShape(text)) {
     return false;
   }
-  const day = Number(parts[3]);
+  const day = Number(text.slice(-2));
   return day <= 28 || dayjs.utc(text).date() === day;
 }
 

@@ -10,7 +10,14 @@ import type {
   Reminder,
 } from '../types/records';
 import type { ReminderWallet } from '../types/reminders';
-import { addDays, dateOfDay, dayIn, dayNumber, instantIn } from './calendar';
+import {
+  addDays,
+  dateOfDay,
+  dayIn,
+  dayNumber,
+  hasDateShape,
+  instantIn,
+} from './calendar';
 import { stillCounts } from './renewal';
 
 /** What a reminder is about. */
@@ -48,7 +55,7 @@ export function deadlineOf(
 ): Deadline | null {
   const document = 'records' in subject ? subject : undefined;
   const { id, expiryDate } = 'records' in subject ? subject.document : subject;
-  if (expiryDate === null) {
+  if (!hasDateShape(expiryDate)) {
     return null;
   }
   return {

@@ -1,5 +1,5 @@
 import type { CalendarDate, Status } from '../types/records';
-import { addDays } from './calendar';
+import { addDays, hasDateShape } from './calendar';
 
 /** The day that statuses are worked out for. */
 export type StatusDay = {
@@ -37,7 +37,7 @@ export function statusOf(
   if (!filePresent) {
     return 'file_missing';
   }
-  if (paper.expiryDate === null) {
+  if (!hasDateShape(paper.expiryDate)) {
     return 'no_expiry';
   }
   if (paper.expiryDate < day.today) {

@@ -8,10 +8,17 @@ import {
 import { storedName } from '../../rules/fileNames';
 import type { PickedArchive } from '../../types/device';
 import { WalletError } from '../../types/errors';
+import type { WalletDocument } from '../../types/records';
+import { uniqueBy } from '../../utils/uniqueBy';
 import { timestampOf, type ServiceContext } from '../context';
 import type { DocumentFiles } from '../documentFiles';
-import { partOf, stopIfCancelled, type Progress } from './progress';
-import { readArchive } from './readArchive';
+import {
+  forEachFile,
+  partOf,
+  stopIfCancelled,
+  type Progress,
+} from './progress';
+import { readArchive, type ArchivedFile } from './readArchive';
 import { requireSpace } from './space';
 import { createStagedFiles } from './stagedFiles';
 
@@ -30,6 +37,25 @@ async function addRecords(tx: Repositories, additions: WalletRecords) {
   await tx.templates.put(additions.templates);
   await tx.items.put(additions.items);
   await tx.runs.put(additions.runs);
+}
+
+/** A backup leaves out a damaged file. It may still be on the disk, and a new database does not know of the damage. */
+function checkFilesLeftOut(
+  { report }: ServiceContext,
+  documentFiles: DocumentFiles,
+  documents: readonly WalletDocument[],
+  files: readonly ArchivedFile[],
+  { signal }: Progress,
+): Promise<void> {
+  const archived = new Set(files.map(storedName));
+  const stored = uniqueBy(documents, storedName).filter(
+    one =>
+      !archived.has(storedName(one)) &&
+      documentFiles.present().has(storedName(one)),
+  );
+  return forEachFile(stored, { signal }, async file => {
+    await documentFiles.checkHash(file).catch(report);
+  });
 }
 
 /** Changes no record, and leaves nothing behind when it rejects. */
@@ -58,6 +84,13 @@ export async function checkBackup(
       partOf(progress, 0, 0.1),
     );
     await staged.stageAll(files, partOf(progress, 0.1, 1));
+    await checkFilesLeftOut(
+      context,
+      documentFiles,
+      manifest.records.documents,
+      files,
+      progress,
+    );
     const hashes = new Set(manifest.records.documents.map(one => one.fileHash));
     const used = files.filter(({ fileHash }) => hashes.has(fileHash));
 
