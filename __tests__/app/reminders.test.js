@@ -283,6 +283,37 @@ describe('the Reminders screen', () => {
   });
 });
 
+test('a reminder that a clock running ahead fired early is set again once the clock is right', async () => {
+  notifications.permission = 'granted';
+  await launchWithPolicy();
+  await tap('Documents', 'Policy');
+  setTime('2029-03-10T11:00:00Z');
+  await stayAway(1);
+  expect([times(), inSight('Was due on 20 Mar 2027')]).toEqual([[], true]);
+  setTime('2027-03-11T11:00:00Z');
+  await stayAway(1);
+  expect(times()).toEqual(['2027-03-20T08:00:00.000Z']);
+  expect(inSight('20 Mar 2027 at about 09:00')).toBe(true);
+});
+
+test('in Auckland, "Expired on" does not fire again after a change of lead', async () => {
+  // Noon on 10 March there.
+  freshPhone({ zone: 'Pacific/Auckland', time: '2027-03-09T23:00:00Z' });
+  notifications.permission = 'granted';
+  await launchWith(wallet => wallet.addDocument({ expiryDate: '2027-03-10' }));
+  await wait(1000);
+  setTime('2027-03-10T20:01:00Z');
+  await stayAway(1);
+  expect(notifications.shown()).toMatchObject([
+    { body: 'Expired on 10 Mar 2027' },
+  ]);
+  await tap('Settings', 'Reminders');
+  await fill({ 'Default lead days': '31' });
+  await tap('Save');
+  expect(textsIn('Reminders')).toEqual(['Reminders', '31 days before']);
+  expect(times()).toEqual([]);
+});
+
 test('a renewed document says why it has no reminder', async () => {
   await launchWithPolicy((wallet, renews) =>
     wallet.addDocument({ title: 'Next', expiryDate: inDays(400), renews }),
