@@ -41,7 +41,7 @@ test('the question names the drone and counts what is kept, and Cancel changes n
   await tap('Quad', 'Delete drone');
   expect(texts().slice(0, 2)).toEqual([
     'Delete "Quad"?',
-    '2 documents will be kept and unassigned. 1 is insurance and will need another drone.',
+    '2 documents will be kept and unassigned.\n1 is insurance and will need another drone.',
   ]);
   await tap('Cancel');
   expect(walletOnDisk()).toEqual(before);
@@ -62,7 +62,7 @@ test('it names checklist runs, and counts only insurance that loses its last dro
   });
   await tap('Wing', 'Delete drone');
   expect(texts()[1]).toBe(
-    '1 document stays linked to its other drones. 2 checklist runs will be kept without a drone.',
+    '1 document stays linked to its other drones.\n2 checklist runs will be kept without a drone.',
   );
   await tap('Delete');
   expect(texts(/needs? a drone/)).toEqual([]);

@@ -258,6 +258,26 @@ test('a copied drone is marked until it is kept, and is not added again', async 
   expectShown('Nothing new');
 });
 
+test('the question before deleting a copy says that it is the copy', async () => {
+  await chooseBackup(
+    await launchAfter(async ({ drones, documents }, { quad, policy }) => {
+      await drones.update(quad.id, { ...quad, name: 'Renamed' });
+      await documents.update(policy.id, {
+        ...policy,
+        title: 'Retitled',
+        droneIds: [quad.id],
+      });
+    }),
+  );
+  await tap('Add to wallet', 'Done', 'Home', 'Quad', 'Delete');
+  expectShown('Delete "Quad (Copy from backup)"?');
+  const title = "Police d'assurance é";
+  await tap('Cancel', title, 'Delete');
+  expectShown(`Delete this copy of "${title}"?`);
+  await tap('Delete', 'Back', 'Documents');
+  expect(texts(/^(Police|Retitled)/)).toEqual(['Retitled']);
+});
+
 test.each([
   ['denied', true, 'Notifications are turned off'],
   ['granted', false, 'No reminder was set'],

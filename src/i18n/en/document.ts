@@ -134,6 +134,7 @@ export const document = {
   },
   remove: {
     title: 'Delete "{{title}}"?',
+    copyTitle: 'Delete this copy of "{{title}}"?',
     covers_one: 'It covers {{count}} drone.',
     covers_other:
       'It covers {{count}} drones, and is deleted for all of them. To take it from only some, use Drones.',

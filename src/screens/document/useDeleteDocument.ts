@@ -40,7 +40,9 @@ export function useDeleteDocument() {
       const { id, title } = entry.document;
       if (
         await confirm(
-          t('document.remove.title', { title }),
+          t(`document.remove.${entry.isCopy ? 'copyTitle' : 'title'}`, {
+            title,
+          }),
           consequences(entry),
           t('common.delete'),
         )

@@ -9,6 +9,7 @@ import type { WalletState } from '../../store/store';
 import type { Drone } from '../../types/records';
 import type { StackNavigation } from '../../types/routes';
 import { useAttempt } from '../shared/useAttempt';
+import { useDroneNames } from '../shared/useDroneNames';
 
 const CONSEQUENCES = ['kept', 'insurance', 'shared', 'runs'] as const;
 
@@ -22,6 +23,7 @@ export function useDroneDeletion(
   const { drones } = useServices();
   const { confirm } = useSheets();
   const { attempt } = useAttempt();
+  const nameOf = useDroneNames();
   const store = useStore<WalletState>();
 
   function describeDeletion(drone: Drone): string {
@@ -39,14 +41,14 @@ export function useDroneDeletion(
       ...CONSEQUENCES.filter(key => counts[key] > 0).map(key =>
         t(`drone.remove.${key}`, { count: counts[key] }),
       ),
-    ].join(' ');
+    ].join('\n');
   }
 
   return (drone: Drone) =>
     attempt(async () => {
       if (
         await confirm(
-          t('drone.remove.title', { name: drone.name }),
+          t('drone.remove.title', { name: nameOf(drone.id) ?? drone.name }),
           describeDeletion(drone),
           t('common.delete'),
         )
