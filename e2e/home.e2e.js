@@ -1,12 +1,18 @@
 const {
+  addDrone,
   button,
   card,
   deleteDrone,
   expect,
   expectPdfPage,
+  goToTab,
   heading,
   importDocument,
+  makePdf,
+  openDocument,
   openDrone,
+  pickFile,
+  setTextSize,
   shown,
   test,
 } = require('./support');
@@ -33,6 +39,46 @@ test('with eight drones, two whole cards are on the first screen, and a long ser
   await openDrone(page, 'Drone 1');
   const serial = await shown(page, '1581F5FHD23AB0010000').boundingBox();
   expect(serial.height).toBeLessThan(20);
+});
+
+test("the longest badge breaks no namesake's serial at 320 px", async ({
+  page,
+}) => {
+  const serial = '1581F5FHD23AB0019999';
+  await openFleet(page, 1);
+  await addDrone(page, 'Drone 1', { 'Serial number': serial });
+  await importDocument(page, { title: 'Permit', drone: `Drone 1 (${serial})` });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await goToTab(page, 'Home');
+  await expect(card(page, serial)).toContainText('Validity not confirmed');
+  expect((await shown(page, serial).boundingBox()).height).toBeLessThan(20);
+});
+
+test('at 320 px and 200% text, Control Mode, a status and the warning before a replacement are in view', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await setTextSize(page, 200);
+  await openFleet(page, 2);
+  await expect(button(page, 'Control Mode')).toBeInViewport(WHOLE);
+
+  await openDocument(page, 'Registration card');
+  await expect(shown(page, 'Valid')).toBeInViewport(WHOLE);
+  const linesOfFirstWord = await heading(page, 'Registration card').evaluate(
+    ({ firstChild }) => {
+      const word = new globalThis.Range();
+      word.setStart(firstChild, 0);
+      word.setEnd(firstChild, 'Registration'.length);
+      return word.getClientRects().length;
+    },
+  );
+  expect(linesOfFirstWord).toBe(1);
+
+  await button(page, 'Replace file').click();
+  await pickFile(page, makePdf());
+  await expect(
+    shown(page, 'The current file cannot be brought back.'),
+  ).toBeInViewport(WHOLE);
 });
 
 test('the notice that a drone deleted far down the list leaves is in view', async ({

@@ -12,6 +12,9 @@ type Props = {
   children: ReactNode;
 };
 
+/** Room for a 20-character serial. A badge that would leave less goes below. */
+const SERIAL_WIDTH = 150;
+
 /** The top of a card, beside the worst status of its documents. */
 export default function BadgedHeading({ droneId, documents, children }: Props) {
   const styles = useThemedStyles(makeStyles);
@@ -30,7 +33,7 @@ export default function BadgedHeading({ droneId, documents, children }: Props) {
 const makeStyles = ({ space }: Theme) =>
   StyleSheet.create({
     heading: { alignItems: 'flex-start', gap: space.sm },
-    row: { flexDirection: 'row' },
-    beside: { flex: 1 },
+    row: { flexDirection: 'row', flexWrap: 'wrap' },
+    beside: { flexGrow: 1, flexBasis: SERIAL_WIDTH },
     stacked: { alignSelf: 'stretch' },
   });

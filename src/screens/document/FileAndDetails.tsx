@@ -5,7 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/common/Button';
 import PageScroll from '../../components/page/PageScroll';
-import { CONTENT_WIDTH, useThemedStyles, type Theme } from '../../theme';
+import {
+  CONTENT_WIDTH,
+  useLargeText,
+  useThemedStyles,
+  type Theme,
+} from '../../theme';
 import type { WalletDocument } from '../../types/records';
 import FileView from '../shared/FileView';
 
@@ -20,13 +25,14 @@ type Props = {
 export default function FileAndDetails({ document, action, children }: Props) {
   const { t } = useTranslation();
   const styles = useThemedStyles(makeStyles);
+  const open = useLargeText() ? styles.tall : styles.open;
   const [detailed, setDetailed] = useState(true);
   return (
     <>
       <View style={styles.file}>
         <FileView file={document} label={document.title} />
       </View>
-      <View style={[styles.details, detailed && styles.open]}>
+      <View style={[styles.details, detailed && open]}>
         <View style={[styles.bar, Boolean(action) && styles.barWithAction]}>
           <View style={styles.toggle}>
             <Button
@@ -67,5 +73,6 @@ const makeStyles = ({ colors, space }: Theme) =>
     },
     toggle: { flexShrink: 1 },
     open: { flex: 4 },
+    tall: { flex: 8 },
     content: { paddingTop: 0 },
   });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
@@ -6,6 +7,7 @@ import IconButton from '../../components/common/IconButton';
 import Page from '../../components/page/Page';
 import PageScroll from '../../components/page/PageScroll';
 import { useServices } from '../../store/hooks';
+import { useLargeText } from '../../theme';
 import type { DocumentWithStatus } from '../../types/records';
 import type { StackNavigation } from '../../types/routes';
 import { useAttempt } from '../shared/useAttempt';
@@ -26,6 +28,7 @@ export default function OpenDocument(entry: DocumentWithStatus) {
   const { attempt } = useAttempt();
   const { replace, repair } = useReplace(document);
   const renewal = useRenew(entry);
+  const largeText = useLargeText();
 
   if (unchecked) {
     return (
@@ -35,14 +38,16 @@ export default function OpenDocument(entry: DocumentWithStatus) {
     );
   }
 
-  const edit = (
-    <Button
-      kind="quiet"
-      label={t('common.edit')}
-      onPress={() =>
-        navigation.navigate('DocumentEditor', { documentId: document.id })
-      }
-    />
+  const editing = {
+    label: t('common.edit'),
+    onPress: () =>
+      navigation.navigate('DocumentEditor', { documentId: document.id }),
+  };
+  // A large "Edit" beside Share would break the title in the middle of a word.
+  const edit = largeText ? (
+    <IconButton glyph={Pencil} {...editing} />
+  ) : (
+    <Button kind="quiet" {...editing} />
   );
 
   if (status === 'file_missing') {

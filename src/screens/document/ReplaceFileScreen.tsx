@@ -35,6 +35,10 @@ export default function ReplaceFileScreen({
 
   const hasFile = before?.status !== 'file_missing';
   const doubtful = unreadable || staged.incomplete;
+  const notes = [
+    !largeText && describeFile(t, staged),
+    hasFile && t('document.replace.final'),
+  ].filter(Boolean);
 
   const replace = () =>
     attempt(async () => {
@@ -60,10 +64,9 @@ export default function ReplaceFileScreen({
         {staged.incomplete && (
           <Notice tone="danger" title={t('document.file.incomplete')} />
         )}
-        {!largeText && (
+        {notes.length > 0 && (
           <Typography variant="fact" color="inkMuted" centered>
-            {describeFile(t, staged)}
-            {hasFile && `\n${t('document.replace.final')}`}
+            {notes.join('\n')}
           </Typography>
         )}
         <Button

@@ -10,7 +10,7 @@ import {
   selectOutlook,
   selectUninsuredCount,
 } from '../../store/selectors/home';
-import { useThemedStyles, type Theme } from '../../theme';
+import { useLargeText, useThemedStyles, type Theme } from '../../theme';
 import type { TabProps } from '../../types/routes';
 import ControlModeButton from './ControlModeButton';
 import CountTile from './CountTile';
@@ -22,6 +22,7 @@ export default function WalletHero() {
   const { t } = useTranslation();
   const navigation = useNavigation<TabProps<'Home'>['navigation']>();
   const styles = useThemedStyles(makeStyles);
+  const largeText = useLargeText();
   const today = useWallet(selectToday);
   const outlook = useWallet(selectOutlook);
   const { counts, mostUrgent } = outlook;
@@ -29,6 +30,8 @@ export default function WalletHero() {
   const uninsured = useWallet(state =>
     calm ? selectUninsuredCount(state) : 0,
   );
+
+  const controlMode = <ControlModeButton kind={calm ? 'banner' : 'main'} />;
 
   function openHeadline(): void {
     if (calm && counts.no_expiry > 0) {
@@ -56,6 +59,8 @@ export default function WalletHero() {
           : undefined
       }
     >
+      {/* Under the stacked counts, the button would be off the first screen. */}
+      {largeText && controlMode}
       {Object.values(counts).some(count => count > 0) && (
         <View style={styles.tiles}>
           {COUNTED.map(filter => (
@@ -69,7 +74,7 @@ export default function WalletHero() {
           ))}
         </View>
       )}
-      <ControlModeButton kind={calm ? 'banner' : 'main'} />
+      {!largeText && controlMode}
     </HeroBanner>
   );
 }
