@@ -1,7 +1,9 @@
 import fs from 'fs';
+import BlobUtil from 'react-native-blob-util';
 import { SCHEMA_VERSION } from '../../src/database/migrations';
 import { device } from '../../src/device';
 import { storedPath } from '../../src/rules/fileNames';
+import { damageFileOf } from '../support/damage';
 import { freshPhone, idle, inDays, quit } from '../support/handset';
 import { disk } from '../support/phone/disk';
 import { faults } from '../support/phone/faults';
@@ -10,6 +12,7 @@ import { sha256 } from '../support/sampleBytes';
 import {
   databaseFile,
   leftovers,
+  loseFileOf,
   storedHashes,
   withDatabase,
 } from '../support/storage';
@@ -110,6 +113,37 @@ describe.each(PLATFORMS)('starting on %s', platform => {
     disk.free = 0;
     wallet = await startWallet();
     expect(wallet.statusOf(document)).toBe('valid');
+  });
+
+  test('a file that was found damaged on a full disk is still missing', async () => {
+    jest.advanceTimersByTime(1000);
+    await idle();
+    const { unlink } = BlobUtil.fs;
+    jest.spyOn(BlobUtil.fs, 'unlink').mockImplementationOnce(async file => {
+      disk.free += fs.statSync(file).size;
+      await unlink(file);
+    });
+    disk.free = 0;
+    damageFileOf(document);
+    await wallet.services.documentFiles.checkHash(document);
+    wallet = await startWallet();
+    expect(wallet.statusOf(document)).toBe('file_missing');
+  });
+
+  test('a repair that fails after its file was seen in place leaves the file missing', async () => {
+    const { documentFiles } = wallet.services;
+    loseFileOf(document);
+    await documentFiles.checkAll();
+    const repair = documentFiles.commit(
+      [await wallet.stage(pdfFile())],
+      async () => {
+        // A return to the foreground.
+        await documentFiles.checkAll();
+        throw new Error('Not saved');
+      },
+    );
+    await expect(repair).rejects.toThrow('Not saved');
+    expect(wallet.statusOf(document)).toBe('file_missing');
   });
 
   test('file presence comes from one listing, however many documents there are', async () => {

@@ -35,7 +35,7 @@ export interface Database {
   read<T>(work: (from: Readers) => Promise<T>): Promise<T>;
   /** One transaction: all of it is stored or none. */
   write<T>(work: (tx: Repositories) => Promise<T>): Promise<T>;
-  /** As `write`, for a deletion, which must work on a full device. `work` may run twice. */
+  /** As `write`, for a deletion or a damage mark, which must work on a full device. `work` may run twice. */
   writeEvenIfFull<T>(work: (tx: Repositories) => Promise<T>): Promise<T>;
   /** Tells what each transaction changed, after its commit and before its `write` resolves. */
   onCommit: Subscribe<WalletChange>;

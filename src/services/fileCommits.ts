@@ -76,6 +76,7 @@ export function createFileCommits(
     for (const file of moved) {
       await files.move(storedPath(file), file.path);
     }
+    await presence.record(moved, 'absent');
     await deleteNotedFiles();
   }
 

@@ -48,7 +48,7 @@ export function createFilePresence({
       names.forEach(name =>
         isDamaged ? damaged.add(name) : damaged.delete(name),
       );
-      await database.write(({ damagedFiles }) =>
+      await database.writeEvenIfFull(({ damagedFiles }) =>
         isDamaged ? damagedFiles.put(differing) : damagedFiles.remove(names),
       );
     }
