@@ -10,7 +10,23 @@ const isQrLogoSupport = (importer, name) =>
   name === 'react-native-svg/css' &&
   importer.includes('react-native-qrcode-svg');
 
+/** These files loop over every document. An inline require would be a call for each one, which shows without a JIT. */
+const EAGER_IMPORTS = [
+  './src/rules/attention.ts',
+  './src/rules/documentGroups.ts',
+  './src/rules/documentOrder.ts',
+  './src/rules/fileNames.ts',
+  './src/rules/status.ts',
+  './src/store/selectors/documents.ts',
+].map(file => [require.resolve(file), true]);
+
 let config = getDefaultConfig(__dirname);
+
+config.transformer.getTransformOptions = async () => ({
+  transform: {
+    inlineRequires: { blockList: Object.fromEntries(EAGER_IMPORTS) },
+  },
+});
 
 config.resolver.resolveRequest = (context, name, platform) =>
   isQrLogoSupport(context.originModulePath, name)

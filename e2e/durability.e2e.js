@@ -58,7 +58,8 @@ test('a reload is never taken for a second tab', async ({ page }) => {
   await addDrone(page, 'Mavic');
   for (const waitUntil of ['load', 'commit', 'domcontentloaded', 'load']) {
     await page.reload({ waitUntil });
-    await page.reload({ waitUntil });
+    // Just after a commit, Chromium can refuse the command while it swaps its page.
+    await expect(() => page.reload({ waitUntil })).toPass({ intervals: [0] });
     await expect(card(page, 'Mavic')).toBeVisible();
   }
 });

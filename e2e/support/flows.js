@@ -1,14 +1,7 @@
 const { randomUUID } = require('node:crypto');
 const fs = require('node:fs/promises');
 const { expect } = require('@playwright/test');
-const {
-  button,
-  card,
-  field,
-  heading,
-  radio,
-  sheet,
-} = require('./controls');
+const { button, card, field, heading, radio, sheet } = require('./controls');
 const { makePdf } = require('./files');
 
 /** Expiry dates whose status does not depend on the day that the tests run. */
@@ -28,9 +21,17 @@ async function openWallet(page, url = './') {
 async function goToTab(page, name) {
   const back = button(page, 'Back');
   await expect(back.or(tab(page, name))).toBeVisible();
-  while (await back.isVisible()) {
-    const pressed = await back.elementHandle();
-    await pressed.click();
+  for (;;) {
+    const [pressed] = await back.elementHandles();
+    if (!pressed) {
+      break;
+    }
+    // A screen whose record was just deleted leaves by itself, and takes its button along.
+    await pressed.click().catch(async error => {
+      if (await pressed.isVisible()) {
+        throw error;
+      }
+    });
     await pressed.waitForElementState('hidden');
   }
   await tab(page, name).click();

@@ -40,19 +40,19 @@ function inScope(
     : test(scope ?? null);
 }
 
+const isLeftUncovered = (old: DocumentWithStatus, scope: Scope): boolean =>
+  inScope(
+    old,
+    scope,
+    droneId =>
+      !old.renewedBy.some(
+        next => takesOver(next, old) && covers(next, droneId),
+      ),
+  );
+
 /** The one rule for what badges, chips, counts, order and reminders take in. */
 export function stillCounts(old: DocumentWithStatus, scope?: Scope): boolean {
-  return (
-    old.renewedBy.length === 0 ||
-    inScope(
-      old,
-      scope,
-      droneId =>
-        !old.renewedBy.some(
-          next => takesOver(next, old) && covers(next, droneId),
-        ),
-    )
-  );
+  return old.renewedBy.length === 0 || isLeftUncovered(old, scope);
 }
 
 /** Whether a document has not started, and no document that it renews runs until it does. */

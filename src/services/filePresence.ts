@@ -108,7 +108,8 @@ export function createFilePresence({
     checkAll: (): Promise<void> =>
       inTurn(async () => {
         const listed = await files.list('documents');
-        const names = listed.filter(name => !damaged.has(name));
+        const names =
+          damaged.size > 0 ? listed.filter(name => !damaged.has(name)) : listed;
         if (
           names.length !== present.size ||
           !names.every(name => present.has(name))

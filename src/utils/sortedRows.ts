@@ -32,12 +32,13 @@ export function withChanges<R extends { id: string }>(
   order: Order<R>,
 ): R[] {
   const kept = rows.filter(row => !changes.has(row.id));
-  const arriving = [...changes.values()]
-    .filter(row => row !== null)
-    .sort(order);
+  const added = [...changes.values()].filter(row => row !== null).sort(order);
+  if (added.length === 0) {
+    return kept;
+  }
   const pieces: R[][] = [];
   let taken = 0;
-  for (const row of arriving) {
+  for (const row of added) {
     const place = placeOf(kept, row, order, taken);
     pieces.push(kept.slice(taken, place), [row]);
     taken = place;

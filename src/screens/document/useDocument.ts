@@ -10,20 +10,21 @@ import type { DocumentWithStatus } from '../../types/records';
 export function useDocument(
   recordId: string | undefined,
 ): DocumentWithStatus | undefined {
-  const lastIds = useRef<ReadonlySet<string>>(new Set());
+  const otherIds = useRef<ReadonlySet<string>>(new Set());
   const entry = useWallet(state => {
     const named = selectDocument(state, recordId);
-    if (named || lastIds.current.size === 0) {
+    if (named || otherIds.current.size === 0) {
       return named;
     }
     const { documents } = state.records;
-    const survivor = documents.find(({ id }) => lastIds.current.has(id));
+    const survivor = documents.find(({ id }) => otherIds.current.has(id));
     return selectDocument(state, survivor?.id);
   });
   useEffect(() => {
     if (entry) {
-      lastIds.current = new Set(entry.records.map(record => record.id));
+      const ids = entry.records.map(record => record.id);
+      otherIds.current = new Set(ids.filter(id => id !== recordId));
     }
-  }, [entry]);
+  }, [entry, recordId]);
   return entry;
 }

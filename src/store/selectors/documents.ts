@@ -17,10 +17,12 @@ export const selectStatusDay = memoized(
   statusDay,
 );
 
+const selectRecords = (state: WalletState) => state.records.documents;
+
 /** Every document once, with its status, soonest expiry first. */
 export const selectDocuments = memoized(
   [
-    (state: WalletState) => state.records.documents,
+    selectRecords,
     (state: WalletState) => state.deviceState.storedFiles,
     selectStatusDay,
   ],
@@ -31,19 +33,23 @@ export const selectDocuments = memoized(
 );
 
 /** By the id of any of its records. */
-export function selectDocument(
-  state: WalletState,
-  id: string | undefined,
-): DocumentWithStatus | undefined {
-  const record = id && state.records.documents.find(one => one.id === id);
-  return record
-    ? selectDocuments(state).find(
-        ({ document }) =>
-          document.fileHash === record.fileHash &&
-          sameDocument(document, record),
-      )
-    : undefined;
-}
+export const selectDocument = memoized(
+  [
+    selectRecords,
+    selectDocuments,
+    (_: WalletState, id: string | undefined) => id,
+  ],
+  (records, documents, id): DocumentWithStatus | undefined => {
+    const record = id && records.find(one => one.id === id);
+    return record
+      ? documents.find(
+          ({ document }) =>
+            document.fileHash === record.fileHash &&
+            sameDocument(document, record),
+        )
+      : undefined;
+  },
+);
 
 /** A document stands under each of its drones, or else under null. */
 export const selectDocumentsByDrone = memoized([selectDocuments], documents => {
