@@ -14,10 +14,16 @@ import {
 } from '../support/backups';
 import { disk, DISK_BYTES } from '../support/phone/disk';
 import { makeHeif, sha256 } from '../support/sampleBytes';
-import { databaseFile, withDatabase } from '../support/storage';
+import {
+  databaseFile,
+  insertRow,
+  rowsOf,
+  withDatabase,
+} from '../support/storage';
 import { startWallet } from '../support/wallet';
 
-// Both files were written by release 1.0.0, from the same wallet. Never write them again: add new ones beside them.
+// Release 1.0.0 wrote the version 1 files from one wallet, and 1.1.0 added a renewed fleet policy and a
+// drone's copy for version 2. Never write them again: add new ones beside them.
 const fixture = name =>
   fs.readFileSync(path.join(__dirname, '../fixtures', name));
 const ARCHIVE = fixture('format-1.tar');
@@ -84,19 +90,77 @@ test('an AVIF that release 1 stored as HEIC restores', async () => {
   expect(backedUpState().files).toContain(fileHash);
 });
 
-test('the version 1 database migrates to the schema of a new install', async () => {
-  const schema = () =>
-    withDatabase(database => [
-      ...database
-        .prepare('SELECT sql FROM sqlite_master ORDER BY name')
-        .pluck()
-        .all(),
-    ]);
+test.each([1, 2])(
+  'the version %d database ends with the schema of a new install',
+  async version => {
+    const schema = () =>
+      withDatabase(database => [
+        ...database
+          .prepare('SELECT sql FROM sqlite_master ORDER BY name')
+          .pluck()
+          .all(),
+      ]);
+    fs.writeFileSync(databaseFile(), fixture(`version-${version}.sqlite`));
+    await startWallet();
+    const migrated = schema();
+    await emptyWallet();
+    expect(migrated).toEqual(schema());
+  },
+);
+
+test('the version 2 database opens with its fleet, renewal and copy', async () => {
+  fs.writeFileSync(databaseFile(), fixture('version-2.sqlite'));
+  const wallet = await startWallet();
+  expect(
+    wallet
+      .records()
+      .drones.map(({ name, copiedAt }) => [name, copiedAt !== null]),
+  ).toEqual([
+    ['Quad', false],
+    ['Quad', true],
+    ['Überflug 保险 🚁', false],
+  ]);
+  expect(wallet.records().documents).toHaveLength(7);
+  const renewal = selectDocuments(wallet.store.getState()).find(
+    one => one.renews.length > 0,
+  );
+  expect(renewal.droneIds).toHaveLength(2);
+  expect([renewal, ...renewal.renews].map(one => one.document.title)).toEqual([
+    'Fleet 2027',
+    'Fleet 2026',
+  ]);
+});
+
+const droneCounts = wallet =>
+  selectDocuments(wallet.store.getState())
+    .map(({ document, droneIds }) => [document.title, droneIds.length])
+    .sort();
+
+const ONE_MERGED_ONE_APART = [
+  ['Card', 1],
+  ['Card', 1],
+  ["Police d'assurance é", 2],
+  ['执照', 0],
+];
+
+test('in a version 1 database, copies that still match are one document and edited ones stay apart', async () => {
   fs.writeFileSync(databaseFile(), fixture('version-1.sqlite'));
-  await startWallet();
-  const migrated = schema();
-  await emptyWallet();
-  expect(migrated).toEqual(schema());
+  const rows = rowsOf('DOCUMENTS');
+  const copyOf = (title, changes) => {
+    const row = rows.find(one => one.title === title);
+    const other = rowsOf('DRONES').find(({ id }) => id !== row.droneId);
+    insertRow('DOCUMENTS', {
+      ...row,
+      id: randomUUID(),
+      droneId: other.id,
+      ...changes,
+    });
+  };
+  copyOf("Police d'assurance é");
+  copyOf('Card', { referenceNumber: 'Edited' });
+  const wallet = await startWallet();
+  expect(wallet.records().documents).toHaveLength(5);
+  expect(droneCounts(wallet)).toEqual(ONE_MERGED_ONE_APART);
 });
 
 test('in a format 1 archive, copies that still match are one document and edited ones stay apart', async () => {
@@ -110,16 +174,7 @@ test('in a format 1 archive, copies that still match are one document and edited
   const wallet = await emptyWallet();
   expect((await restore(wallet, archive)).counts.documents.added).toBe(4);
   expect(wallet.records().documents).toHaveLength(5);
-  expect(
-    selectDocuments(wallet.store.getState())
-      .map(({ document, droneIds }) => [document.title, droneIds.length])
-      .sort(),
-  ).toEqual([
-    ['Card', 1],
-    ['Card', 1],
-    ["Police d'assurance é", 2],
-    ['执照', 0],
-  ]);
+  expect(droneCounts(wallet)).toEqual(ONE_MERGED_ONE_APART);
 });
 
 test('a copy of each kind gets the id that release 1.0.0 gave it', async () => {
