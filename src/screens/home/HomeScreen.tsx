@@ -59,8 +59,8 @@ export default function HomeScreen({ navigation }: TabProps<'Home'>) {
         // A new list starts at the top, where the notice that a deleted drone leaves is in view.
         key={drones.length}
         data={search.found}
-        // A phone has room for about three cards under the hero.
-        initialNumToRender={3}
+        // A phone has room for at most four cards under the hero.
+        initialNumToRender={4}
         renderRow={drone => <DroneCard drone={drone} />}
         header={
           <>
