@@ -4,27 +4,17 @@ import Button from '../../components/common/Button';
 import CheckRow from '../../components/common/CheckRow';
 import Typography from '../../components/common/Typography';
 import PageFooter from '../../components/page/PageFooter';
-import DroneOptions from './DroneOptions';
+import DroneOptions from '../shared/DroneOptions';
 
-export type DroneChoice = {
+type Props = {
   title: string;
   drones: readonly Drone[];
-  /** Null is "No drone". */
-  chosenId?: string | null;
-  /** Offers "No drone". */
-  optional?: boolean;
+  /** Gets a drone's id, null for "No drone", or undefined for Cancel. */
+  onChoose: (droneId?: string | null) => void;
 };
 
-type Props = DroneChoice & { onChoose: (droneId?: string | null) => void };
-
-/** The content of a sheet that picks one drone. */
-export default function DroneChooser({
-  title,
-  drones,
-  chosenId,
-  optional,
-  onChoose,
-}: Props) {
+/** The content of the sheet that picks a run's drone. */
+export default function DroneChooser({ title, drones, onChoose }: Props) {
   const { t } = useTranslation();
   return (
     <>
@@ -32,18 +22,12 @@ export default function DroneChooser({
         role="radio"
         title={title}
         drones={drones}
-        isChecked={id => id === chosenId}
+        isChecked={() => false}
         onPress={onChoose}
         firstRow={
-          optional && (
-            <CheckRow
-              role="radio"
-              checked={chosenId === null}
-              onPress={() => onChoose(null)}
-            >
-              <Typography>{t('drone.none')}</Typography>
-            </CheckRow>
-          )
+          <CheckRow role="radio" checked={false} onPress={() => onChoose(null)}>
+            <Typography>{t('drone.none')}</Typography>
+          </CheckRow>
         }
       />
       <PageFooter>

@@ -4,7 +4,7 @@ import { useServices, useWallet } from '../../store/hooks';
 import { selectUnfinishedRun } from '../../store/selectors/checklists';
 import { selectDrones } from '../../store/selectors/drones';
 import type { ChecklistRun } from '../../types/records';
-import { useDroneChooser } from '../shared/useDroneChooser';
+import DroneChooser from './DroneChooser';
 import { useRunWords } from './useRunWords';
 
 /** Offers an unfinished run, or else starts one. Gives the run to open, or undefined for Cancel. */
@@ -13,22 +13,20 @@ export function useStartRun(
 ): () => Promise<ChecklistRun | undefined> {
   const { t } = useTranslation();
   const { checklists } = useServices();
-  const { ask } = useSheets();
-  const chooseDrone = useDroneChooser();
+  const { ask, present } = useSheets();
   const wordsOf = useRunWords(templateId);
   const drones = useWallet(selectDrones);
   const unfinished = useWallet(state => selectUnfinishedRun(state, templateId));
 
   /** The old run goes only once the new one is stored, so Cancel or a failure loses nothing. */
   async function startNew(discarded?: ChecklistRun) {
+    const title = t('checklist.run.chooseDrone');
     const droneId =
       drones.length === 0
         ? null
-        : await chooseDrone({
-            title: t('checklist.run.chooseDrone'),
-            drones,
-            optional: true,
-          });
+        : await present<string | null>(title, close => (
+            <DroneChooser title={title} drones={drones} onChoose={close} />
+          ));
     if (droneId === undefined) {
       return undefined;
     }
