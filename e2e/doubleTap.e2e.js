@@ -166,8 +166,8 @@ test('a second tap that waits for a busy page is still ignored', async ({
     ),
   );
   const pointer = await pointerOf(page, 'mouse');
-  await pointer.doubleTap(button(page, 'Delete drone'), 200);
-  expect(await presses()).toEqual(['Delete drone']);
+  await pointer.doubleTap(button(page, 'Add document'), 200);
+  expect(await presses()).toEqual(['Add document']);
 });
 
 test('the keyboard is never held up', async ({ page }) => {

@@ -47,6 +47,18 @@ test('the question names the drone and counts what is kept, and Cancel changes n
   expect(walletOnDisk()).toEqual(before);
 });
 
+test('it counts the runs that are too old to be listed', async () => {
+  await launchWith(async wallet => {
+    const [, wing] = wallet.records().drones;
+    const checklist = await addChecklist(wallet, 'Before take-off', ['Props']);
+    for (let run = 0; run < 25; run++) {
+      await runThrough(wallet, checklist, wing.id);
+    }
+  });
+  await tap('Wing', 'Delete drone');
+  expect(texts()[1]).toContain('25 checklist runs will be kept');
+});
+
 test('it names checklist runs, and counts only insurance that loses its last drone', async () => {
   await launchWith(async wallet => {
     const [quad, wing] = wallet.records().drones.map(({ id }) => id);

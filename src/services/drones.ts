@@ -36,6 +36,10 @@ export function createDrones({ device, database }: ServiceContext) {
         ]),
       ),
 
+    /** From the database, because the store has only the latest runs. */
+    countRuns: async (id: string): Promise<number> =>
+      (await database.read(from => from.runs.where('droneId', [id]))).length,
+
     /** Its documents and checklist runs stay, unassigned, with their files and reminders. */
     remove: (id: string): Promise<void> =>
       database.writeEvenIfFull(async tx => {

@@ -26,15 +26,14 @@ export function useDroneDeletion(
   const nameOf = useDroneNames();
   const store = useStore<WalletState>();
 
-  function describeDeletion(drone: Drone): string {
-    const state = store.getState();
-    const documents = selectDocumentsOf(state, drone.id);
+  async function describeDeletion(drone: Drone): Promise<string> {
+    const documents = selectDocumentsOf(store.getState(), drone.id);
     const own = documents.filter(({ droneIds }) => droneIds.length === 1);
     const counts = {
       kept: own.length,
       insurance: own.filter(({ document }) => needsDrone(document.type)).length,
       shared: documents.length - own.length,
-      runs: state.records.runs.filter(run => run.droneId === drone.id).length,
+      runs: await drones.countRuns(drone.id),
     };
     return [
       ...(documents.length === 0 ? [t('drone.remove.noDocuments')] : []),
@@ -49,7 +48,7 @@ export function useDroneDeletion(
       if (
         await confirm(
           t('drone.remove.title', { name: nameOf(drone.id) ?? drone.name }),
-          describeDeletion(drone),
+          await describeDeletion(drone),
           t('common.delete'),
         )
       ) {
